@@ -1,0 +1,18 @@
+import { addMonths } from 'date-fns/addMonths';
+
+import { fromEpochDay, toEpochDay, type IsoDate } from './isoDate';
+import { toLocalIsoDate, toLocalMidnight } from './localDate';
+
+/** Returns `endDate` minus `startDate` in days; negative when `endDate` is earlier. */
+export function countDaysBetween(startDate: IsoDate, endDate: IsoDate): number {
+  return toEpochDay(endDate) - toEpochDay(startDate);
+}
+
+export function addDaysToDate(date: IsoDate, dayCount: number): IsoDate {
+  return fromEpochDay(toEpochDay(date) + dayCount);
+}
+
+/** Adds calendar months, clamping to the last day of a shorter month. */
+export function addMonthsToDate(date: IsoDate, monthCount: number): IsoDate {
+  return toLocalIsoDate(addMonths(toLocalMidnight(date), monthCount));
+}

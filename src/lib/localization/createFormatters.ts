@@ -1,0 +1,38 @@
+import type { IsoDate } from '../dates/isoDate';
+import type { Language } from './languages';
+
+export interface Formatters {
+  /** Example: 1,080 */
+  formatNumber: (value: number) => string;
+  /** Example: 28 Jan 2027 */
+  formatDate: (date: IsoDate) => string;
+  /** Example: 28 January 2027 */
+  formatLongDate: (date: IsoDate) => string;
+  /** Example: 28 Jan 2027, 09:00, in the device's current time zone. */
+  formatDateTime: (instant: Date) => string;
+}
+
+const DATE_OPTIONS = { day: 'numeric', month: 'short', year: 'numeric' } as const;
+const TIME_OPTIONS = { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' } as const;
+
+export function createFormatters(language: Language): Formatters {
+  // Maritime English writes the day before the month.
+  const locale = language === 'en' ? 'en-GB' : language;
+  const numberFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 1 });
+  // `new Date(isoDate)` is midnight UTC, so calendar dates are formatted in UTC.
+  const dateFormat = new Intl.DateTimeFormat(locale, { ...DATE_OPTIONS, timeZone: 'UTC' });
+  const longDateFormat = new Intl.DateTimeFormat(locale, {
+    ...DATE_OPTIONS,
+    month: 'long',
+    timeZone: 'UTC',
+  });
+
+  return {
+    formatNumber: (value) => numberFormat.format(value),
+    formatDate: (date) => dateFormat.format(new Date(date)),
+    formatLongDate: (date) => longDateFormat.format(new Date(date)),
+    // Not cached: a DateTimeFormat retains the time zone in which it was constructed.
+    formatDateTime: (instant) =>
+      instant.toLocaleString(locale, { ...DATE_OPTIONS, ...TIME_OPTIONS }),
+  };
+}
