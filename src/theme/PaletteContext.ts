@@ -1,0 +1,9 @@
+import { createContext, useContext } from 'react';
+
+import { PALETTES, type Palette } from './palettes';
+
+export const PaletteContext = createContext<Palette>(PALETTES.light);
+
+export function usePalette(): Palette {
+  return useContext(PaletteContext);
+}

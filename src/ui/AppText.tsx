@@ -1,0 +1,50 @@
+import { Text, type TextProps } from 'react-native';
+
+import { useTranslator } from '../i18n/TranslatorContext';
+import { usePalette } from '../theme/PaletteContext';
+import type { Palette, Tone } from '../theme/palettes';
+import { TYPOGRAPHY, type TextVariant } from '../theme/tokens';
+
+export type ForegroundColor = 'text' | 'muted' | 'onPrimary' | Tone;
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ForegroundColor;
+}
+
+// These scripts stack marks above and below the base letter.
+const LINE_HEIGHT_RATIOS: Partial<Record<string, number>> = {
+  my: 1.85,
+  si: 1.55,
+  bn: 1.55,
+  hi: 1.55,
+};
+const DEFAULT_LINE_HEIGHT_RATIO = 1.3;
+const LARGE_FONT_SIZE = 24;
+const LARGE_FONT_MAX_SCALE = 1.4;
+
+export function getForegroundColor(palette: Palette, color: ForegroundColor): string {
+  if (color === 'text' || color === 'muted' || color === 'onPrimary') return palette[color];
+  return palette.tones[color].foreground;
+}
+
+export function AppText({ variant = 'body', color = 'text', style, ...textProps }: AppTextProps) {
+  const palette = usePalette();
+  const { language } = useTranslator();
+  const { fontSize } = TYPOGRAPHY[variant];
+  const lineHeight = Math.round(
+    fontSize * (LINE_HEIGHT_RATIOS[language] ?? DEFAULT_LINE_HEIGHT_RATIO),
+  );
+
+  return (
+    <Text
+      maxFontSizeMultiplier={fontSize >= LARGE_FONT_SIZE ? LARGE_FONT_MAX_SCALE : undefined}
+      {...textProps}
+      style={[
+        TYPOGRAPHY[variant],
+        { lineHeight, color: getForegroundColor(palette, color) },
+        style,
+      ]}
+    />
+  );
+}

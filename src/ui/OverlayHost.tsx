@@ -1,0 +1,45 @@
+import { createContext, useState, type ReactNode, type Dispatch, type SetStateAction } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ToastProvider } from 'react-native-toast-notifications';
+
+import { ToastMessage } from './ToastMessage';
+
+interface OverlayHostProps {
+  children: ReactNode;
+}
+
+// Clears the tab bar and a footer button.
+const TOAST_BOTTOM_OFFSET = 80;
+
+export const SheetOutletContext = createContext<Dispatch<SetStateAction<ReactNode>> | null>(null);
+
+/**
+ * Draws toasts and one sheet above `children`. Sheets are not native modals, because a modal
+ * would stay above the lock screen, and iOS cannot present a picker while a modal is closing.
+ */
+export function OverlayHost({ children }: OverlayHostProps) {
+  const insets = useSafeAreaInsets();
+  const [sheet, setSheet] = useState<ReactNode>(null);
+
+  return (
+    <ToastProvider
+      duration={4000}
+      offsetBottom={insets.bottom + TOAST_BOTTOM_OFFSET}
+      renderToast={({ message, type }) => (
+        <ToastMessage message={message as string} isError={type === 'danger'} />
+      )}
+    >
+      <SheetOutletContext value={setSheet}>
+        <View aria-hidden={sheet !== null} collapsable={false} style={styles.content}>
+          {children}
+        </View>
+        {sheet}
+      </SheetOutletContext>
+    </ToastProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+});

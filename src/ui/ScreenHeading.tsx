@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../theme/tokens';
+import { AppText } from './AppText';
+
+interface ScreenHeadingProps {
+  title: string;
+  subtitle?: string;
+  /** Icon buttons shown after the title. */
+  children?: ReactNode;
+}
+
+/** The large title of a screen that has no native header. */
+export function ScreenHeading({ title, subtitle, children }: ScreenHeadingProps) {
+  return (
+    <View style={styles.heading}>
+      <View style={styles.text}>
+        <AppText role="heading" variant="title">
+          {title}
+        </AppText>
+        {subtitle ? <AppText color="muted">{subtitle}</AppText> : null}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  text: { flex: 1 },
+});
