@@ -1,0 +1,3 @@
+export function DocumentFormScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PageViewerScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SeaServiceScreen() {
+  return null;
+}

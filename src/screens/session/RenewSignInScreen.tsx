@@ -1,0 +1,3 @@
+export function RenewSignInScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ShareCopiesScreen() {
+  return null;
+}

@@ -1,0 +1,32 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { GetAccountResponse } from '../lib/callables/callables';
+import type { VaultContext } from './VaultContext';
+
+export interface AccountState {
+  /** The last `getAccount` response, cached for offline use; `null` before the first. */
+  account: GetAccountResponse | null;
+  loadAccount: () => Promise<void>;
+  /** Calls `getAccount` and caches its response. */
+  refreshAccount: () => Promise<GetAccountResponse>;
+}
+
+export function createAccountStore({ services, vaultSession }: VaultContext) {
+  const storageKey = `users/${vaultSession.uid}/account`;
+
+  return createStore<AccountState>((set) => ({
+    account: null,
+
+    loadAccount: async () => {
+      const storedJson = await services.keyValueStorage.getItem(storageKey);
+      if (storedJson !== null) set({ account: JSON.parse(storedJson) as GetAccountResponse });
+    },
+
+    refreshAccount: async () => {
+      const account = await services.cloudFunctions.callFunction('getAccount', {});
+      await services.keyValueStorage.setItem(storageKey, JSON.stringify(account));
+      set({ account });
+      return account;
+    },
+  }));
+}

@@ -1,0 +1,55 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { Unsubscribe } from '../services/interfaces/device';
+import { createAccountStore, type AccountState } from './accountStore';
+import { createChatStore, type ChatState } from './chatStore';
+import { createConsentStore, type ConsentState } from './consentStore';
+import { createExtractionStore, type ExtractionQueueState } from './extractionStore';
+import { createImageStore, type ImageState } from './imageStore';
+import { createRecordStore, type RecordState } from './recordStore';
+import { createSyncStore, type SyncState } from './syncStore';
+import type { VaultContext } from './VaultContext';
+
+export interface VaultStates {
+  records: RecordState;
+  images: ImageState;
+  account: AccountState;
+  consent: ConsentState;
+  sync: SyncState;
+  extraction: ExtractionQueueState;
+  chat: ChatState;
+}
+
+/** The stores that exist while a vault is open. */
+export type VaultStores = { [Name in keyof VaultStates]: StoreApi<VaultStates[Name]> };
+
+export function createVaultStores(context: VaultContext): VaultStores {
+  const records = createRecordStore(context);
+  const images = createImageStore(context, { records });
+  const account = createAccountStore(context);
+  const consent = createConsentStore(context);
+  const sync = createSyncStore(context, { records, images, account });
+  const extraction = createExtractionStore(context, { records, images, account, consent });
+  const chat = createChatStore(context, { records, consent });
+  return { records, images, account, consent, sync, extraction, chat };
+}
+
+/** Reads the local data that Home needs. It makes no network request. */
+export async function loadVaultStores(stores: VaultStores): Promise<void> {
+  await Promise.all([
+    stores.records.getState().loadRecords(),
+    stores.account.getState().loadAccount(),
+    stores.consent.getState().loadConsent(),
+    stores.sync.getState().loadSyncState(),
+  ]);
+}
+
+export function startBackgroundTasks(stores: VaultStores): Unsubscribe {
+  const stopAutomaticSync = stores.sync.getState().startAutomaticSync();
+  const stopExtractionQueue = stores.extraction.getState().startExtractionQueue();
+  return () => {
+    stopAutomaticSync();
+    stopExtractionQueue();
+    stores.chat.getState().stopReply();
+  };
+}

@@ -1,0 +1,34 @@
+import { createStore } from 'zustand/vanilla';
+
+import { DEFAULT_PREFERENCES, type Preferences } from '../lib/preferences/preferences';
+import type { AppServices } from '../services/AppServices';
+
+export interface PreferencesState {
+  preferences: Preferences;
+  loadPreferences: () => Promise<void>;
+  updatePreferences: (changes: Partial<Preferences>) => Promise<void>;
+}
+
+const STORAGE_KEY = 'preferences';
+
+export function createPreferencesStore({ keyValueStorage }: Pick<AppServices, 'keyValueStorage'>) {
+  return createStore<PreferencesState>((set, get) => ({
+    preferences: DEFAULT_PREFERENCES,
+
+    loadPreferences: async () => {
+      const storedJson = (await keyValueStorage.getItem(STORAGE_KEY)) ?? '{}';
+      set({
+        preferences: {
+          ...DEFAULT_PREFERENCES,
+          ...(JSON.parse(storedJson) as Partial<Preferences>),
+        },
+      });
+    },
+
+    updatePreferences: async (changes) => {
+      const preferences = { ...get().preferences, ...changes };
+      await keyValueStorage.setItem(STORAGE_KEY, JSON.stringify(preferences));
+      set({ preferences });
+    },
+  }));
+}
