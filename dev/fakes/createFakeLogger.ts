@@ -1,0 +1,9 @@
+export function createFakeLogger() {
+  const loggedErrors: { message: string; error: unknown }[] = [];
+  return {
+    loggedErrors,
+    logError: (message: string, error: unknown) => {
+      loggedErrors.push({ message, error });
+    },
+  };
+}
