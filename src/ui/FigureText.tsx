@@ -1,0 +1,32 @@
+import { Text } from 'react-native';
+
+import { useTranslator } from '../i18n/TranslatorContext';
+import { usePalette } from '../theme/PaletteContext';
+import { TYPOGRAPHY } from '../theme/tokens';
+import { AppText } from './AppText';
+
+interface FigureTextProps {
+  /** A translated phrase that contains `figure`, such as "100 days left". */
+  text: string;
+  figure: number;
+  variant?: 'figure' | 'smallFigure';
+}
+
+/** Draws the number in a phrase in large type, wherever the language places it. */
+export function FigureText({ text, figure, variant = 'figure' }: FigureTextProps) {
+  const { formatNumber } = useTranslator();
+  const { muted } = usePalette();
+  const formattedFigure = formatNumber(figure);
+  const figureIndex = text.indexOf(formattedFigure);
+  if (figureIndex === -1) return <AppText variant="section">{text}</AppText>;
+
+  const wordStyle =
+    variant === 'figure' ? TYPOGRAPHY.bodyStrong : [TYPOGRAPHY.caption, { color: muted }];
+  return (
+    <AppText variant={variant}>
+      <Text style={wordStyle}>{text.slice(0, figureIndex)}</Text>
+      {formattedFigure}
+      <Text style={wordStyle}>{text.slice(figureIndex + formattedFigure.length)}</Text>
+    </AppText>
+  );
+}
