@@ -2,6 +2,7 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import type { Unsubscribe } from '../services/interfaces/device';
 import { createAccountStore, type AccountState } from './accountStore';
+import { createAlertStore, type AlertState } from './alertStore';
 import { createChatStore, type ChatState } from './chatStore';
 import { createConsentStore, type ConsentState } from './consentStore';
 import { createExtractionStore, type ExtractionQueueState } from './extractionStore';
@@ -17,6 +18,7 @@ export interface VaultStates {
   consent: ConsentState;
   sync: SyncState;
   extraction: ExtractionQueueState;
+  alerts: AlertState;
   chat: ChatState;
 }
 
@@ -30,8 +32,9 @@ export function createVaultStores(context: VaultContext): VaultStores {
   const consent = createConsentStore(context);
   const sync = createSyncStore(context, { records, images, account });
   const extraction = createExtractionStore(context, { records, images, account, consent });
+  const alerts = createAlertStore(context);
   const chat = createChatStore(context, { records, consent });
-  return { records, images, account, consent, sync, extraction, chat };
+  return { records, images, account, consent, sync, extraction, alerts, chat };
 }
 
 /** Reads the local data that Home needs. It makes no network request. */

@@ -22,3 +22,14 @@ export function getDocumentStatus(document: ExpiryFields, currentDate: IsoDate):
 export function isCurrentDocument(document: Pick<DocumentContent, 'archivedAt'>): boolean {
   return document.archivedAt === null;
 }
+
+export function hasExpiryDate<Document extends ExpiryFields>(
+  document: Document,
+): document is Document & { expiryDate: IsoDate } {
+  return !document.noExpiry && document.expiryDate !== null;
+}
+
+/** Returns whether the user has saved the document's form at least once. */
+export function isConfirmedDocument(document: ExpiryFields): boolean {
+  return document.noExpiry || document.expiryDate !== null;
+}

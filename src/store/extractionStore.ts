@@ -1,0 +1,141 @@
+import { createStore } from 'zustand/vanilla';
+
+import { calculateBackoffDelayMs } from '../lib/async/calculateBackoffDelayMs';
+import {
+  findExtractionBlocker,
+  type ExtractionConditions,
+  type QueuedScanStatus,
+  type TransientFailureReason,
+} from '../lib/documents/extractionQueue';
+import type { VaultDocument } from '../lib/documents/vaultDocument';
+import { getCachedEntitlement } from '../lib/subscription/getCachedEntitlement';
+import type { Unsubscribe } from '../services/interfaces/device';
+import type { VaultStores } from './createVaultStores';
+import { extractScan } from './documents/extractScan';
+import type { VaultContext } from './VaultContext';
+
+interface AttemptState {
+  isRequestedByUser: boolean;
+  failureCount: number;
+  /** The last failure, until the next attempt is due. */
+  failureReason: TransientFailureReason | null;
+}
+
+/** The queue is the documents whose `extractionState` is `queued`, so it survives a restart. */
+export interface ExtractionQueueState {
+  conditions: ExtractionConditions;
+  /** Keyed by the scan's image ids, so that a replaced scan starts again. */
+  attempts: Partial<Record<string, AttemptState>>;
+  getScanStatus: (queuedDocument: VaultDocument) => QueuedScanStatus;
+  /** Overrides the data saver and the backoff delay for one scan. */
+  extractNow: (queuedDocument: VaultDocument) => void;
+  startExtractionQueue: () => Unsubscribe;
+}
+
+// Each attempt uploads the pages again, possibly over a metered link.
+const MAX_AUTOMATIC_RETRY_COUNT = 5;
+const FIRST_ATTEMPT: AttemptState = {
+  isRequestedByUser: false,
+  failureCount: 0,
+  failureReason: null,
+};
+
+export function createExtractionStore(
+  { services, appStores: { environment, preferences }, vaultSession }: VaultContext,
+  stores: Pick<VaultStores, 'records' | 'images' | 'account' | 'consent'>,
+) {
+  const { records, account, consent } = stores;
+
+  function readConditions(): ExtractionConditions {
+    const currentTime = services.clock.getCurrentTime();
+    const entitlement = getCachedEntitlement(account.getState().account, currentTime);
+    return {
+      arePaidFeaturesLocked: entitlement?.status === 'expired',
+      hasConsent: consent.getState().aiConsent === 'granted',
+      isOnline: environment.getState().isOnline,
+      isDataSaverEnabled: preferences.getState().preferences.isDataSaverEnabled,
+    };
+  }
+
+  return createStore<ExtractionQueueState>((set, get) => {
+    const retryTimers = new Map<string, ReturnType<typeof setTimeout>>();
+    let stopSignal: AbortSignal | null = null;
+    let isExtracting = false;
+
+    function getAttempt(document: VaultDocument): AttemptState {
+      return get().attempts[document.imageIds.join()] ?? FIRST_ATTEMPT;
+    }
+
+    function updateAttempt(document: VaultDocument, changes: Partial<AttemptState>) {
+      const attempt = { ...getAttempt(document), ...changes };
+      set({ attempts: { ...get().attempts, [document.imageIds.join()]: attempt } });
+    }
+
+    function recordFailure(document: VaultDocument, failureReason: TransientFailureReason) {
+      const failureCount = getAttempt(document).failureCount + 1;
+      updateAttempt(document, { failureCount, failureReason });
+      clearTimeout(retryTimers.get(document.id));
+      if (failureCount > MAX_AUTOMATIC_RETRY_COUNT) return;
+      const delayMs = calculateBackoffDelayMs(failureCount, services.random);
+      retryTimers.set(
+        document.id,
+        setTimeout(() => retryScan(document, {}), delayMs),
+      );
+    }
+
+    function retryScan(document: VaultDocument, changes: Partial<AttemptState>) {
+      updateAttempt(document, { ...changes, failureReason: null });
+      void processQueue();
+    }
+
+    async function processQueue(): Promise<void> {
+      set({ conditions: readConditions() });
+      const signal = stopSignal;
+      if (isExtracting || !signal || signal.aborted) return;
+      const document = records
+        .getState()
+        .documents.filter(({ extractionState }) => extractionState === 'queued')
+        .find((queuedDocument) => get().getScanStatus(queuedDocument) === 'inProgress');
+      if (!document) return;
+
+      isExtracting = true;
+      const failureReason = await extractScan(services, stores, document, signal);
+      isExtracting = false;
+      if (failureReason && !signal.aborted) recordFailure(document, failureReason);
+      return processQueue();
+    }
+
+    return {
+      conditions: readConditions(),
+      attempts: {},
+
+      getScanStatus: (document) => {
+        const { isRequestedByUser, failureReason } = getAttempt(document);
+        const isQueuedByOtherDevice = document.deviceId !== vaultSession.deviceId;
+        const origin = { isRequestedByUser, isQueuedByOtherDevice };
+        return findExtractionBlocker(get().conditions, origin) ?? failureReason ?? 'inProgress';
+      },
+
+      extractNow: (document) => retryScan(document, { isRequestedByUser: true }),
+
+      startExtractionQueue: () => {
+        const abortController = new AbortController();
+        stopSignal = abortController.signal;
+        const subscriptions = [
+          environment.subscribe(({ isOnline }, previousState) => {
+            if (isOnline && !previousState.isOnline) set({ attempts: {} });
+          }),
+          ...[environment, preferences, records, account, consent].map((store) =>
+            store.subscribe(() => void processQueue()),
+          ),
+        ];
+        void processQueue();
+        return () => {
+          abortController.abort();
+          subscriptions.forEach((unsubscribe) => unsubscribe());
+          retryTimers.forEach((timer) => clearTimeout(timer));
+        };
+      },
+    };
+  });
+}
