@@ -4,4 +4,6 @@ export interface VaultSession {
   email: string;
   deviceId: string;
   dataKey: Uint8Array;
+  /** The `wrappedKey` of this vault's `vault/key`. Sync stops if the server holds another. */
+  wrappedKey: string;
 }

@@ -1,0 +1,81 @@
+import {
+  DecryptionError,
+  decryptJson,
+  encryptJson,
+  type DecryptionFailure,
+} from '../crypto/envelope';
+import type { RandomSource } from '../crypto/RandomSource';
+import type { RemoteRecord } from '../sync/remoteRecord';
+import { DEFAULT_CONTENT, type AnyRecord, type RecordType } from './recordTypes';
+import { getRecordPath, getRecordType } from './vaultPaths';
+import type { LocalRecordState } from './vaultRecord';
+import type { VaultSession } from './VaultSession';
+
+/** The value of a record's AsyncStorage key. */
+export interface StoredRecord extends LocalRecordState {
+  ciphertext: string;
+}
+
+/** One version of a record, in both its encrypted and its decrypted form. */
+export interface RecordCopy {
+  path: string;
+  type: RecordType;
+  ciphertext: string;
+  record: AnyRecord;
+}
+
+export type DecryptionResult =
+  { copy: RecordCopy; failure: null } | { copy: null; failure: DecryptionFailure };
+
+export interface RecordCodec {
+  encryptRecord: (type: RecordType, record: AnyRecord) => RecordCopy;
+  decryptStoredRecord: (path: string, storedRecord: StoredRecord) => DecryptionResult;
+  /** The resulting copy is not pending, and its `baseUpdatedAt` is the server's version. */
+  decryptRemoteRecord: (remoteRecord: RemoteRecord) => DecryptionResult;
+}
+
+const REQUIRED_METADATA_FIELDS = ['id', 'updatedAt', 'deviceId', 'editId'];
+const REQUIRED_FIELDS = {
+  document: REQUIRED_METADATA_FIELDS,
+  voyage: [...REQUIRED_METADATA_FIELDS, 'signOn'],
+  profile: REQUIRED_METADATA_FIELDS,
+};
+
+function hasRequiredFields(type: RecordType, fields: object): fields is AnyRecord {
+  return REQUIRED_FIELDS[type].every((name) => typeof Reflect.get(fields, name) === 'string');
+}
+
+export function createRecordCodec(
+  { uid, dataKey: key }: Pick<VaultSession, 'uid' | 'dataKey'>,
+  random: RandomSource,
+): RecordCodec {
+  function encryptRecord(type: RecordType, record: AnyRecord): RecordCopy {
+    const { baseUpdatedAt, isPending, ...payload } = record;
+    const path = getRecordPath(uid, type, record.id);
+    return { path, type, record, ciphertext: encryptJson(payload, { key, path }, random) };
+  }
+
+  function decryptStoredRecord(
+    path: string,
+    { ciphertext, baseUpdatedAt, isPending }: StoredRecord,
+  ): DecryptionResult {
+    const type = getRecordType(uid, path);
+    if (!type) throw new Error(`Path ${path} is not a record path of user ${uid}`);
+    try {
+      const payload = decryptJson(ciphertext, { key, path }) as object;
+      const record = { ...DEFAULT_CONTENT[type], ...payload, baseUpdatedAt, isPending };
+      if (!hasRequiredFields(type, record)) return { copy: null, failure: 'corrupt' };
+      return { copy: { path, type, ciphertext, record }, failure: null };
+    } catch (error) {
+      if (error instanceof DecryptionError) return { copy: null, failure: error.reason };
+      throw error;
+    }
+  }
+
+  return {
+    encryptRecord,
+    decryptStoredRecord,
+    decryptRemoteRecord: ({ path, ciphertext, updatedAt }) =>
+      decryptStoredRecord(path, { ciphertext, baseUpdatedAt: updatedAt, isPending: false }),
+  };
+}

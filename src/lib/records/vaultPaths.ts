@@ -1,0 +1,44 @@
+import type { RecordType } from './recordTypes';
+
+// A record's path is its Firestore path, its AsyncStorage key and its envelope's associated data.
+
+export const PROFILE_ID = 'profile';
+
+const COLLECTION_NAMES = { document: 'documents', voyage: 'voyages', profile: 'vault' } as const;
+
+export function getCollectionPath(uid: string, type: RecordType): string {
+  return `users/${uid}/${COLLECTION_NAMES[type]}`;
+}
+
+export function getRecordPath(uid: string, type: RecordType, id: string): string {
+  return `${getCollectionPath(uid, type)}/${id}`;
+}
+
+export function getVaultKeyPath(uid: string): string {
+  return `users/${uid}/vault/key`;
+}
+
+export function getCommitLogPath(uid: string, deviceId: string): string {
+  return `users/${uid}/vault/${deviceId}`;
+}
+
+export function getImageDirectory(uid: string): string {
+  return `users/${uid}/images`;
+}
+
+export function getImagePath(uid: string, imageId: string): string {
+  return `${getImageDirectory(uid)}/${imageId}`;
+}
+
+export function splitPath(path: string): { collectionPath: string; id: string } {
+  const separatorIndex = path.lastIndexOf('/');
+  return { collectionPath: path.slice(0, separatorIndex), id: path.slice(separatorIndex + 1) };
+}
+
+/** Returns `null` when `path` is not the path of one of the records of `uid`. */
+export function getRecordType(uid: string, path: string): RecordType | null {
+  const { collectionPath } = splitPath(path);
+  if (collectionPath === getCollectionPath(uid, 'document')) return 'document';
+  if (collectionPath === getCollectionPath(uid, 'voyage')) return 'voyage';
+  return path === getRecordPath(uid, 'profile', PROFILE_ID) ? 'profile' : null;
+}

@@ -1,0 +1,19 @@
+import type { RandomSource } from '../../lib/crypto/RandomSource';
+import type { VaultSession } from '../../lib/records/VaultSession';
+import type { RemoteVault } from '../interfaces/RemoteVault';
+import type { ImageVault } from '../vault/createImageVault';
+import type { LocalVault } from '../vault/createLocalVault';
+
+/** The dependencies and the accumulated state of one sync of the records. */
+export interface SyncContext {
+  vaultSession: VaultSession;
+  localVault: LocalVault;
+  imageVault: ImageVault;
+  remoteVault: RemoteVault;
+  random: RandomSource;
+  /** Aborted when the vault closes. */
+  signal: AbortSignal;
+  /** The paths of the server's copies that failed to decrypt in this sync. */
+  unreadableRemotePaths: Set<string>;
+  onRecordsPulled: (recordCount: number) => void;
+}

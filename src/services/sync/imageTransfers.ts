@@ -1,0 +1,68 @@
+// Sync rule 8: image uploads, downloads and removal. See docs/sync.md.
+import { DecryptionError } from '../../lib/crypto/envelope';
+import type { IsoInstant } from '../../lib/dates/isoDate';
+import { planImageCleanup } from '../../lib/sync/planImageTasks';
+import { IMAGE_REQUEST_TIMEOUT_MS } from '../../lib/sync/syncTiming';
+import type { MediaStore } from '../interfaces/MediaStore';
+import type { ImageVault } from '../vault/createImageVault';
+import { sendRequest } from './sendRequest';
+import type { SyncContext } from './SyncContext';
+
+export interface TransferContext {
+  imageVault: ImageVault;
+  mediaStore: MediaStore;
+  signal: AbortSignal;
+}
+
+export async function uploadImage(
+  { imageVault, mediaStore, signal }: TransferContext,
+  imageId: string,
+) {
+  const envelope = await imageVault.readEnvelope(imageId);
+  if (!envelope) throw new Error(`The file of image ${imageId} is missing`);
+  await sendRequest(signal, () => mediaStore.put(imageId, envelope), IMAGE_REQUEST_TIMEOUT_MS);
+  await imageVault.updateSyncStates([imageId], { isUploaded: true });
+}
+
+/** `absent`: the other device has not uploaded the image yet, or it has been removed. */
+export async function downloadImage(
+  { imageVault, mediaStore, signal }: TransferContext,
+  imageId: string,
+): Promise<'downloaded' | 'absent' | 'unreadable'> {
+  const envelope = await sendRequest(
+    signal,
+    () => mediaStore.get(imageId),
+    IMAGE_REQUEST_TIMEOUT_MS,
+  );
+  if (!envelope) return 'absent';
+  try {
+    await imageVault.decryptImage(imageId, envelope);
+  } catch (error) {
+    if (error instanceof DecryptionError) return 'unreadable';
+    throw error;
+  }
+  // The state is written first, because a file without a state is queued for upload.
+  await imageVault.updateSyncStates([imageId], { isUploaded: true });
+  await imageVault.writeEnvelope(imageId, envelope);
+  return 'downloaded';
+}
+
+/** Must follow a complete pull at `serverTime`, so that the references of all devices are known. */
+export async function removeUnreferencedImages(
+  { localVault, imageVault, signal }: SyncContext,
+  mediaStore: MediaStore | null,
+  serverTime: IsoInstant,
+) {
+  const inventory = await imageVault.getInventory();
+  const plan = planImageCleanup(localVault.listCopies(), inventory, serverTime);
+  // Another device may have removed an image from the MediaStore while it was unreferenced.
+  await imageVault.updateSyncStates(plan.newlyReferencedIds, {
+    unreferencedSince: null,
+    isUploaded: false,
+  });
+  await imageVault.updateSyncStates(plan.newlyUnreferencedIds, { unreferencedSince: serverTime });
+  for (const imageId of plan.expiredIds) {
+    if (mediaStore) await sendRequest(signal, () => mediaStore.remove(imageId));
+    await imageVault.deleteImage(imageId);
+  }
+}

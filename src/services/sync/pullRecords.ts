@@ -1,0 +1,77 @@
+// Sync rules 6 and 7: pull and full pull. See docs/sync.md.
+import { waitForAll } from '../../lib/async/waitForAll';
+import type { IsoInstant } from '../../lib/dates/isoDate';
+import { RECORD_TYPES, type RecordType } from '../../lib/records/recordTypes';
+import { getCollectionPath, getRecordType } from '../../lib/records/vaultPaths';
+import type { RemoteRecord } from '../../lib/sync/remoteRecord';
+import type { RecordQuery } from '../interfaces/RemoteVault';
+import { decryptServerCopy } from './decryptServerCopy';
+import { removePurgedRecords } from './removePurgedRecords';
+import { sendRequest } from './sendRequest';
+import type { SyncContext } from './SyncContext';
+
+const PULL_PAGE_SIZE = 100;
+
+async function savePage(context: SyncContext, remoteRecords: RemoteRecord[]) {
+  const { vaultSession, localVault } = context;
+
+  function isChangedRecord({ path, ciphertext, updatedAt }: RemoteRecord) {
+    // The profile's collection also holds the commit logs.
+    if (getRecordType(vaultSession.uid, path) === null) return false;
+    const localCopy = localVault.getCopy(path);
+    return localCopy?.record.baseUpdatedAt !== updatedAt || localCopy.ciphertext !== ciphertext;
+  }
+
+  const serverCopies = remoteRecords
+    .filter(isChangedRecord)
+    .flatMap((remoteRecord) => decryptServerCopy(context, remoteRecord) ?? []);
+  const { savedCopies } = await localVault.applyChanges(() => ({
+    savedCopies: serverCopies.filter(({ path }) => !localVault.getCopy(path)?.record.isPending),
+  }));
+  context.onRecordsPulled(savedCopies.filter(({ record }) => !record.deleted).length);
+}
+
+async function pullCollection(
+  context: SyncContext,
+  type: RecordType,
+  updatedAfter: IsoInstant | null,
+) {
+  const { vaultSession, remoteVault, signal } = context;
+  const collectionPath = getCollectionPath(vaultSession.uid, type);
+  const pulledPaths: string[] = [];
+  let page: RemoteRecord[] = [];
+  do {
+    const startAfter = page.at(-1) ?? null;
+    const query: RecordQuery = {
+      collectionPath,
+      updatedAfter,
+      startAfter,
+      pageSize: PULL_PAGE_SIZE,
+    };
+    page = await sendRequest(signal, () => remoteVault.listRecords(query));
+    await savePage(context, page);
+    pulledPaths.push(...page.map(({ path }) => path));
+  } while (page.length === PULL_PAGE_SIZE);
+  return pulledPaths;
+}
+
+/** Saves the records written after `updatedAfter`, and resolves to their paths. */
+export async function pullChangedRecords(context: SyncContext, updatedAfter: IsoInstant | null) {
+  const pulls = RECORD_TYPES.map((type) => pullCollection(context, type, updatedAfter));
+  return new Set((await waitForAll(pulls)).flat());
+}
+
+export async function pullAllRecords(context: SyncContext) {
+  const serverPaths = await pullChangedRecords(context, null);
+  const absentCopies = context.localVault
+    .listCopies()
+    .filter(({ path, record }) => !record.isPending && !serverPaths.has(path));
+  await removePurgedRecords(context, absentCopies);
+}
+
+/** Pulls `paths` regardless of the pull cursor. */
+export async function pullRecordsByPath(context: SyncContext, paths: readonly string[]) {
+  if (paths.length === 0) return;
+  const { remoteVault, signal } = context;
+  await savePage(context, await sendRequest(signal, () => remoteVault.getRecords(paths)));
+}

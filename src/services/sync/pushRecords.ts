@@ -1,0 +1,69 @@
+// Sync rule 3: push. See docs/sync.md.
+import { waitForAll } from '../../lib/async/waitForAll';
+import { splitIntoBatches } from '../../lib/collections/splitIntoBatches';
+import type { RecordCopy } from '../../lib/records/recordCodec';
+import { RequestRefusedError } from '../interfaces/RemoteVault';
+import { commitBatch } from './commitBatch';
+import { decryptServerCopy } from './decryptServerCopy';
+import { removePurgedRecords } from './removePurgedRecords';
+import { sendRequest } from './sendRequest';
+import type { SyncContext } from './SyncContext';
+
+const PUSH_BATCH_SIZE = 25;
+
+/** Rule 9: a refused batch is bisected, so that one refused record does not block the others. */
+async function commitAcceptedCopies(
+  context: SyncContext,
+  batch: RecordCopy[],
+): Promise<RecordCopy[]> {
+  try {
+    return await commitBatch(context, batch);
+  } catch (error) {
+    if (!(error instanceof RequestRefusedError)) throw error;
+    if (batch.length === 1) return [];
+    const committedCopies: RecordCopy[] = [];
+    for (const half of splitIntoBatches(batch, Math.ceil(batch.length / 2))) {
+      committedCopies.push(...(await commitAcceptedCopies(context, half)));
+    }
+    return committedCopies;
+  }
+}
+
+function clearPendingFlag(copy: RecordCopy): RecordCopy {
+  return { ...copy, record: { ...copy.record, isPending: false } };
+}
+
+/** Replaces each committed copy with what the server now holds, unless it was edited meanwhile. */
+async function confirmCopies(context: SyncContext, committedCopies: RecordCopy[]) {
+  if (committedCopies.length === 0) return;
+  const { localVault, remoteVault, signal } = context;
+  const paths = committedCopies.map(({ path }) => path);
+  const remoteRecords = await sendRequest(signal, () => remoteVault.getRecords(paths));
+  const remoteRecordsByPath = new Map(remoteRecords.map((record) => [record.path, record]));
+
+  await localVault.applyChanges(() => ({
+    savedCopies: committedCopies.filter(localVault.isCurrentCopy).flatMap((copy) => {
+      const remoteRecord = remoteRecordsByPath.get(copy.path);
+      if (!remoteRecord) return [];
+      return decryptServerCopy(context, remoteRecord) ?? clearPendingFlag(copy);
+    }),
+  }));
+  const absentCopies = committedCopies.filter(({ path }) => !remoteRecordsByPath.has(path));
+  await removePurgedRecords(context, absentCopies);
+}
+
+/** Resolves to the number of `pendingCopies` that were refused or deferred. */
+export async function pushRecords(context: SyncContext, pendingCopies: RecordCopy[]) {
+  let uncommittedCount = 0;
+  let unconfirmedCopies: RecordCopy[] = [];
+  for (const batch of splitIntoBatches(pendingCopies, PUSH_BATCH_SIZE)) {
+    // The previous batch is read back while this one commits, which saves a round trip per batch.
+    [unconfirmedCopies] = await waitForAll([
+      commitAcceptedCopies(context, batch),
+      confirmCopies(context, unconfirmedCopies),
+    ]);
+    uncommittedCount += batch.length - unconfirmedCopies.length;
+  }
+  await confirmCopies(context, unconfirmedCopies);
+  return uncommittedCount;
+}

@@ -1,0 +1,74 @@
+import { createUuid } from '../../lib/crypto/createUuid';
+import { MAX_DOCUMENT_COUNT } from '../../lib/documents/vaultDocument';
+import { UserFacingError } from '../../lib/localization/getErrorMessageKey';
+import type { RecordCopy } from '../../lib/records/recordCodec';
+import { DEFAULT_CONTENT, type AnyRecord } from '../../lib/records/recordTypes';
+import type { VaultSession } from '../../lib/records/VaultSession';
+import { MAX_VOYAGE_COUNT } from '../../lib/seaService/voyage';
+import type { Edit } from '../../lib/sync/edits';
+import type { AppServices } from '../AppServices';
+import type { LocalVault } from './createLocalVault';
+
+// firestore.rules refuses a longer ciphertext.
+const MAX_CIPHERTEXT_LENGTH = 65_536;
+const RECORD_ID_PATTERN = /^[A-Za-z0-9-]{1,64}$/;
+const RECORD_LIMITS = [
+  { type: 'document', maxCount: MAX_DOCUMENT_COUNT, messageKey: 'records.tooManyDocuments' },
+  { type: 'voyage', maxCount: MAX_VOYAGE_COUNT, messageKey: 'records.tooManyVoyages' },
+] as const;
+
+/** Returns a function that saves and queues the result of `planEdits` in one storage write. */
+export function createEditWriter(
+  { clock, random }: Pick<AppServices, 'clock' | 'random'>,
+  { uid, deviceId }: VaultSession,
+  localVault: LocalVault,
+  onEdit: () => void,
+) {
+  function isAddition({ type, id, deleted }: Edit) {
+    const currentRecord = localVault.findRecord(type, id);
+    return !deleted && (!currentRecord || currentRecord.deleted);
+  }
+
+  function assertWithinLimits(edits: readonly Edit[]) {
+    for (const { type, maxCount, messageKey } of RECORD_LIMITS) {
+      const addedCount = edits.filter((edit) => edit.type === type && isAddition(edit)).length;
+      const recordCount = localVault.countLiveRecords(type) + addedCount;
+      if (addedCount > 0 && recordCount > maxCount) {
+        throw new UserFacingError(`${type} count ${recordCount} exceeds ${maxCount}`, messageKey);
+      }
+    }
+  }
+
+  function encryptEdit({ type, id, content, deleted, baseUpdatedAt }: Edit): RecordCopy {
+    if (!RECORD_ID_PATTERN.test(id)) {
+      throw new Error(`Record id ${JSON.stringify(id)} does not match ${RECORD_ID_PATTERN}`);
+    }
+    const copy = localVault.codec.encryptRecord(type, {
+      ...(deleted ? {} : DEFAULT_CONTENT[type]),
+      ...content,
+      id,
+      userId: uid,
+      updatedAt: clock.getCurrentTime().toISOString(),
+      deleted,
+      deviceId,
+      editId: createUuid(random),
+      baseUpdatedAt,
+      isPending: true,
+    });
+    if (copy.ciphertext.length > MAX_CIPHERTEXT_LENGTH) {
+      const message = `Ciphertext length ${copy.ciphertext.length} exceeds ${MAX_CIPHERTEXT_LENGTH}`;
+      throw new UserFacingError(message, 'records.tooLarge');
+    }
+    return copy;
+  }
+
+  return async function saveEdits(planEdits: () => Edit[]): Promise<AnyRecord[]> {
+    const { savedCopies } = await localVault.applyChanges(() => {
+      const edits = planEdits();
+      assertWithinLimits(edits);
+      return { savedCopies: edits.map(encryptEdit) };
+    });
+    onEdit();
+    return savedCopies.map(({ record }) => record);
+  };
+}

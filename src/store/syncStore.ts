@@ -1,0 +1,131 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { IsoInstant } from '../lib/dates/isoDate';
+import type { SyncStatus } from '../lib/sync/SyncStatus';
+import type { Unsubscribe } from '../services/interfaces/device';
+import { createSyncScheduler, type AttemptOutcome } from '../services/sync/createSyncScheduler';
+import { getFailureStatus } from '../services/sync/getFailureStatus';
+import { removeUnreferencedImages } from '../services/sync/imageTransfers';
+import { assertNotAborted, sendRequest } from '../services/sync/sendRequest';
+import type { SyncContext } from '../services/sync/SyncContext';
+import {
+  listUnreadablePaths,
+  syncRecords,
+  type SyncCheckpoint,
+} from '../services/sync/syncRecords';
+import { parseStoredJson } from '../services/vault/parseStoredJson';
+import type { AccountState } from './accountStore';
+import type { ImageState } from './imageStore';
+import type { RecordState } from './recordStore';
+import { subscribeToSyncTriggers } from './subscribeToSyncTriggers';
+import type { VaultContext } from './VaultContext';
+
+export interface SyncState {
+  status: SyncStatus;
+  isSyncing: boolean;
+  /** The server time of the last complete pull. */
+  lastSyncAt: IsoInstant | null;
+  hasCompletedFirstPull: boolean;
+  /** The number of records that the running or last sync received. */
+  pulledRecordCount: number;
+  /** The records whose local copy or server copy cannot be decrypted. */
+  unreadablePaths: readonly string[];
+  loadSyncState: () => Promise<void>;
+  /** Resolves after the records' sync attempt, and never rejects. Images transfer afterwards. */
+  requestSync: () => Promise<void>;
+  /** Syncs now and after each edit, reconnect, foreground and failure. */
+  startAutomaticSync: () => Unsubscribe;
+}
+
+interface SyncDependencies {
+  records: StoreApi<RecordState>;
+  images: StoreApi<ImageState>;
+  account: StoreApi<AccountState>;
+}
+
+export function createSyncStore(
+  { services, appStores, vaultSession }: VaultContext,
+  { records, images, account }: SyncDependencies,
+) {
+  const { keyValueStorage, remoteVault, mediaStore, random } = services;
+  const { localVault } = records.getState();
+  const { imageVault, refreshImageCounts, transferImages, startImageQueue } = images.getState();
+  const storageKey = `users/${vaultSession.uid}/syncCheckpoint`;
+  let checkpoint: SyncCheckpoint | null = null;
+
+  return createStore<SyncState>((set, get) => {
+    function setCheckpoint(newCheckpoint: SyncCheckpoint | null) {
+      checkpoint = newCheckpoint;
+      set({
+        lastSyncAt: checkpoint?.serverTime ?? null,
+        hasCompletedFirstPull: checkpoint !== null,
+        unreadablePaths: listUnreadablePaths(localVault, checkpoint),
+      });
+    }
+
+    async function syncVault(signal: AbortSignal): Promise<SyncStatus> {
+      await refreshImageCounts();
+      if (!appStores.environment.getState().isOnline) return 'offline';
+      set({ isSyncing: true, pulledRecordCount: 0 });
+      const context: SyncContext = {
+        vaultSession,
+        localVault,
+        imageVault,
+        remoteVault,
+        random,
+        signal,
+        unreadableRemotePaths: new Set(),
+        onRecordsPulled: (count) => set({ pulledRecordCount: get().pulledRecordCount + count }),
+      };
+      const { serverTime } = await sendRequest(signal, account.getState().refreshAccount);
+      const result = await syncRecords(context, checkpoint, serverTime);
+      assertNotAborted(signal);
+      await keyValueStorage.setItem(storageKey, JSON.stringify(result.checkpoint));
+      setCheckpoint(result.checkpoint);
+
+      void transferImages();
+      if (result.uncommittedCount > 0) return 'failed';
+      // An unreadable record may refer to any image.
+      if (get().unreadablePaths.length === 0) {
+        await removeUnreferencedImages(context, mediaStore, serverTime);
+      }
+      return 'synced';
+    }
+
+    async function attemptSync(signal: AbortSignal): Promise<AttemptOutcome> {
+      const status = await syncVault(signal).catch(getFailureStatus);
+      set({
+        status: signal.aborted ? 'idle' : status,
+        isSyncing: false,
+        unreadablePaths: listUnreadablePaths(localVault, checkpoint),
+      });
+      return status === 'synced' || status === 'offline' ? 'complete' : 'retry';
+    }
+
+    const scheduler = createSyncScheduler(attemptSync, random);
+
+    return {
+      status: 'idle',
+      isSyncing: false,
+      lastSyncAt: null,
+      hasCompletedFirstPull: false,
+      pulledRecordCount: 0,
+      unreadablePaths: [],
+      requestSync: scheduler.requestRun,
+
+      loadSyncState: async () => {
+        setCheckpoint(parseStoredJson<SyncCheckpoint>(await keyValueStorage.getItem(storageKey)));
+      },
+
+      startAutomaticSync: () => {
+        const stopFunctions = [
+          scheduler.startScheduler(),
+          startImageQueue(),
+          ...subscribeToSyncTriggers({ ...appStores, records }, () => void scheduler.requestRun()),
+        ];
+        void scheduler.requestRun();
+        return () => stopFunctions.forEach((stopFunction) => stopFunction());
+      },
+    };
+  });
+}
