@@ -1,0 +1,9 @@
+import { onCall } from 'firebase-functions/https';
+
+import type { GetAccountResponse } from '../../../src/lib/callables/callables';
+import { requireAccount } from '../callable/requireAccount';
+
+export const getAccount = onCall<unknown>(async (request): Promise<GetAccountResponse> => {
+  const { account } = await requireAccount(request);
+  return { ...account, serverTime: new Date().toISOString() };
+});

@@ -1,0 +1,5 @@
+export { deleteAccount } from './account/deleteAccount';
+export { getAccount } from './account/getAccount';
+export { purgeExpiredData } from './purge/purgeExpiredData';
+export { requestSignInCode } from './signIn/requestSignInCode';
+export { verifySignInCode } from './signIn/verifySignInCode';

@@ -1,0 +1,25 @@
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
+
+import type { RateLimit } from '../callable/rateLimit';
+
+export const MAX_ATTEMPTS_PER_CODE = 5;
+
+export const FAILURES_PER_EMAIL: RateLimit = {
+  name: 'signInFailuresPerEmail',
+  maxCount: 10,
+  windowMs: millisecondsInDay,
+};
+
+/** A successful sign-in resets this counter. */
+export const SENDS_PER_EMAIL: RateLimit = {
+  name: 'signInSendsPerEmail',
+  maxCount: 5,
+  windowMs: millisecondsInHour,
+};
+
+/** A ship's whole crew shares one IP address. */
+export const SENDS_PER_IP_ADDRESS: RateLimit = {
+  name: 'signInSendsPerIpAddress',
+  maxCount: 100,
+  windowMs: millisecondsInHour,
+};
