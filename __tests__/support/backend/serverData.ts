@@ -1,0 +1,52 @@
+import { initializeApp } from 'firebase/app';
+import {
+  collection,
+  connectFirestoreEmulator,
+  deleteDoc,
+  doc,
+  getDoc,
+  getDocs,
+  getFirestore,
+  setDoc,
+} from 'firebase/firestore/lite';
+import { randomUUID } from 'node:crypto';
+
+import { getBackendPorts, LOOPBACK_HOST, PROJECT_ID } from '../../../dev/backend/backendAddresses';
+import { MILLISECONDS_PER_DAY } from '../../../src/lib/dates/isoDate';
+
+// The emulator applies no security rules to the token `owner`.
+const firestore = getFirestore(initializeApp({ projectId: PROJECT_ID }, randomUUID()));
+connectFirestoreEmulator(firestore, LOOPBACK_HOST, getBackendPorts().firestore, {
+  mockUserToken: 'owner',
+});
+
+/** Resolves to `undefined` when the document does not exist. */
+export async function readServerDocument(documentPath) {
+  return (await getDoc(doc(firestore, documentPath))).data();
+}
+
+export async function listServerDocuments(collectionPath) {
+  const snapshot = await getDocs(collection(firestore, collectionPath));
+  return snapshot.docs.map((document) => document.data());
+}
+
+/** Creates the document or merges `fields` into it. A `Date` is stored as a Timestamp. */
+export function writeServerDocument(documentPath, fields) {
+  return setDoc(doc(firestore, documentPath), fields, { merge: true });
+}
+
+export function deleteServerDocument(documentPath) {
+  return deleteDoc(doc(firestore, documentPath));
+}
+
+export function getTimeDaysAgo(dayCount) {
+  return new Date(Date.now() - dayCount * MILLISECONDS_PER_DAY);
+}
+
+export function setTrialStart(uid, trialStart) {
+  return writeServerDocument(`users/${uid}`, { trialStart: new Date(trialStart) });
+}
+
+export function expireTrial(uid) {
+  return setTrialStart(uid, getTimeDaysAgo(15));
+}
