@@ -1,6 +1,8 @@
-import { useMemo } from 'react';
+import { useContext, useEffect, useMemo, useRef } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useToast } from 'react-native-toast-notifications';
+
+import { ConcealmentContext } from './ConcealmentContext';
 
 interface Toasts {
   showSuccess: (message: string) => void;
@@ -9,10 +11,17 @@ interface Toasts {
 
 export function useToasts(): Toasts {
   const toast = useToast();
+  const isConcealed = useContext(ConcealmentContext);
+  // A ref, because an action that began before the lock engaged can finish behind it.
+  const isConcealedRef = useRef(isConcealed);
+  useEffect(() => {
+    isConcealedRef.current = isConcealed;
+  }, [isConcealed]);
+
   return useMemo(() => {
     function showToast(message: string, type: 'success' | 'danger') {
       toast.show(message, { type });
-      AccessibilityInfo.announceForAccessibility(message);
+      if (!isConcealedRef.current) AccessibilityInfo.announceForAccessibility(message);
     }
     return {
       showSuccess: (message) => showToast(message, 'success'),
