@@ -1,12 +1,9 @@
 // The durations of sync rules 6 to 9. Every instant here is server time. See docs/sync.md.
-import type { RandomSource } from '../crypto/RandomSource';
 import { MILLISECONDS_PER_DAY, type IsoInstant } from '../dates/isoDate';
 
 const PULL_OVERLAP_MS = 5 * 60_000;
 const MAX_INCREMENTAL_PULL_AGE_MS = 14 * MILLISECONDS_PER_DAY;
 const RETENTION_MS = 30 * MILLISECONDS_PER_DAY;
-const INITIAL_RETRY_DELAY_MS = 4000;
-const MAX_RETRY_DELAY_MS = 5 * 60_000;
 
 export const RECORD_REQUEST_TIMEOUT_MS = 60_000;
 /** Allows for a 6 MB file at 256 kbit/s. */
@@ -28,11 +25,4 @@ export function isFullPullRequired(lastPull: IsoInstant | null, serverTime: IsoI
 /** Tombstones and unreferenced images that are older than the result are removed. */
 export function getRetentionCutoff(serverTime: IsoInstant): IsoInstant {
   return subtractDuration(serverTime, RETENTION_MS);
-}
-
-/** Returns between 50% and 100% of a delay that doubles with `failureCount`, up to a maximum. */
-export function getRetryDelayMs(failureCount: number, random: RandomSource): number {
-  const delayMs = Math.min(INITIAL_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS);
-  const [randomByte = 0] = random.getRandomBytes(1);
-  return Math.round((delayMs * (1 + randomByte / 255)) / 2);
 }

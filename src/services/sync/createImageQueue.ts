@@ -40,10 +40,11 @@ export function createImageQueue(options: ImageQueueOptions): ImageQueue {
   const failedDownloads = new Map<string, 'absent' | 'unreadable'>();
 
   function publishCounts() {
+    const unavailableImageCount = mediaStore ? failedDownloads.size : downloadIds.size;
     options.onCountsChange({
       pendingUploadCount: uploadIds.size,
-      pendingDownloadCount: downloadIds.size - failedDownloads.size,
-      unavailableImageCount: failedDownloads.size,
+      pendingDownloadCount: downloadIds.size - unavailableImageCount,
+      unavailableImageCount,
     });
   }
 

@@ -1,7 +1,7 @@
 // Sync rules 2 and 9: one run at a time, and retries with backoff. See docs/sync.md.
+import { calculateBackoffDelayMs } from '../../lib/async/calculateBackoffDelayMs';
 import { createSerialQueue } from '../../lib/async/createSerialQueue';
 import type { RandomSource } from '../../lib/crypto/RandomSource';
-import { getRetryDelayMs } from '../../lib/sync/syncTiming';
 import type { Unsubscribe } from '../interfaces/device';
 
 export type AttemptOutcome = 'complete' | 'retry';
@@ -32,7 +32,10 @@ export function createSyncScheduler(
     const outcome = await runAttempt(signal).catch(() => 'retry');
     failureCount = outcome === 'retry' ? failureCount + 1 : 0;
     if (outcome === 'retry' && isRetryEnabled) {
-      retryTimer = setTimeout(() => void requestRun(), getRetryDelayMs(failureCount, random));
+      retryTimer = setTimeout(
+        () => void requestRun(),
+        calculateBackoffDelayMs(failureCount, random),
+      );
     }
   }
 

@@ -68,7 +68,7 @@ export function createEditWriter(
       assertWithinLimits(edits);
       return { savedCopies: edits.map(encryptEdit) };
     });
-    onEdit();
+    if (savedCopies.length > 0) onEdit();
     return savedCopies.map(({ record }) => record);
   };
 }

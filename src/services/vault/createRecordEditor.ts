@@ -1,5 +1,5 @@
 import { createUuid } from '../../lib/crypto/createUuid';
-import type { DocumentContent } from '../../lib/documents/vaultDocument';
+import type { DocumentContent, VaultDocument } from '../../lib/documents/vaultDocument';
 import type { ProfileContent } from '../../lib/profile/profile';
 import { getContent } from '../../lib/records/recordContent';
 import type {
@@ -37,6 +37,11 @@ export interface RecordEditor {
     openedRecord: RecordOfType<Type>,
     changes: Partial<ContentByType[Type]>,
   ) => Promise<RecordOfType<Type>>;
+  /** Updates the current copy atomically. Saves nothing if it is deleted or the changes are `null`. */
+  updateCurrentDocument: (
+    documentId: string,
+    getChanges: (document: VaultDocument) => Partial<DocumentContent> | null,
+  ) => Promise<void>;
   deleteRecord: (type: ListRecordType, openedRecord: RecordOfType<ListRecordType>) => Promise<void>;
   /** Applies `changes` to the current profile. */
   updateProfile: (changes: Partial<ProfileContent>) => Promise<void>;
@@ -95,6 +100,15 @@ export function createRecordEditor(
         planUpdate(getTarget(type, openedRecord), changes, deviceId),
       ]);
       return record as RecordOfType<typeof type>;
+    },
+
+    updateCurrentDocument: async (documentId, getChanges) => {
+      await saveEdits(() => {
+        const record = localVault.findRecord('document', documentId);
+        if (!record || record.deleted) return [];
+        const changes = getChanges(record as VaultDocument);
+        return changes ? [planUpdate(getTarget('document', record), changes, deviceId)] : [];
+      });
     },
 
     deleteRecord: async (type, openedRecord) => {

@@ -1,0 +1,26 @@
+import { base64 } from '@scure/base';
+import { httpsCallable, type Functions } from 'firebase/functions';
+
+import { IMAGE_REQUEST_TIMEOUT_MS } from '../src/lib/sync/syncTiming';
+import type { MediaStore } from '../src/services/interfaces/MediaStore';
+import type { MediaRequest, MediaResponse } from './functions/accessFakeMedia';
+
+/** Keeps the signed-in user's files on the development computer, through a dev-only function. */
+export function createFakeMediaStore(functions: Functions): MediaStore {
+  const accessMedia = httpsCallable<MediaRequest, MediaResponse>(functions, 'accessFakeMedia', {
+    timeout: IMAGE_REQUEST_TIMEOUT_MS,
+  });
+
+  return {
+    put: async (id, bytes) => {
+      await accessMedia({ operation: 'put', id, contentBase64: base64.encode(bytes) });
+    },
+    get: async (id) => {
+      const { contentBase64 } = (await accessMedia({ operation: 'get', id })).data;
+      return contentBase64 === undefined ? null : base64.decode(contentBase64);
+    },
+    remove: async (id) => {
+      await accessMedia({ operation: 'remove', id });
+    },
+  };
+}
