@@ -12,6 +12,8 @@ import { useIsNarrowLayout } from './useIsNarrowLayout';
 export interface RowContent {
   title: string;
   subtitle?: string;
+  /** A highlighted line below the subtitle. */
+  warning?: string;
   icon?: IconName;
   iconTone?: Tone;
 }
@@ -28,6 +30,7 @@ interface ListRowProps
 export function ListRow({
   title,
   subtitle,
+  warning,
   icon,
   iconTone,
   badge,
@@ -45,6 +48,11 @@ export function ListRow({
         {subtitle ? (
           <AppText variant="caption" color="muted">
             {subtitle}
+          </AppText>
+        ) : null}
+        {warning ? (
+          <AppText variant="badge" color="warning">
+            {warning}
           </AppText>
         ) : null}
         {isNarrowLayout && badge && <View style={styles.stackedBadge}>{badge}</View>}
