@@ -13,6 +13,7 @@ interface DocumentRowProps {
   document: VaultDocument;
   /** Defaults to the number, the expiry date and the state of an unreviewed scan. */
   subtitle?: string;
+  warning?: string;
   /** When `false`, a chevron replaces the status. */
   hasStatus?: boolean;
 }
@@ -21,6 +22,7 @@ interface DocumentRowProps {
 export const DocumentRow = memo(function DocumentRow({
   document,
   subtitle,
+  warning,
   hasStatus = true,
 }: DocumentRowProps) {
   const { t, formatDate } = useTranslator();
@@ -38,6 +40,7 @@ export const DocumentRow = memo(function DocumentRow({
           extractionState !== 'none' && t(`documents.extractionState.${extractionState}`),
         ])
       }
+      warning={warning}
       badge={hasStatus && <DocumentStatusPill document={document} />}
       onPress={() => navigation.navigate('DocumentDetail', { documentId: document.id })}
     />

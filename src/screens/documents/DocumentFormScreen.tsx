@@ -1,3 +1,48 @@
-export function DocumentFormScreen() {
-  return null;
+import { useLayoutEffect, useState } from 'react';
+
+import { DocumentForm } from '../../features/documentForm/DocumentForm';
+import { MissingDocumentContent } from '../../features/documents/MissingDocumentContent';
+import { LockedFeatureContent } from '../../features/subscription/LockedFeatureContent';
+import { useDocument } from '../../hooks/useDocument';
+import { useArePaidFeaturesLocked } from '../../hooks/useEntitlement';
+import { useVaultStore } from '../../hooks/useVaultStore';
+import { useTranslator } from '../../i18n/TranslatorContext';
+import { createBlankDocument } from '../../lib/documents/createBlankDocument';
+import type { VaultDocument } from '../../lib/documents/vaultDocument';
+import type { TranslationKey } from '../../lib/localization/messages';
+import type { ScreenProps } from '../../navigation/routeParams';
+import { ScreenLayout } from '../../ui/ScreenLayout';
+
+function getTitleKey(document: VaultDocument | undefined): TranslationKey {
+  if (!document) return 'documentForm.newTitle';
+  return document.extractionState === 'none'
+    ? 'documentForm.editTitle'
+    : 'screenTitles.documentForm';
+}
+
+export function DocumentFormScreen({ navigation, route: { params } }: ScreenProps<'DocumentForm'>) {
+  const { t } = useTranslator();
+  const profile = useVaultStore('records', (state) => state.profile);
+  const predecessor = useDocument(params?.predecessorId);
+  const currentDocument = useDocument(params?.documentId);
+  // Typed values survive a deletion on another device and the end of the trial.
+  const [openedDocument] = useState(currentDocument);
+  const [wasLockedOnOpen] = useState(useArePaidFeaturesLocked());
+
+  const title = t(getTitleKey(openedDocument));
+  useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
+
+  if (openedDocument) {
+    // The scan and its result are the current ones; a conflict is detected against the opened copy.
+    const { baseUpdatedAt } = openedDocument;
+    return <DocumentForm document={{ ...(currentDocument ?? openedDocument), baseUpdatedAt }} />;
+  }
+  if (params?.documentId) return <MissingDocumentContent />;
+  if (!wasLockedOnOpen)
+    return <DocumentForm document={createBlankDocument(profile, predecessor)} />;
+  return (
+    <ScreenLayout>
+      <LockedFeatureContent feature="newRecords" />
+    </ScreenLayout>
+  );
 }

@@ -1,3 +1,54 @@
+import { View } from 'react-native';
+
+import { AlertPermissionBanner } from '../../features/alerts/AlertPermissionBanner';
+import { SyncStatusLine } from '../../features/backup/SyncStatusLine';
+import { EmptyVaultContent } from '../../features/documents/EmptyVaultContent';
+import { ExpiringNextSection } from '../../features/home/ExpiringNextSection';
+import { PendingScansBanner } from '../../features/home/PendingScansBanner';
+import { ContractCountdownCard } from '../../features/seaService/ContractCountdownCard';
+import { SeaTimeCard } from '../../features/seaService/SeaTimeCard';
+import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useSyncRefreshControl } from '../../hooks/useSyncRefreshControl';
+import { useVaultStore } from '../../hooks/useVaultStore';
+import { useTranslator } from '../../i18n/TranslatorContext';
+import { isCurrentDocument } from '../../lib/documents/documentStatus';
+import { Button } from '../../ui/Button';
+import { Columns } from '../../ui/Columns';
+import { ScreenHeading } from '../../ui/ScreenHeading';
+import { ScreenLayout } from '../../ui/ScreenLayout';
+
 export function HomeScreen() {
-  return null;
+  const { t } = useTranslator();
+  const navigation = useRootNavigation();
+  const refreshControl = useSyncRefreshControl();
+  const hasDocuments = useVaultStore('records', (state) => state.documents.some(isCurrentDocument));
+  const hasVoyages = useVaultStore('records', (state) => state.voyages.length > 0);
+
+  return (
+    <ScreenLayout refreshControl={refreshControl}>
+      <View>
+        <ScreenHeading title={t('tabs.home')} />
+        <SyncStatusLine />
+      </View>
+      <AlertPermissionBanner />
+      <PendingScansBanner />
+      <ContractCountdownCard />
+      {(hasDocuments || hasVoyages) && (
+        <Columns>
+          <SeaTimeCard />
+        </Columns>
+      )}
+      {hasDocuments ? (
+        <ExpiringNextSection />
+      ) : (
+        <EmptyVaultContent>
+          <Button
+            label={t('home.logVoyage')}
+            variant="secondary"
+            onPress={() => navigation.navigate('VoyageForm')}
+          />
+        </EmptyVaultContent>
+      )}
+    </ScreenLayout>
+  );
 }

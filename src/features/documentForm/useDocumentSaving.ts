@@ -1,0 +1,45 @@
+import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useServices } from '../../hooks/useServices';
+import { useVaultStores } from '../../hooks/useVaultStore';
+import { useTranslator } from '../../i18n/TranslatorContext';
+import type { DocumentFields } from '../../lib/documents/documentFields';
+import { isConfirmedDocument } from '../../lib/documents/documentStatus';
+import type { DocumentContent, VaultDocument } from '../../lib/documents/vaultDocument';
+import { saveDocumentFields } from '../../store/documents/saveDocumentFields';
+import { useToasts } from '../../ui/useToasts';
+import { useArchiving } from '../documents/useArchiving';
+
+/** Returns a function that saves the form and opens the saved document. */
+export function useDocumentSaving(document: VaultDocument | DocumentContent) {
+  const { t } = useTranslator();
+  const { logger } = useServices();
+  const { showSuccess, showError } = useToasts();
+  const navigation = useRootNavigation();
+  const stores = useVaultStores();
+  const setArchived = useArchiving();
+
+  /** Does not reject: the renewal is already saved, and a second submission would duplicate it. */
+  async function archivePredecessor(predecessorId: string) {
+    try {
+      await setArchived(predecessorId, true);
+      showSuccess(t('documentForm.renewed'));
+    } catch (error) {
+      logger.logError(`Archiving predecessor ${predecessorId} failed`, error);
+      showError(t('documentForm.archiveFailed'));
+    }
+  }
+
+  return async (fields: DocumentFields) => {
+    const savedDocument =
+      'id' in document
+        ? await saveDocumentFields(stores, document, fields)
+        : await stores.records.getState().createRecord('document', { ...document, ...fields });
+
+    if (document.predecessorId !== null && !isConfirmedDocument(document)) {
+      await archivePredecessor(document.predecessorId);
+    } else {
+      showSuccess(t('documentForm.saved'));
+    }
+    navigation.popTo('DocumentDetail', { documentId: savedDocument.id });
+  };
+}

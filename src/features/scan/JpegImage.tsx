@@ -1,0 +1,29 @@
+import { base64 } from '@scure/base';
+import { Image } from 'expo-image';
+import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+
+export interface JpegImageProps {
+  bytes: Uint8Array;
+  /** `cover` shows the top of the page, where its title is. */
+  contentFit: 'cover' | 'contain';
+}
+
+/** Fills its parent. The image is decoded from memory and is never written to a cache. */
+export function JpegImage({ bytes, contentFit }: JpegImageProps) {
+  const source = useMemo(
+    () => ({ uri: `data:image/jpeg;base64,${base64.encode(bytes)}` }),
+    [bytes],
+  );
+  return (
+    <Image
+      source={source}
+      cachePolicy="none"
+      contentFit={contentFit}
+      contentPosition={contentFit === 'cover' ? 'top' : 'center'}
+      // A zoomed page needs its full resolution.
+      allowDownscaling={contentFit === 'cover'}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}

@@ -1,0 +1,86 @@
+import { boolean, number, object, string, type ObjectSchema } from 'yup';
+
+import {
+  createOptionalTextSchema,
+  createRequiredTextSchema,
+  optionalDateSchema,
+} from '../validation/fieldSchemas';
+import { encodeValidationMessage } from '../validation/validationMessage';
+import {
+  DOCUMENT_CATEGORIES,
+  MAX_ALERT_WINDOW_DAYS,
+  MAX_ISSUER_LENGTH,
+  MAX_NAME_LENGTH,
+  MAX_NUMBER_LENGTH,
+  MIN_ALERT_WINDOW_DAYS,
+  type DocumentCategory,
+  type DocumentFields,
+} from './documentFields';
+
+export interface DocumentFormValues extends Omit<DocumentFields, 'category' | 'alertWindowDays'> {
+  /** `null` until the user or the scan supplies one. It is saved as `other`. */
+  category: DocumentCategory | null;
+  /** `null` follows the default of `category`. */
+  alertWindowDays: number | null;
+}
+
+type DefaultWindowDays = Record<DocumentCategory, number>;
+
+export const alertWindowDaysSchema = number()
+  .required()
+  .integer()
+  .min(MIN_ALERT_WINDOW_DAYS)
+  .max(MAX_ALERT_WINDOW_DAYS);
+
+const expiryDateSchema = optionalDateSchema
+  .required(encodeValidationMessage('documentForm.expiryRequired'))
+  .test({
+    name: 'notBeforeIssueDate',
+    message: encodeValidationMessage('documentForm.expiryBeforeIssue'),
+    skipAbsent: true,
+    test: (expiryDate, context) => {
+      const { issueDate } = context.parent as DocumentFormValues;
+      return issueDate === null || issueDate <= expiryDate;
+    },
+  });
+
+export const documentFormSchema: ObjectSchema<DocumentFormValues> = object({
+  name: createRequiredTextSchema(MAX_NAME_LENGTH),
+  category: string().oneOf(DOCUMENT_CATEGORIES).nullable().default(null),
+  number: createOptionalTextSchema(MAX_NUMBER_LENGTH),
+  issuer: createOptionalTextSchema(MAX_ISSUER_LENGTH),
+  issueDate: optionalDateSchema,
+  expiryDate: optionalDateSchema.when('noExpiry', { is: false, then: () => expiryDateSchema }),
+  noExpiry: boolean().required(),
+  alertWindowDays: alertWindowDaysSchema.nullable(),
+});
+
+export function toFormValues(
+  document: DocumentFields,
+  defaultWindowDays: DefaultWindowDays,
+): DocumentFormValues {
+  const { name, category, issuer, issueDate, expiryDate, noExpiry, alertWindowDays } = document;
+  return {
+    name,
+    category: name === '' ? null : category,
+    number: document.number,
+    issuer,
+    issueDate,
+    expiryDate,
+    noExpiry,
+    alertWindowDays: alertWindowDays === defaultWindowDays[category] ? null : alertWindowDays,
+  };
+}
+
+export function toDocumentFields(
+  values: DocumentFormValues,
+  defaultWindowDays: DefaultWindowDays,
+): DocumentFields {
+  const category = values.category ?? 'other';
+  return {
+    ...values,
+    category,
+    expiryDate: values.noExpiry ? null : values.expiryDate,
+    alertWindowDays: values.alertWindowDays ?? defaultWindowDays[category],
+  };
+}

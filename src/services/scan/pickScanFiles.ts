@@ -1,0 +1,38 @@
+import { MAX_EXTRACTION_BYTE_COUNT } from '../../lib/callables/extractDocument';
+import { UserFacingError } from '../../lib/localization/getErrorMessageKey';
+import type { FilePicker } from '../interfaces/fileExchange';
+
+const PDF_SIGNATURE = '%PDF-';
+// PDF readers accept the signature anywhere in this many leading bytes.
+const PDF_HEADER_BYTE_COUNT = 1024;
+
+export async function pickGalleryPages(
+  filePicker: FilePicker,
+  maxCount: number,
+): Promise<Uint8Array[]> {
+  try {
+    return await filePicker.pickImages(maxCount);
+  } catch (cause) {
+    throw new UserFacingError('pickImages failed', 'scan.photoUnreadable', { cause });
+  }
+}
+
+/** Resolves to `null` on cancellation. */
+export async function pickPdf(filePicker: FilePicker): Promise<Uint8Array | null> {
+  const file = await filePicker.pickFile('pdf');
+  if (!file) return null;
+  try {
+    if (file.byteCount > MAX_EXTRACTION_BYTE_COUNT) {
+      const message = `byteCount ${file.byteCount} exceeds ${MAX_EXTRACTION_BYTE_COUNT}`;
+      throw new UserFacingError(message, 'scan.pdfTooLarge');
+    }
+    const bytes = await file.readBytes(0, file.byteCount);
+    const header = String.fromCharCode(...bytes.subarray(0, PDF_HEADER_BYTE_COUNT));
+    if (!header.includes(PDF_SIGNATURE)) {
+      throw new UserFacingError(`File has no ${PDF_SIGNATURE} signature`, 'scan.notPdf');
+    }
+    return bytes;
+  } finally {
+    await file.deleteCopy();
+  }
+}
