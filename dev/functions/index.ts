@@ -1,2 +1,2 @@
 // Functions that back the fakes. They run only in the emulator and are never deployed.
-export {};
+export { accessFakeMedia } from './accessFakeMedia';
