@@ -7,8 +7,8 @@ export interface AccountState {
   /** The last `getAccount` response, cached for offline use; `null` before the first. */
   account: GetAccountResponse | null;
   loadAccount: () => Promise<void>;
-  /** Calls `getAccount` and caches its response. */
-  refreshAccount: () => Promise<GetAccountResponse>;
+  /** Calls `getAccount` and caches its response, unless `signal` was aborted meanwhile. */
+  refreshAccount: (signal?: AbortSignal) => Promise<GetAccountResponse>;
 }
 
 export function createAccountStore({ services, vaultSession }: VaultContext) {
@@ -22,8 +22,9 @@ export function createAccountStore({ services, vaultSession }: VaultContext) {
       if (storedJson !== null) set({ account: JSON.parse(storedJson) as GetAccountResponse });
     },
 
-    refreshAccount: async () => {
+    refreshAccount: async (signal) => {
       const account = await services.cloudFunctions.callFunction('getAccount', {});
+      if (signal?.aborted) return account;
       await services.keyValueStorage.setItem(storageKey, JSON.stringify(account));
       set({ account });
       return account;

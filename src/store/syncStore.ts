@@ -50,6 +50,7 @@ export function createSyncStore(
   const { keyValueStorage, remoteVault, mediaStore, random } = services;
   const { localVault } = records.getState();
   const { imageVault, refreshImageCounts, transferImages, startImageQueue } = images.getState();
+  const { refreshAccount } = account.getState();
   const storageKey = `users/${vaultSession.uid}/syncCheckpoint`;
   let checkpoint: SyncCheckpoint | null = null;
 
@@ -77,7 +78,7 @@ export function createSyncStore(
         unreadableRemotePaths: new Set(),
         onRecordsPulled: (count) => set({ pulledRecordCount: get().pulledRecordCount + count }),
       };
-      const { serverTime } = await sendRequest(signal, account.getState().refreshAccount);
+      const { serverTime } = await sendRequest(signal, () => refreshAccount(signal));
       const result = await syncRecords(context, checkpoint, serverTime);
       assertNotAborted(signal);
       await keyValueStorage.setItem(storageKey, JSON.stringify(result.checkpoint));
