@@ -1,0 +1,8 @@
+/* global __dirname */
+const { getDefaultConfig } = require('expo/metro-config');
+const path = require('node:path');
+
+const config = getDefaultConfig(__dirname);
+config.watchFolders = [path.resolve(__dirname, '..')];
+
+module.exports = config;
