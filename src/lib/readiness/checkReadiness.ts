@@ -2,6 +2,7 @@ import { compareDates } from '../dates/isoDate';
 import { isConfirmedDocument } from '../documents/documentStatus';
 import type { RequirementOverrides } from '../profile/profile';
 import { classifyDocuments } from './classifyDocuments';
+import { resolveDocumentLinks } from './documentLinks';
 import { createDocumentItem, listAdditionalItems } from './listAdditionalItems';
 import { matchRequirements } from './matchRequirements';
 import {
@@ -52,7 +53,11 @@ export function checkReadiness<Document extends ReadinessDocument>(
 
   const currentDocuments = documents.filter((document) => !document.archivedAt);
   const classifiedDocuments = classifyDocuments(currentDocuments.filter(isConfirmedDocument));
-  const input = { documents, classifiedDocuments, contract, linkedDocumentIds };
+  const input = {
+    classifiedDocuments,
+    contract,
+    linkedDocumentIds: resolveDocumentLinks(documents, linkedDocumentIds),
+  };
   const matches = matchRequirements(input);
 
   const items = [

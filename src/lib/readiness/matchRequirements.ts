@@ -1,7 +1,6 @@
 import { addMonthsToDate } from '../dates/dateArithmetic';
-import type { RequirementOverrides } from '../profile/profile';
 import type { ClassifiedDocument } from './classifyDocuments';
-import { findLinkedDocument } from './findLinkedDocument';
+import type { DocumentLinks } from './documentLinks';
 import {
   getValidityStatus,
   type ReadinessContract,
@@ -16,12 +15,11 @@ import {
 } from './requirements';
 
 export interface MatchInput<Document> {
-  /** Includes archived documents, through which a link reaches a renewal. */
-  documents: readonly Document[];
   /** The current, reviewed documents, best first. */
   classifiedDocuments: readonly ClassifiedDocument<Document>[];
   contract: ReadinessContract;
-  linkedDocumentIds: RequirementOverrides['linkedDocumentIds'];
+  /** Each link refers to one of `classifiedDocuments`. */
+  linkedDocumentIds: DocumentLinks;
 }
 
 export interface RequirementMatch<Document> {
@@ -39,7 +37,7 @@ function isApplicable(requirement: Requirement, contract: ReadinessContract): bo
 
 function matchRequirement<Document extends ReadinessDocument>(
   requirement: Requirement,
-  { documents, classifiedDocuments, contract, linkedDocumentIds }: MatchInput<Document>,
+  { classifiedDocuments, contract, linkedDocumentIds }: MatchInput<Document>,
 ): RequirementMatch<Document> {
   const { catalogueIds, isFlagSpecific, marginMonths = DEFAULT_MARGIN_MONTHS } = requirement;
   // An override that was made for one flag must not apply to another.
@@ -50,7 +48,9 @@ function matchRequirement<Document extends ReadinessDocument>(
     .map(({ document }) => document);
 
   const linkedDocumentId = linkedDocumentIds[id];
-  const linkedDocument = linkedDocumentId ? findLinkedDocument(documents, linkedDocumentId) : null;
+  const linkedDocument = linkedDocumentId
+    ? classifiedDocuments.find(({ document }) => document.id === linkedDocumentId)?.document
+    : null;
   const document = linkedDocument ?? candidates[0] ?? null;
   const marginEnd = addMonthsToDate(contract.signOff, marginMonths);
   const status = document ? getValidityStatus(document, contract, marginEnd) : 'missing';
@@ -72,7 +72,7 @@ function matchBasicTraining<Document extends ReadinessDocument>(
   const hasSeparateParts = allCandidates.size > equivalentDocuments.length;
   // An undated combined certificate does not supersede the dated refreshers of its parts.
   const isCoveredByDate = item.status === 'covered' && !item.document?.noExpiry;
-  const isLinked = item.document !== null && item.id in input.linkedDocumentIds;
+  const isLinked = item.id in input.linkedDocumentIds;
 
   if (hasSeparateParts && !isCoveredByDate && !isLinked) return partMatches;
   return [{ item, equivalentDocuments: [...allCandidates] }];

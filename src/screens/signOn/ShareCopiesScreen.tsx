@@ -1,3 +1,51 @@
-export function ShareCopiesScreen() {
-  return null;
+import { useMemo } from 'react';
+
+import { EmptyVaultContent } from '../../features/documents/EmptyVaultContent';
+import { ShareCopiesForm } from '../../features/sharing/ShareCopiesForm';
+import { useImageSizes } from '../../features/sharing/useImageSizes';
+import { useVaultStore } from '../../hooks/useVaultStore';
+import { useTranslator } from '../../i18n/TranslatorContext';
+import { isCurrentDocument } from '../../lib/documents/documentStatus';
+import type { ScreenProps } from '../../navigation/routeParams';
+import { Banner } from '../../ui/Banner';
+import { LoadingIndicator } from '../../ui/LoadingIndicator';
+import { ScreenLayout } from '../../ui/ScreenLayout';
+
+export function ShareCopiesScreen({ route }: ScreenProps<'ShareCopies'>) {
+  const { t } = useTranslator();
+  const allDocuments = useVaultStore('records', (state) => state.documents);
+  const { imageSizes, hasFailed, retryRead } = useImageSizes();
+  const initialIds = useMemo(() => new Set(route.params.documentIds), [route.params]);
+  const documents = useMemo(
+    () =>
+      allDocuments.filter((document) => isCurrentDocument(document) || initialIds.has(document.id)),
+    [allDocuments, initialIds],
+  );
+
+  if (documents.length === 0) {
+    return (
+      <ScreenLayout>
+        <EmptyVaultContent />
+      </ScreenLayout>
+    );
+  }
+  if (hasFailed || !imageSizes) {
+    const retryAction = { label: t('common.retry'), onPress: retryRead };
+    return (
+      <ScreenLayout>
+        {hasFailed ? (
+          <Banner tone="danger" icon="error" message={t('errors.generic')} action={retryAction} />
+        ) : (
+          <LoadingIndicator />
+        )}
+      </ScreenLayout>
+    );
+  }
+  return (
+    <ShareCopiesForm
+      documents={documents}
+      initialDocumentIds={initialIds}
+      imageSizes={imageSizes}
+    />
+  );
 }

@@ -1,0 +1,54 @@
+import { StyleSheet } from 'react-native';
+
+import { useCurrentDate } from '../../hooks/useCurrentDate';
+import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useTranslator } from '../../i18n/TranslatorContext';
+import type { PlannedContract } from '../../lib/profile/profile';
+import { getUpcomingContract } from '../../lib/readiness/plannedContract';
+import { SPACING } from '../../theme/tokens';
+import { AppText } from '../../ui/AppText';
+import { Card } from '../../ui/Card';
+import { useProfile } from '../profile/useProfile';
+import { useReadinessReport } from './useReadinessReport';
+import { VERDICT_APPEARANCE } from './verdictAppearance';
+
+interface VerdictTextProps {
+  plannedContract: PlannedContract;
+}
+
+function VerdictText({ plannedContract }: VerdictTextProps) {
+  const { t } = useTranslator();
+  const { verdict, blockingCount, warningCount } = useReadinessReport(plannedContract).report;
+  return (
+    <AppText variant="smallFigure" color={VERDICT_APPEARANCE[verdict].tone}>
+      {t(`readiness.card.${verdict}`, { count: blockingCount || warningCount })}
+    </AppText>
+  );
+}
+
+export function ReadinessCard() {
+  const { t, formatDate } = useTranslator();
+  const navigation = useRootNavigation();
+  const plannedContract = getUpcomingContract(useProfile(), useCurrentDate());
+  return (
+    <Card onPress={() => navigation.navigate('Readiness')} style={styles.card}>
+      <AppText variant="overline" color="muted">
+        {t('readiness.card.title')}
+      </AppText>
+      {plannedContract ? (
+        <VerdictText plannedContract={plannedContract} />
+      ) : (
+        <AppText variant="smallFigure" color="primary">
+          {t('readiness.card.unplanned')}
+        </AppText>
+      )}
+      <AppText variant="caption" color="muted">
+        {plannedContract ? formatDate(plannedContract.signOn) : t('readiness.card.caption')}
+      </AppText>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, gap: SPACING.xs },
+});

@@ -1,0 +1,77 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { useTranslator } from '../../i18n/TranslatorContext';
+import type { VaultDocument } from '../../lib/documents/vaultDocument';
+import type { ReadinessContract, ReadinessItem } from '../../lib/readiness/readiness';
+import { getRequirementTitle } from '../../lib/readiness/readinessText';
+import { ListRow } from '../../ui/ListRow';
+import { Sheet } from '../../ui/Sheet';
+import { DocumentPickerSheet, useLinkableDocuments } from './DocumentPickerSheet';
+import { useReadinessItemNavigation } from './useReadinessItemNavigation';
+import { useRequirementOverrides } from './useRequirementOverrides';
+
+interface ReadinessItemSheetProps {
+  item: ReadinessItem<VaultDocument>;
+  contract: ReadinessContract;
+  onClose: () => void;
+}
+
+export function ReadinessItemSheet({ item, contract, onClose }: ReadinessItemSheetProps) {
+  const { t } = useTranslator();
+  const openItem = useReadinessItemNavigation();
+  const { isLinked, linkDocument, unlinkDocument, dismissItem } = useRequirementOverrides(item.id);
+  const isLinkable = useLinkableDocuments().length > 0 && item.requirementId !== null;
+  const [isPickingDocument, setIsPickingDocument] = useState(false);
+  const title = getRequirementTitle(item, contract, t);
+  const { document } = item;
+
+  function closeAndRun(action: () => void) {
+    onClose();
+    action();
+  }
+
+  if (isPickingDocument) {
+    return (
+      <DocumentPickerSheet
+        title={title}
+        value={document?.id ?? null}
+        onSelect={(documentId) => closeAndRun(() => linkDocument(documentId))}
+        onClose={onClose}
+      />
+    );
+  }
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <View>
+        <ListRow
+          icon={document ? 'description' : 'add-a-photo'}
+          title={t(document ? 'readiness.actions.open' : 'readiness.actions.scan')}
+          subtitle={document?.name}
+          onPress={() => closeAndRun(() => openItem(item))}
+        />
+        {isLinkable && (
+          <ListRow
+            icon="link"
+            title={t(document ? 'readiness.actions.relink' : 'readiness.actions.link')}
+            onPress={() => setIsPickingDocument(true)}
+          />
+        )}
+        {isLinked && (
+          <ListRow
+            icon="link-off"
+            title={t('readiness.actions.unlink')}
+            trailing={null}
+            onPress={() => closeAndRun(unlinkDocument)}
+          />
+        )}
+        <ListRow
+          icon="remove-circle-outline"
+          title={t('readiness.actions.dismiss')}
+          trailing={null}
+          onPress={() => closeAndRun(dismissItem)}
+        />
+      </View>
+    </Sheet>
+  );
+}

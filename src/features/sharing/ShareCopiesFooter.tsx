@@ -1,0 +1,94 @@
+import { useEffect, useMemo, useRef, useState } from 'react';
+
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useServices } from '../../hooks/useServices';
+import { useVaultStore } from '../../hooks/useVaultStore';
+import { useTranslator } from '../../i18n/TranslatorContext';
+import type { VaultDocument } from '../../lib/documents/vaultDocument';
+import { formatFileSize } from '../../lib/localization/displayNames';
+import { describeScan, planCopies, type ImageSizes } from '../../lib/sharing/planCopies';
+import { shareCopies } from '../../services/sharing/shareCopies';
+import { AppText } from '../../ui/AppText';
+import { Button } from '../../ui/Button';
+import { ConfirmationSheet } from '../../ui/ConfirmationSheet';
+import { ProgressBar } from '../../ui/ProgressBar';
+import { SplitRow } from '../../ui/SplitRow';
+import { useProfile } from '../profile/useProfile';
+import { DocumentWarningList } from './DocumentWarningList';
+
+interface ShareCopiesFooterProps {
+  selectedDocuments: readonly VaultDocument[];
+  imageSizes: ImageSizes;
+}
+
+export function ShareCopiesFooter({ selectedDocuments, imageSizes }: ShareCopiesFooterProps) {
+  const { t } = useTranslator();
+  const { fileSharer } = useServices();
+  const { displayName: name } = useProfile();
+  const readImage = useVaultStore('images', (state) => state.readImage);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const [progress, setProgress] = useState(0);
+  const abortControllerRef = useRef<AbortController>(null);
+  const archiveTitle = name
+    ? t('shareCopies.archiveTitle', { name })
+    : t('shareCopies.untitledArchive');
+  const plan = useMemo(
+    () => planCopies(selectedDocuments, imageSizes, archiveTitle),
+    [selectedDocuments, imageSizes, archiveTitle],
+  );
+  const { outputFile, byteCount, incompleteDocuments } = plan;
+  const incompleteMessage =
+    incompleteDocuments.length > 0 &&
+    t('shareCopies.incomplete.title', { count: incompleteDocuments.length });
+
+  // The share sheet must not open after the user has left the screen.
+  useEffect(() => () => abortControllerRef.current?.abort(), []);
+
+  const [startSharing, isSharing] = useAsyncAction(async () => {
+    setIsConfirming(false);
+    setProgress(0);
+    abortControllerRef.current = new AbortController();
+    const { signal } = abortControllerRef.current;
+    await shareCopies(plan, { fileSharer, readImage, signal, onProgress: setProgress });
+  }, 'shareCopies.failed');
+
+  return (
+    <>
+      {outputFile && (
+        <SplitRow>
+          <AppText variant="label">{outputFile.fileName}</AppText>
+          <AppText variant="bodyStrong" aria-live="polite">
+            {formatFileSize(byteCount, t)}
+          </AppText>
+        </SplitRow>
+      )}
+      {incompleteMessage && (
+        <AppText variant="caption" color="warning">
+          {incompleteMessage}
+        </AppText>
+      )}
+      {isSharing && <ProgressBar label={t('shareCopies.preparing')} fraction={progress} />}
+      <Button
+        label={t('shareCopies.share')}
+        icon="share"
+        isDisabled={!outputFile}
+        isBusy={isSharing}
+        onPress={incompleteMessage ? () => setIsConfirming(true) : startSharing}
+      />
+      {isConfirming && incompleteMessage && (
+        <ConfirmationSheet
+          title={incompleteMessage}
+          message={t('shareCopies.incomplete.message')}
+          confirmLabel={t('shareCopies.incomplete.confirm')}
+          onConfirm={startSharing}
+          onCancel={() => setIsConfirming(false)}
+        >
+          <DocumentWarningList
+            documents={incompleteDocuments}
+            getWarning={(document) => describeScan(document, imageSizes, t)}
+          />
+        </ConfirmationSheet>
+      )}
+    </>
+  );
+}
