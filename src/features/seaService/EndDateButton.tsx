@@ -15,10 +15,11 @@ import { DatePickerSheet } from '../forms/DatePickerSheet';
 interface EndDateButtonProps {
   action: EndDateAction;
   voyage: Voyage;
+  onSaved?: () => void;
 }
 
 /** Signs off or extends an active voyage: the date that the user picks is saved immediately. */
-export function EndDateButton({ action, voyage }: EndDateButtonProps) {
+export function EndDateButton({ action, voyage, onSaved }: EndDateButtonProps) {
   const { t, formatDate } = useTranslator();
   const { showSuccess } = useToasts();
   const currentDate = useCurrentDate();
@@ -30,6 +31,7 @@ export function EndDateButton({ action, voyage }: EndDateButtonProps) {
     setIsPickerOpen(false);
     await updateRecord('voyage', voyage, createEndDateChange(action, voyage, date, currentDate));
     showSuccess(t(`contract.${action}.saved`, { date: formatDate(date) }));
+    onSaved?.();
   }, 'errors.saveFailed');
 
   return (

@@ -33,6 +33,8 @@ export type RankCode = (typeof RANKS_BY_DEPARTMENT)[Department][number];
 /** A `RankCode`, or any other rank as the user typed it. */
 export type Rank = string;
 
+export const MAX_RANK_LENGTH = 60;
+
 export const RANK_CODES: readonly RankCode[] = Object.values(RANKS_BY_DEPARTMENT).flat();
 
 const RANK_CODE_SET: ReadonlySet<string> = new Set(RANK_CODES);

@@ -16,6 +16,9 @@ export type VesselType = (typeof VESSEL_TYPES)[number];
 
 export const MAX_VOYAGE_COUNT = 2000;
 
+/** Applies to `vesselName`, `company` and `engineType`. */
+export const MAX_VOYAGE_TEXT_LENGTH = 80;
+
 /** The fields that the sea time rules read. The assistant receives exactly these. */
 export interface VoyageSummary {
   vesselName: string;

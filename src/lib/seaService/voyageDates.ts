@@ -65,3 +65,11 @@ export function normalizeSignOff<Entry extends VoyageDates>(
   if (voyage.signOff === null || voyage.signOff <= currentDate) return voyage;
   return { ...voyage, signOff: null, plannedSignOff: voyage.signOff };
 }
+
+export function haveSameDates(first: VoyageDates, second: VoyageDates): boolean {
+  return (
+    first.signOn === second.signOn &&
+    first.signOff === second.signOff &&
+    first.plannedSignOff === second.plannedSignOff
+  );
+}

@@ -1,3 +1,36 @@
+import { useRankOptions } from '../../features/forms/RankField';
+import { SelectField } from '../../features/forms/SelectField';
+import { PromotionDetails } from '../../features/seaService/PromotionDetails';
+import { RevalidationSection } from '../../features/seaService/RevalidationSection';
+import { usePromotionProgress } from '../../features/seaService/usePromotionProgress';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useVaultStore } from '../../hooks/useVaultStore';
+import { useTranslator } from '../../i18n/TranslatorContext';
+import { isTargetRank } from '../../lib/seaService/rankRequirements';
+import { AppText } from '../../ui/AppText';
+import { ScreenLayout } from '../../ui/ScreenLayout';
+
 export function PromotionScreen() {
-  return null;
+  const { t } = useTranslator();
+  const progress = usePromotionProgress();
+  const targetOptions = useRankOptions().filter((option) => isTargetRank(option.value));
+  const updateProfile = useVaultStore('records', (state) => state.updateProfile);
+  const [saveProfile] = useAsyncAction(updateProfile, 'errors.saveFailed');
+
+  return (
+    <ScreenLayout>
+      <SelectField
+        label={t('promotion.targetRank')}
+        options={targetOptions}
+        value={progress?.targetRank ?? null}
+        onChange={(targetRank) => saveProfile({ targetRank })}
+      />
+      {progress ? (
+        <PromotionDetails progress={progress} />
+      ) : (
+        <AppText color="muted">{t('promotion.chooseTarget')}</AppText>
+      )}
+      <RevalidationSection />
+    </ScreenLayout>
+  );
 }

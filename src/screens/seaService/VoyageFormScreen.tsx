@@ -1,3 +1,42 @@
-export function VoyageFormScreen() {
-  return null;
+import { useState } from 'react';
+
+import { useVoyages } from '../../features/seaService/useVoyages';
+import { VoyageForm } from '../../features/seaService/VoyageForm';
+import { LockedFeatureContent } from '../../features/subscription/LockedFeatureContent';
+import { useArePaidFeaturesLocked } from '../../hooks/useEntitlement';
+import { useTranslator } from '../../i18n/TranslatorContext';
+import type { ScreenProps } from '../../navigation/routeParams';
+import { Button } from '../../ui/Button';
+import { EmptyContent } from '../../ui/EmptyContent';
+import { ScreenLayout } from '../../ui/ScreenLayout';
+
+export function VoyageFormScreen({ route, navigation }: ScreenProps<'VoyageForm'>) {
+  const { t } = useTranslator();
+  const isLocked = useArePaidFeaturesLocked();
+  const voyages = useVoyages();
+  const voyageId = route.params?.voyageId;
+  // The edit derives from the copy that the user opened, even if a sync replaces it meanwhile.
+  const [openedVoyage] = useState(() => voyages.find((voyage) => voyage.id === voyageId) ?? null);
+
+  if (voyageId && !openedVoyage) {
+    return (
+      <ScreenLayout>
+        <EmptyContent
+          icon="directions-boat"
+          title={t('voyageForm.deleted')}
+          message={t('voyageForm.missingMessage')}
+        >
+          <Button label={t('common.close')} onPress={() => navigation.goBack()} />
+        </EmptyContent>
+      </ScreenLayout>
+    );
+  }
+  if (!openedVoyage && isLocked) {
+    return (
+      <ScreenLayout>
+        <LockedFeatureContent feature="newRecords" />
+      </ScreenLayout>
+    );
+  }
+  return <VoyageForm openedVoyage={openedVoyage} />;
 }

@@ -1,3 +1,66 @@
+import { useState } from 'react';
+
+import { ImportPreview } from '../../features/seaService/ImportPreview';
+import { LockedFeatureContent } from '../../features/subscription/LockedFeatureContent';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useArePaidFeaturesLocked } from '../../hooks/useEntitlement';
+import { useServices } from '../../hooks/useServices';
+import { useTranslator } from '../../i18n/TranslatorContext';
+import { CsvFileError } from '../../lib/csv/CsvFileError';
+import { pickVoyageFile, type VoyageFile } from '../../services/seaService/voyageCsvFiles';
+import { Button } from '../../ui/Button';
+import { EmptyContent } from '../../ui/EmptyContent';
+import { LoadingIndicator } from '../../ui/LoadingIndicator';
+import { ScreenLayout } from '../../ui/ScreenLayout';
+
 export function VoyageImportScreen() {
-  return null;
+  const { t, language } = useTranslator();
+  const { filePicker } = useServices();
+  const isLocked = useArePaidFeaturesLocked();
+  const [pickResult, setPickResult] = useState<VoyageFile | CsvFileError | null>(null);
+
+  const [chooseFile, isReading] = useAsyncAction(async () => {
+    try {
+      setPickResult((await pickVoyageFile(filePicker, language)) ?? pickResult);
+    } catch (error) {
+      if (!(error instanceof CsvFileError)) throw error;
+      setPickResult(error);
+    }
+  });
+
+  if (isLocked || isReading) {
+    return (
+      <ScreenLayout>
+        {isLocked ? <LockedFeatureContent feature="newRecords" /> : <LoadingIndicator />}
+      </ScreenLayout>
+    );
+  }
+  if (pickResult === null) {
+    return (
+      <ScreenLayout>
+        <EmptyContent
+          icon="upload-file"
+          title={t('voyageImport.introTitle')}
+          message={t('voyageImport.introMessage')}
+        >
+          <Button label={t('voyageImport.chooseFile')} onPress={chooseFile} />
+        </EmptyContent>
+      </ScreenLayout>
+    );
+  }
+  if (pickResult instanceof CsvFileError) {
+    return (
+      <ScreenLayout>
+        <EmptyContent
+          icon="error"
+          tone="danger"
+          title={t('voyageImport.errorTitle')}
+          message={t(`voyageImport.fileErrors.${pickResult.reason}`, pickResult.values)}
+        >
+          <Button label={t('voyageImport.chooseAnotherFile')} onPress={chooseFile} />
+        </EmptyContent>
+      </ScreenLayout>
+    );
+  }
+  return <ImportPreview file={pickResult} onChooseAnotherFile={chooseFile} />;
 }

@@ -1,0 +1,33 @@
+import { useTranslator } from '../../i18n/TranslatorContext';
+import { DATE_ORDERS, type AmbiguousDate, type DateOrder } from '../../lib/voyageCsv/dateCells';
+import { Banner } from '../../ui/Banner';
+import { Chip } from '../../ui/Chip';
+import { ChipGroup } from '../../ui/ChipGroup';
+
+interface DateOrderQuestionProps {
+  ambiguousDate: AmbiguousDate;
+  dateOrder: DateOrder | null;
+  onSelect: (dateOrder: DateOrder) => void;
+}
+
+export function DateOrderQuestion({ ambiguousDate, dateOrder, onSelect }: DateOrderQuestionProps) {
+  const { t, formatLongDate } = useTranslator();
+  return (
+    <Banner
+      tone={dateOrder ? 'neutral' : 'warning'}
+      title={t('voyageImport.dateOrderQuestion', { text: ambiguousDate.text })}
+      message={t('voyageImport.dateOrderScope')}
+    >
+      <ChipGroup>
+        {DATE_ORDERS.map((order) => (
+          <Chip
+            key={order}
+            label={formatLongDate(ambiguousDate[order])}
+            isSelected={order === dateOrder}
+            onPress={() => onSelect(order)}
+          />
+        ))}
+      </ChipGroup>
+    </Banner>
+  );
+}

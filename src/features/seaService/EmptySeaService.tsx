@@ -1,0 +1,30 @@
+import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useTranslator } from '../../i18n/TranslatorContext';
+import { Button } from '../../ui/Button';
+import { EmptyContent } from '../../ui/EmptyContent';
+import { ScreenHeading } from '../../ui/ScreenHeading';
+
+export function EmptySeaService() {
+  const { t } = useTranslator();
+  const navigation = useRootNavigation();
+  return (
+    <>
+      <ScreenHeading title={t('tabs.seaService')} />
+      <EmptyContent
+        icon="directions-boat"
+        title={t('seaService.emptyTitle')}
+        message={t('seaService.emptyMessage')}
+      >
+        <Button
+          label={t('seaService.logVoyage')}
+          onPress={() => navigation.navigate('VoyageForm')}
+        />
+        <Button
+          label={t('seaService.importCsv')}
+          variant="secondary"
+          onPress={() => navigation.navigate('VoyageImport')}
+        />
+      </EmptyContent>
+    </>
+  );
+}

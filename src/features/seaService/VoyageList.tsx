@@ -1,0 +1,70 @@
+import { useMemo, useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { useCurrentDate } from '../../hooks/useCurrentDate';
+import { useSyncRefreshControl } from '../../hooks/useSyncRefreshControl';
+import { useTranslator } from '../../i18n/TranslatorContext';
+import { findOverlappingVoyages } from '../../lib/seaService/overlaps';
+import { sortVoyagesNewestFirst } from '../../lib/seaService/voyageDates';
+import { SPACING } from '../../theme/tokens';
+import { Chip } from '../../ui/Chip';
+import { ChipGroup } from '../../ui/ChipGroup';
+import { CONTENT_CONTAINER_STYLE } from '../../ui/ScreenLayout';
+import { PromotionLink } from './PromotionLink';
+import { SeaServiceHeading } from './SeaServiceHeading';
+import { SeaTimeTotals } from './SeaTimeTotals';
+import { useVoyages } from './useVoyages';
+import { VoyageCard } from './VoyageCard';
+
+const VIEWS = ['voyages', 'rank', 'vesselType'] as const;
+
+export function VoyageList() {
+  const { t } = useTranslator();
+  const voyages = useVoyages();
+  const currentDate = useCurrentDate();
+  const refreshControl = useSyncRefreshControl();
+  const [selectedView, setSelectedView] = useState<(typeof VIEWS)[number]>('voyages');
+  const sortedVoyages = useMemo(() => sortVoyagesNewestFirst(voyages), [voyages]);
+  const overlappingVoyages = useMemo(
+    () => findOverlappingVoyages(voyages, currentDate),
+    [voyages, currentDate],
+  );
+
+  const header = (
+    <View style={styles.header}>
+      <SeaServiceHeading />
+      <PromotionLink />
+      <ChipGroup>
+        {VIEWS.map((view) => (
+          <Chip
+            key={view}
+            label={t(`seaService.views.${view}`)}
+            isSelected={view === selectedView}
+            onPress={() => setSelectedView(view)}
+          />
+        ))}
+      </ChipGroup>
+      {selectedView !== 'voyages' && <SeaTimeTotals groupField={selectedView} />}
+    </View>
+  );
+
+  return (
+    <FlatList
+      data={selectedView === 'voyages' ? sortedVoyages : []}
+      keyExtractor={(voyage) => voyage.id}
+      contentContainerStyle={CONTENT_CONTAINER_STYLE}
+      refreshControl={refreshControl}
+      ListHeaderComponent={header}
+      renderItem={({ item }) => (
+        <View style={styles.item}>
+          <VoyageCard voyage={item} voyageId={item.id} hasOverlap={overlappingVoyages.has(item)} />
+        </View>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.md },
+  item: { paddingTop: SPACING.md },
+});
