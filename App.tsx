@@ -17,6 +17,7 @@ interface AppProps {
 export function App({ services }: AppProps) {
   const [appStores] = useState(() => createAppStores(services));
   useEffect(() => appStores.environment.getState().startMonitoring(), [appStores]);
+  useEffect(() => appStores.lock.getState().startAutomaticLock(), [appStores]);
 
   return (
     <GestureHandlerRootView>

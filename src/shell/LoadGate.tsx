@@ -8,7 +8,7 @@ import { FailureScreen } from './FailureScreen';
 interface LoadGateProps {
   /** Must keep its identity between renders. */
   loadData: () => Promise<unknown>;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 /** Renders `children` after `loadData` succeeds. A failed read offers a retry, never empty data. */

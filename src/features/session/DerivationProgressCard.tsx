@@ -1,0 +1,34 @@
+import { StyleSheet, View } from 'react-native';
+
+import { useTranslator } from '../../i18n/TranslatorContext';
+import { SPACING } from '../../theme/tokens';
+import { AppText } from '../../ui/AppText';
+import { Card } from '../../ui/Card';
+import { ProgressBar } from '../../ui/ProgressBar';
+
+interface DerivationProgressCardProps {
+  label: string;
+  fraction: number;
+}
+
+export function DerivationProgressCard({ label, fraction }: DerivationProgressCardProps) {
+  const { t } = useTranslator();
+  return (
+    <Card>
+      <View aria-hidden style={styles.row}>
+        <AppText variant="bodyStrong" style={styles.label}>
+          {label}
+        </AppText>
+        <AppText variant="caption" color="muted">
+          {t('common.percent', { value: Math.round(fraction * 100) })}
+        </AppText>
+      </View>
+      <ProgressBar label={label} fraction={fraction} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  label: { flex: 1 },
+});

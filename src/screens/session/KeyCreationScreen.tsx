@@ -1,0 +1,74 @@
+import { useCallback, useState } from 'react';
+
+import { ChangeAccountButton } from '../../features/session/ChangeAccountButton';
+import { DerivationProgressCard } from '../../features/session/DerivationProgressCard';
+import { RecoveryCodeCard } from '../../features/session/RecoveryCodeCard';
+import { SetupLayout } from '../../features/session/SetupLayout';
+import { useMountTask } from '../../features/session/useMountTask';
+import { useAppStore } from '../../hooks/useAppStore';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useTranslator } from '../../i18n/TranslatorContext';
+import type { VaultKey } from '../../lib/crypto/VaultKey';
+import { Banner } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
+import { ChoiceRow } from '../../ui/ChoiceRow';
+
+export function KeyCreationScreen() {
+  const { t } = useTranslator();
+  const readRecoveryCode = useAppStore('session', (state) => state.readRecoveryCode);
+  const prepareVaultKey = useAppStore('session', (state) => state.prepareVaultKey);
+  const publishVaultKey = useAppStore('session', (state) => state.publishVaultKey);
+  const [recoveryCode, setRecoveryCode] = useState<string | null>(null);
+  const [vaultKey, setVaultKey] = useState<VaultKey | null>(null);
+  const [progressFraction, setProgressFraction] = useState(0);
+  const [isCodeSaved, setIsCodeSaved] = useState(false);
+
+  const prepareVault = useCallback(async () => {
+    setRecoveryCode(await readRecoveryCode());
+    setVaultKey(await prepareVaultKey(setProgressFraction));
+  }, [readRecoveryCode, prepareVaultKey]);
+  const { errorKey, retryTask } = useMountTask(prepareVault);
+  const [createVault, isCreating] = useAsyncAction(async () => {
+    if (vaultKey) await publishVaultKey(vaultKey);
+  });
+
+  return (
+    <SetupLayout
+      stage="recoveryCode"
+      title={t('recoveryCode.title')}
+      message={t('recoveryCode.message')}
+      footer={
+        <>
+          <ChoiceRow
+            role="checkbox"
+            title={t('recoveryCode.saved')}
+            isChecked={isCodeSaved}
+            isDisabled={recoveryCode === null || isCreating}
+            onPress={() => setIsCodeSaved(!isCodeSaved)}
+          />
+          <Button
+            label={t('common.continue')}
+            isDisabled={!isCodeSaved || !vaultKey}
+            isBusy={isCreating || (isCodeSaved && !vaultKey && !errorKey)}
+            onPress={createVault}
+          />
+        </>
+      }
+    >
+      {recoveryCode !== null && <RecoveryCodeCard recoveryCode={recoveryCode} />}
+      {errorKey ? (
+        <Banner
+          tone="danger"
+          message={t(errorKey)}
+          action={{ label: t('common.retry'), onPress: retryTask }}
+        />
+      ) : (
+        <DerivationProgressCard
+          label={t('recoveryCode.securing')}
+          fraction={vaultKey ? 1 : progressFraction}
+        />
+      )}
+      <ChangeAccountButton isDisabled={isCreating} />
+    </SetupLayout>
+  );
+}
