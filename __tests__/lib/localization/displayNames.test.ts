@@ -1,0 +1,41 @@
+import { COUNTRY_CODES } from '../../../src/lib/localization/countries';
+import { createTranslator } from '../../../src/lib/localization/createTranslator';
+import {
+  formatFileSize,
+  getCountryName,
+  getRankName,
+  joinCaptionParts,
+} from '../../../src/lib/localization/displayNames';
+import { loadMessages } from '../../../src/lib/localization/messages';
+
+const { t } = createTranslator('en');
+
+it.each([
+  ['chiefOfficer', 'Chief Officer'],
+  ['Gas Engineer', 'Gas Engineer'],
+])('names the rank %s as %s', (rank, expectedName) => {
+  expect(getRankName(rank, t)).toBe(expectedName);
+});
+
+it.each([
+  ['MT', 'Malta'],
+  ['ZZ', 'ZZ'],
+])('names the country code %s as %s', (countryCode, expectedName) => {
+  expect(getCountryName(countryCode, t)).toBe(expectedName);
+});
+
+it('has a name for exactly the listed country codes', () => {
+  expect(Object.keys(loadMessages('en').countries).sort()).toEqual(COUNTRY_CODES);
+});
+
+it.each([
+  [1, '1 KB'],
+  [300_000, '300 KB'],
+  [2_540_000, '2.5 MB'],
+])('formats %i bytes as %s', (byteCount, expectedText) => {
+  expect(formatFileSize(byteCount, t)).toBe(expectedText);
+});
+
+it('omits the empty parts of a caption', () => {
+  expect(joinCaptionParts(['Master', null, '', false, 'Tanker'])).toBe('Master · Tanker');
+});

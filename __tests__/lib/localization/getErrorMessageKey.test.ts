@@ -1,0 +1,16 @@
+import { TimeoutError } from '../../../src/lib/async/runWithTimeout';
+import { CallableError } from '../../../src/lib/callables/CallableError';
+import {
+  getErrorMessageKey,
+  UserFacingError,
+} from '../../../src/lib/localization/getErrorMessageKey';
+
+it.each([
+  [new UserFacingError('Write failed', 'errors.saveFailed'), 'errors.saveFailed'],
+  [new TimeoutError('listRecords', 1000), 'errors.timeout'],
+  [new CallableError('getAccount', 'timeout'), 'errors.timeout'],
+  [new CallableError('getAccount', 'unreachable'), 'errors.unreachable'],
+  [new TypeError('value is undefined'), null],
+])('maps %p to %s', (error, expectedKey) => {
+  expect(getErrorMessageKey(error)).toBe(expectedKey);
+});
