@@ -1,18 +1,23 @@
 import { useDeferredValue, useMemo, useState } from 'react';
 
 import { DocumentFilterChips } from '../../features/documents/DocumentFilterChips';
-import { DocumentSectionList } from '../../features/documents/DocumentSectionList';
+import { DocumentRow } from '../../features/documents/DocumentRow';
 import { EmptyVaultContent } from '../../features/documents/EmptyVaultContent';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useSyncRefreshControl } from '../../hooks/useSyncRefreshControl';
 import { useVaultStore } from '../../hooks/useVaultStore';
 import { useTranslator } from '../../i18n/TranslatorContext';
-import { groupDocumentsByFilter, type DocumentFilter } from '../../lib/documents/documentLists';
+import {
+  groupDocumentsByCategory,
+  groupDocumentsByFilter,
+  type DocumentFilter,
+} from '../../lib/documents/documentLists';
 import { searchDocuments } from '../../lib/documents/searchDocuments';
 import { Button } from '../../ui/Button';
 import { EmptyContent } from '../../ui/EmptyContent';
 import { IconButton } from '../../ui/IconButton';
+import { RowSectionList } from '../../ui/RowSectionList';
 import { ScreenHeading } from '../../ui/ScreenHeading';
 import { ScreenLayout } from '../../ui/ScreenLayout';
 import { SearchField } from '../../ui/SearchField';
@@ -32,9 +37,12 @@ export function VaultScreen() {
     () => groupDocumentsByFilter(documents, currentDate),
     [documents, currentDate],
   );
-  const matchingDocuments = useMemo(
-    () => searchDocuments(documentsByFilter[filter], deferredQuery),
-    [documentsByFilter, filter, deferredQuery],
+  const sections = useMemo(
+    () =>
+      groupDocumentsByCategory(searchDocuments(documentsByFilter[filter], deferredQuery)).map(
+        (section) => ({ ...section, title: t(`vault.sections.${section.key}`) }),
+      ),
+    [documentsByFilter, filter, deferredQuery, t],
   );
 
   function clearCriteria() {
@@ -88,8 +96,9 @@ export function VaultScreen() {
 
   return (
     <ScreenLayout isScrollable={false}>
-      <DocumentSectionList
-        documents={matchingDocuments}
+      <RowSectionList
+        sections={sections}
+        renderRow={(document) => <DocumentRow document={document} />}
         header={header}
         emptyContent={emptyContent}
         refreshControl={refreshControl}

@@ -5,6 +5,7 @@ import { SyncStatusLine } from '../../features/backup/SyncStatusLine';
 import { EmptyVaultContent } from '../../features/documents/EmptyVaultContent';
 import { ExpiringNextSection } from '../../features/home/ExpiringNextSection';
 import { PendingScansBanner } from '../../features/home/PendingScansBanner';
+import { ReadinessCard } from '../../features/readiness/ReadinessCard';
 import { ContractCountdownCard } from '../../features/seaService/ContractCountdownCard';
 import { SeaTimeCard } from '../../features/seaService/SeaTimeCard';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
@@ -36,6 +37,7 @@ export function HomeScreen() {
       {(hasDocuments || hasVoyages) && (
         <Columns>
           <SeaTimeCard />
+          <ReadinessCard />
         </Columns>
       )}
       {hasDocuments ? (
