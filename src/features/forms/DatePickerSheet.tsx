@@ -1,10 +1,11 @@
-import { useState } from 'react';
+import { useContext, useState } from 'react';
 
 import { useServices } from '../../hooks/useServices';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import type { IsoDate } from '../../lib/dates/isoDate';
 import { usePalette } from '../../theme/PaletteContext';
 import { Button } from '../../ui/Button';
+import { ConcealmentContext } from '../../ui/ConcealmentContext';
 import { Sheet } from '../../ui/Sheet';
 
 interface DatePickerSheetProps {
@@ -18,10 +19,14 @@ export function DatePickerSheet({ title, initialDate, onSelect, onClose }: DateP
   const { t, language } = useTranslator();
   const { colorScheme, text } = usePalette();
   const { presentation, Picker } = useServices().datePicker;
+  const isConcealed = useContext(ConcealmentContext);
   const [date, setDate] = useState(initialDate);
   const pickerProps = { value: date, language, colorScheme, textColor: text, onDismiss: onClose };
 
-  if (presentation === 'dialog') return <Picker {...pickerProps} onChange={onSelect} />;
+  if (presentation === 'dialog') {
+    // A system dialog would stay above the lock screen.
+    return isConcealed ? null : <Picker {...pickerProps} onChange={onSelect} />;
+  }
   return (
     <Sheet title={title} onClose={onClose}>
       <Picker {...pickerProps} onChange={setDate} />
