@@ -14,11 +14,15 @@ import { randomUUID } from 'node:crypto';
 import { getBackendPorts, LOOPBACK_HOST, PROJECT_ID } from '../../../dev/backend/backendAddresses';
 import { MILLISECONDS_PER_DAY } from '../../../src/lib/dates/isoDate';
 
+/** Creates a client whose token the emulator does not verify. `undefined` means signed out. */
+export function createMockTokenFirestore(mockUserToken) {
+  const client = getFirestore(initializeApp({ projectId: PROJECT_ID }, randomUUID()));
+  connectFirestoreEmulator(client, LOOPBACK_HOST, getBackendPorts().firestore, { mockUserToken });
+  return client;
+}
+
 // The emulator applies no security rules to the token `owner`.
-const firestore = getFirestore(initializeApp({ projectId: PROJECT_ID }, randomUUID()));
-connectFirestoreEmulator(firestore, LOOPBACK_HOST, getBackendPorts().firestore, {
-  mockUserToken: 'owner',
-});
+const firestore = createMockTokenFirestore('owner');
 
 /** Resolves to `undefined` when the document does not exist. */
 export async function readServerDocument(documentPath) {

@@ -1,27 +1,23 @@
-import { onCall, type Request } from 'firebase-functions/https';
+import { onCall } from 'firebase-functions/https';
 import * as logger from 'firebase-functions/logger';
 
 import { requestSignInCodeSchema } from '../../../src/lib/callables/signIn';
 import { createRefusal } from '../callable/createRefusal';
 import { parseRequest } from '../callable/parseRequest';
 import { consumeRateLimit, releaseRateLimit } from '../callable/rateLimit';
+import { getClientNetwork } from './getClientNetwork';
 import { sendSignInMail, smtpPassword } from './sendSignInMail';
 import { generateSignInCode, storeSignInCode } from './signInCodes';
-import { SENDS_PER_EMAIL, SENDS_PER_IP_ADDRESS } from './signInLimits';
-
-/**
- * Google's front end appends the peer's address to X-Forwarded-For on every request. The earlier
- * entries, one of which Express reports as `request.ip`, are supplied by the client.
- */
-function getClientIpAddress(request: Request): string | undefined {
-  return request.header('x-forwarded-for')?.split(',').at(-1)?.trim();
-}
+import { SENDS_PER_EMAIL, SENDS_PER_NETWORK } from './signInLimits';
 
 /** Does not look up the user, so the response is the same for known and unknown addresses. */
 export const requestSignInCode = onCall<unknown>({ secrets: [smtpPassword] }, async (request) => {
   const { email, language } = parseRequest(requestSignInCodeSchema, request.data);
-  const ipAddress = getClientIpAddress(request.rawRequest);
-  if (ipAddress !== undefined) await consumeRateLimit(SENDS_PER_IP_ADDRESS, ipAddress);
+  const forwardedForHeader = request.rawRequest.header('x-forwarded-for');
+  // The header is absent only when no proxy is in front of the function, as in the emulator.
+  if (forwardedForHeader !== undefined) {
+    await consumeRateLimit(SENDS_PER_NETWORK, getClientNetwork(forwardedForHeader));
+  }
   await consumeRateLimit(SENDS_PER_EMAIL, email);
 
   const code = generateSignInCode();

@@ -18,8 +18,8 @@ export const SENDS_PER_EMAIL: RateLimit = {
 };
 
 /** A ship's whole crew shares one IP address. */
-export const SENDS_PER_IP_ADDRESS: RateLimit = {
-  name: 'signInSendsPerIpAddress',
+export const SENDS_PER_NETWORK: RateLimit = {
+  name: 'signInSendsPerNetwork',
   maxCount: 100,
   windowMs: millisecondsInHour,
 };
