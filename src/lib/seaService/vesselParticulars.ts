@@ -12,9 +12,10 @@ const VESSEL_PREFIX_PATTERN = /^m[./]?[vt][.\s]+/i;
 
 /** Returns the seven digits of an IMO number, or `null` for any other text. */
 export function parseImoNumber(text: string): string | null {
+  const digits = text.replace(IMO_PREFIX_PATTERN, '').trim();
   // A spreadsheet may have formatted the digits as a number: "9,319,466" or "9319466.0".
-  const digits = String(parseGroupedNumber(text.replace(IMO_PREFIX_PATTERN, '')));
-  return /^\d{7}$/.test(digits) ? digits : null;
+  const candidates = [digits, String(parseGroupedNumber(digits))];
+  return candidates.find((candidate) => /^\d{7}$/.test(candidate)) ?? null;
 }
 
 export function hasValidImoCheckDigit(imo: string): boolean {

@@ -8,6 +8,11 @@ export type VoyageColumn = keyof VoyageContent | 'enginePowerBhp';
 
 export type ColumnIndexes = Partial<Record<VoyageColumn, number>>;
 
+function buildPowerAliases(unit: string): string {
+  const subjects = ['', 'power', 'engine', 'engine power', 'main engine', 'm/e', 'm/e power'];
+  return subjects.map((subject) => `${subject} ${unit}`).join(' | ');
+}
+
 /** When a file has several headers for one column, the earliest here applies. */
 const HEADER_ALIASES: Record<VoyageColumn, string> = {
   vesselName: 'vessel | ship | vessels | ships | vsl | ship/vessel | vessel/ship | m/v | name',
@@ -27,10 +32,8 @@ const HEADER_ALIASES: Record<VoyageColumn, string> = {
   deadweightTonnage: 'dwt | deadweight | deadweight tonnage',
   engineType:
     'engine type | type of engine | main engine | main engine type | m/e type | engine make | engine model | engine | m/e',
-  enginePowerBhp:
-    'bhp | hp | engine bhp | power bhp | power hp | engine power bhp | engine power hp | horsepower',
-  enginePowerKw:
-    'kw | engine power kw | engine kw | power kw | m/e kw | engine power | m/e power | power',
+  enginePowerBhp: `${buildPowerAliases('bhp')} | ${buildPowerAliases('hp')} | horsepower`,
+  enginePowerKw: `${buildPowerAliases('kw')} | engine power | m/e power | power`,
 };
 
 const VOYAGE_COLUMNS = Object.keys(HEADER_ALIASES) as VoyageColumn[];

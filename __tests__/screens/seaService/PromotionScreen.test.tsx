@@ -1,0 +1,27 @@
+import { buildActiveVoyage, renderSeaService } from '../../support/seaService/seaServiceFlows';
+import { pressButton, selectOption } from '../../support/userActions';
+
+let app;
+
+beforeEach(async () => {
+  app = await renderSeaService({ voyages: [{}, buildActiveVoyage()] });
+  await pressButton(app, 'Toward Chief Officer');
+});
+
+it('names the regulation and says that the flag state decides', async () => {
+  expect(await app.findByText(/Regulation II\/2.*Your flag state decides/)).toBeOnTheScreen();
+});
+
+it('shows when the current contract reaches the requirement', async () => {
+  expect(await app.findByText(/^You reach it on .+, during this contract/)).toBeOnTheScreen();
+});
+
+it('shows progress toward the picked target rank', async () => {
+  await selectOption(app, 'Target rank', 'Master');
+
+  expect(await app.findByText('282 of 1,080 days · 382 by sign-off')).toBeOnTheScreen();
+});
+
+it('shows the revalidation standing', async () => {
+  expect(await app.findByText('Enough sea time')).toBeOnTheScreen();
+});
