@@ -87,3 +87,10 @@ export async function renderHome(options = {}) {
   await findHome(app);
   return { ...app, ...provisioned };
 }
+
+/** Pushes the records and images of a provisioned device whose app is not rendered. */
+export async function uploadDeviceVault(device) {
+  const { sync, images } = await loadDeviceVault(device);
+  await sync.getState().requestSync();
+  await images.getState().transferImages();
+}

@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { ChangeAccountButton } from '../../features/session/ChangeAccountButton';
 import { DerivationProgressCard } from '../../features/session/DerivationProgressCard';
+import { LostCodeButton } from '../../features/session/LostCodeButton';
 import { RecoveryCodeForm } from '../../features/session/RecoveryCodeForm';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useTranslator } from '../../i18n/TranslatorContext';
@@ -37,6 +38,7 @@ export function KeyRestoreScreen({ session }: KeyRestoreScreenProps) {
       {session.hasKeyConflict && (
         <Banner tone="warning" icon="warning-amber" message={t('restore.keyConflict')} />
       )}
+      <LostCodeButton />
     </RecoveryCodeForm>
   );
 }
