@@ -3,7 +3,11 @@ import { View } from 'react-native';
 
 import { useTranslator } from '../../i18n/TranslatorContext';
 import type { VaultDocument } from '../../lib/documents/vaultDocument';
-import type { ReadinessContract, ReadinessItem } from '../../lib/readiness/readiness';
+import {
+  isDismissible,
+  type ReadinessContract,
+  type ReadinessItem,
+} from '../../lib/readiness/readiness';
 import { getRequirementTitle } from '../../lib/readiness/readinessText';
 import { ListRow } from '../../ui/ListRow';
 import { Sheet } from '../../ui/Sheet';
@@ -65,12 +69,14 @@ export function ReadinessItemSheet({ item, contract, onClose }: ReadinessItemShe
             onPress={() => closeAndRun(unlinkDocument)}
           />
         )}
-        <ListRow
-          icon="remove-circle-outline"
-          title={t('readiness.actions.dismiss')}
-          trailing={null}
-          onPress={() => closeAndRun(dismissItem)}
-        />
+        {isDismissible(item) && (
+          <ListRow
+            icon="remove-circle-outline"
+            title={t('readiness.actions.dismiss')}
+            trailing={null}
+            onPress={() => closeAndRun(dismissItem)}
+          />
+        )}
       </View>
     </Sheet>
   );

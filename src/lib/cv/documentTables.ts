@@ -48,16 +48,16 @@ function defineColumns(
   }
   return [
     { label: t('cv.columns.document'), width: 180, getLines: ({ name }) => [name] },
-    { label: t('documents.fields.number'), width: 92, getLines: ({ number }) => [number] },
-    { label: t('documents.fields.issuer'), width: 131, getLines: ({ issuer }) => [issuer] },
+    { label: t('documents.fields.number'), width: 83, getLines: ({ number }) => [number] },
+    { label: t('documents.fields.issuer'), width: 146, getLines: ({ issuer }) => [issuer] },
     {
       label: t('cv.columns.issueDate'),
-      width: 60,
+      width: 57,
       getLines: ({ issueDate }) => [issueDate && formatDate(issueDate)],
     },
     {
       label: t('cv.columns.expiryDate'),
-      width: 60,
+      width: 57,
       getLines: (document) => [
         document.noExpiry
           ? t('documents.fields.noExpiry')

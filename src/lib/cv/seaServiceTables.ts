@@ -13,6 +13,7 @@ interface RankTotal {
 }
 
 function defineVoyageColumns(
+  voyages: readonly VoyageContent[],
   currentDate: IsoDate,
   { t, formatDate, formatNumber }: Translator,
 ): ColumnDefinition<VoyageContent>[] {
@@ -33,13 +34,19 @@ function defineVoyageColumns(
   return [
     {
       label: t('cv.columns.vessel'),
-      width: 76,
+      width: 82,
       getLines: (voyage) => [voyage.vesselName, formatParticular(voyage, 'imo')],
     },
-    { label: t('voyageFields.rank'), width: 62, getLines: ({ rank }) => [getRankName(rank, t)] },
+    {
+      label: t(
+        voyages.some(({ company }) => company) ? 'cv.columns.rankAndCompany' : 'voyageFields.rank',
+      ),
+      width: 98,
+      getLines: ({ rank, company }) => [getRankName(rank, t), company],
+    },
     {
       label: t('cv.columns.typeAndFlag'),
-      width: 62,
+      width: 68,
       getLines: ({ vesselType, flag }) => [
         t(`vesselTypes.${vesselType}`),
         flag && getCountryName(flag, t),
@@ -47,7 +54,7 @@ function defineVoyageColumns(
     },
     {
       label: t('cv.columns.tonnage'),
-      width: 54,
+      width: 52,
       getLines: (voyage) => [
         formatParticular(voyage, 'grossTonnage'),
         formatParticular(voyage, 'deadweightTonnage'),
@@ -55,15 +62,14 @@ function defineVoyageColumns(
     },
     {
       label: t('cv.columns.engine'),
-      width: 60,
+      width: 86,
       getLines: (voyage) => [voyage.engineType, formatParticular(voyage, 'enginePowerKw')],
     },
-    { label: t('voyageFields.company'), width: 68, getLines: ({ company }) => [company] },
-    { label: t('cv.columns.signOn'), width: 56, getLines: ({ signOn }) => [formatDate(signOn)] },
-    { label: t('cv.columns.signOff'), width: 56, getLines: getSignOffLines },
+    { label: t('cv.columns.signOn'), width: 55, getLines: ({ signOn }) => [formatDate(signOn)] },
+    { label: t('cv.columns.signOff'), width: 55, getLines: getSignOffLines },
     {
       label: t('cv.columns.days'),
-      width: 29,
+      width: 27,
       isNumeric: true,
       getLines: (voyage) => [formatNumber(calculateSeaTime([voyage], currentDate).servedDays)],
     },
@@ -123,7 +129,7 @@ export function buildSeaServiceTables(
     {
       id: 'seaService',
       title: translator.t('cv.sections.seaService'),
-      ...createCvTable(defineVoyageColumns(currentDate, translator), servedVoyages),
+      ...createCvTable(defineVoyageColumns(servedVoyages, currentDate, translator), servedVoyages),
     },
     {
       id: 'rankTotals',

@@ -6,6 +6,7 @@ import { resolveDocumentLinks } from './documentLinks';
 import { createDocumentItem, listAdditionalItems } from './listAdditionalItems';
 import { matchRequirements } from './matchRequirements';
 import {
+  isDismissible,
   READINESS_STATUSES,
   type ReadinessContract,
   type ReadinessDocument,
@@ -48,7 +49,9 @@ export function checkReadiness<Document extends ReadinessDocument>(
 ): ReadinessReport<Document> {
   const dismissedIds = new Set(dismissedRequirementIds);
   function applyDismissal(item: ReadinessItem<Document>): ReadinessItem<Document> {
-    return dismissedIds.has(item.id) ? { ...item, status: 'dismissed' } : item;
+    return dismissedIds.has(item.id) && isDismissible(item)
+      ? { ...item, status: 'dismissed' }
+      : item;
   }
 
   const currentDocuments = documents.filter((document) => !document.archivedAt);

@@ -53,6 +53,11 @@ export interface ReadinessReport<Document = ReadinessDocument> {
   items: ReadinessItem<Document>[];
 }
 
+/** Nobody can join a ship without a medical certificate, so an empty vault is never `ready`. */
+export function isDismissible({ requirementId }: ReadinessItem): boolean {
+  return requirementId !== 'medical';
+}
+
 /** A document is valid through its expiry date. */
 export function getValidityStatus(
   { expiryDate, noExpiry }: DocumentFields,

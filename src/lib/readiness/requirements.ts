@@ -34,6 +34,7 @@ const ADVANCED_TANKER_COURSES = [
   'advancedGasTanker',
 ] as const;
 
+// A document that meets several requirements is reported under the first of them.
 const DEFINITIONS = {
   passport: { catalogueIds: ['passport'], marginMonths: 6 },
   seamansBook: { catalogueIds: ['seamansBook', 'merchantMarinerCredential'], marginMonths: 3 },
@@ -52,11 +53,11 @@ const DEFINITIONS = {
   },
   survivalCraft: { catalogueIds: ['survivalCraft'], ranks: OFFICERS },
   advancedFireFighting: { catalogueIds: ['advancedFireFighting'], ranks: OFFICERS },
+  medicalCare: { catalogueIds: ['medicalCare'], ranks: SENIOR_DECK_OFFICERS },
   medicalFirstAid: { catalogueIds: ['medicalFirstAid', 'medicalCare'], ranks: OFFICERS },
   gmdss: { catalogueIds: ['gmdssOperator'], ranks: DECK_OFFICERS },
   ecdis: { catalogueIds: ['ecdisGeneric'], ranks: DECK_OFFICERS },
   radar: { catalogueIds: ['radarArpa'], ranks: DECK_OFFICERS },
-  medicalCare: { catalogueIds: ['medicalCare'], ranks: SENIOR_DECK_OFFICERS },
   bridgeResourceManagement: {
     catalogueIds: ['bridgeResourceManagement'],
     ranks: SENIOR_DECK_OFFICERS,

@@ -1,0 +1,78 @@
+import { unzipSync } from 'fflate';
+
+import { renderHome } from '../../support/renderHome';
+import { openTab, pressButton, pressControl, typeText } from '../../support/userActions';
+import { waitUntil } from '../../support/waitUntil';
+
+const [VISA_PAGE, ...PASSPORT_PAGES] = [1, 2, 3].map((value) => new Uint8Array(2000).fill(value));
+
+let app;
+
+beforeEach(async () => {
+  app = await renderHome({
+    profile: { displayName: 'Nguyễn Văn An' },
+    documents: [
+      { name: 'US C1/D visa', category: 'visa', pages: [VISA_PAGE] },
+      { name: 'Hộ chiếu', category: 'passport', pages: PASSPORT_PAGES },
+      { name: 'ENG1', imageIds: ['image-on-another-phone'] },
+    ],
+  });
+  await openTab(app, 'Vault');
+  await pressButton(app, 'Share copies');
+  await pressControl(app, 'checkbox', /US C1\/D visa/);
+});
+
+function waitForSharedFile() {
+  return waitUntil(() => app.device.services.fileSharer.sharedFiles[0]);
+}
+
+it('shows the total size before anything is shared', async () => {
+  await pressControl(app, 'checkbox', /Hộ chiếu/);
+
+  expect(await app.findByText('6 KB')).toBeOnTheScreen();
+  expect(app.device.services.fileSharer.listCachedFileNames()).toEqual([]);
+});
+
+it('shares a single page as an image', async () => {
+  await pressButton(app, 'Share');
+
+  expect(await waitForSharedFile()).toEqual({
+    fileName: 'US C1-D visa.jpg',
+    mimeType: 'image/jpeg',
+    bytes: VISA_PAGE,
+  });
+});
+
+it('shares the pages selected before and during a search as one ZIP file', async () => {
+  await typeText(app, 'Search name or number', 'ho chieu');
+  await pressControl(app, 'checkbox', /Hộ chiếu/);
+  await pressButton(app, 'Share');
+
+  const { fileName, bytes } = await waitForSharedFile();
+  expect(fileName).toBe('Documents - Nguyễn Văn An.zip');
+  expect({ ...unzipSync(bytes) }).toEqual({
+    'US C1-D visa.jpg': VISA_PAGE,
+    'Hộ chiếu - 1.jpg': PASSPORT_PAGES[0],
+    'Hộ chiếu - 2.jpg': PASSPORT_PAGES[1],
+  });
+});
+
+describe('with a scan that is not on this phone', () => {
+  beforeEach(async () => {
+    await pressControl(app, 'checkbox', /ENG1/);
+    await pressButton(app, 'Share');
+  });
+
+  it('names the document before sharing', async () => {
+    await app.findByRole('button', { name: 'Share the rest' });
+
+    expect(app.getByText('ENG1')).toBeOnTheScreen();
+    expect(app.device.services.fileSharer.sharedFiles).toEqual([]);
+  });
+
+  it('shares the other pages after confirmation', async () => {
+    await pressButton(app, 'Share the rest');
+
+    expect((await waitForSharedFile()).fileName).toBe('US C1-D visa.jpg');
+  });
+});
