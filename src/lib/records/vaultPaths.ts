@@ -1,4 +1,4 @@
-import type { RecordType } from './recordTypes';
+import { RECORD_TYPES, type RecordType } from './recordTypes';
 
 // A record's path is its Firestore path, its AsyncStorage key and its envelope's associated data.
 
@@ -35,10 +35,8 @@ export function splitPath(path: string): { collectionPath: string; id: string } 
   return { collectionPath: path.slice(0, separatorIndex), id: path.slice(separatorIndex + 1) };
 }
 
-/** Returns `null` when `path` is not the path of one of the records of `uid`. */
+/** Returns `null` when `path` is outside the record collections of `uid`. */
 export function getRecordType(uid: string, path: string): RecordType | null {
   const { collectionPath } = splitPath(path);
-  if (collectionPath === getCollectionPath(uid, 'document')) return 'document';
-  if (collectionPath === getCollectionPath(uid, 'voyage')) return 'voyage';
-  return path === getRecordPath(uid, 'profile', PROFILE_ID) ? 'profile' : null;
+  return RECORD_TYPES.find((type) => getCollectionPath(uid, type) === collectionPath) ?? null;
 }

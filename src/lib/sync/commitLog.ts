@@ -9,17 +9,16 @@ interface CommitLog {
   committedEditIds: string[];
 }
 
-/** A corrupt log counts as empty: a repeated write can add a conflict entry but loses no edit. */
+/** Returns the listed edit ids, or `null` when `remoteRecord` is unreadable or is no commit log. */
 export function decryptCommitLog(
-  remoteRecord: RemoteRecord | undefined,
+  { path, ciphertext }: RemoteRecord,
   { dataKey }: VaultSession,
-): Set<string> {
-  if (!remoteRecord) return new Set();
-  const { path, ciphertext } = remoteRecord;
+): string[] | null {
   try {
-    return new Set((decryptJson(ciphertext, { key: dataKey, path }) as CommitLog).committedEditIds);
+    const payload = decryptJson(ciphertext, { key: dataKey, path }) as Partial<CommitLog> | null;
+    return payload?.committedEditIds ?? null;
   } catch (error) {
-    if (error instanceof DecryptionError) return new Set();
+    if (error instanceof DecryptionError) return null;
     throw error;
   }
 }

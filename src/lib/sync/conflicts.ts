@@ -55,3 +55,8 @@ export function listConflicts(
   }
   return [...conflictsByRecordId.values()].flat();
 }
+
+/** Returns `null` when the record is deleted. */
+export function getLiveRecord({ currentRecord }: Conflict): RecordOfType<RecordType> | null {
+  return currentRecord && !currentRecord.deleted ? currentRecord : null;
+}

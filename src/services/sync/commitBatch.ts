@@ -15,7 +15,9 @@ function planTransaction(context: SyncContext, batch: RecordCopy[], remoteRecord
   const { vaultSession, localVault, random } = context;
   const remoteRecordsByPath = new Map(remoteRecords.map((record) => [record.path, record]));
   const commitLogPath = getCommitLogPath(vaultSession.uid, vaultSession.deviceId);
-  const listedEditIds = decryptCommitLog(remoteRecordsByPath.get(commitLogPath), vaultSession);
+  const commitLog = remoteRecordsByPath.get(commitLogPath);
+  // A corrupt log counts as empty: a repeated write can add a conflict entry but loses no edit.
+  const listedEditIds = new Set(commitLog && decryptCommitLog(commitLog, vaultSession));
   const pendingEditIds = localVault.listPendingCopies().map(({ record }) => record.editId);
 
   const committedEditIds = pendingEditIds.filter((editId) => listedEditIds.has(editId));

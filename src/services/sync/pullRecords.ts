@@ -3,6 +3,7 @@ import { waitForAll } from '../../lib/async/waitForAll';
 import type { IsoInstant } from '../../lib/dates/isoDate';
 import { RECORD_TYPES, type RecordType } from '../../lib/records/recordTypes';
 import { getCollectionPath, getRecordType } from '../../lib/records/vaultPaths';
+import { decryptCommitLog } from '../../lib/sync/commitLog';
 import type { RemoteRecord } from '../../lib/sync/remoteRecord';
 import type { RecordQuery } from '../interfaces/RemoteVault';
 import { decryptServerCopy } from './decryptServerCopy';
@@ -15,15 +16,19 @@ const PULL_PAGE_SIZE = 100;
 async function savePage(context: SyncContext, remoteRecords: RemoteRecord[]) {
   const { vaultSession, localVault } = context;
 
+  // Commit logs share a collection with the profile's conflict entries, and both have UUIDs as ids.
+  function isCommitLog(remoteRecord: RemoteRecord) {
+    const type = getRecordType(vaultSession.uid, remoteRecord.path);
+    return type === 'profile' && decryptCommitLog(remoteRecord, vaultSession) !== null;
+  }
+
   function isChangedRecord({ path, ciphertext, updatedAt }: RemoteRecord) {
-    // The profile's collection also holds the commit logs.
-    if (getRecordType(vaultSession.uid, path) === null) return false;
     const localCopy = localVault.getCopy(path);
     return localCopy?.record.baseUpdatedAt !== updatedAt || localCopy.ciphertext !== ciphertext;
   }
 
   const serverCopies = remoteRecords
-    .filter(isChangedRecord)
+    .filter((remoteRecord) => isChangedRecord(remoteRecord) && !isCommitLog(remoteRecord))
     .flatMap((remoteRecord) => decryptServerCopy(context, remoteRecord) ?? []);
   const { savedCopies } = await localVault.applyChanges(() => ({
     savedCopies: serverCopies.filter(({ path }) => !localVault.getCopy(path)?.record.isPending),
