@@ -1,0 +1,86 @@
+import {
+  buildDocumentContents,
+  createMemoryDevice,
+  createSyncedDevices,
+  interceptNextResponse,
+  syncInOrder,
+} from '../../support/sync/memoryDevices';
+
+it('pushes 60 records in three transactions', async () => {
+  const device = await createMemoryDevice();
+  await device.records.createRecords('document', buildDocumentContents(60));
+  const runTransaction = jest.spyOn(device.services.remoteVault, 'runTransaction');
+
+  await device.syncVault();
+
+  expect(runTransaction).toHaveBeenCalledTimes(3);
+  expect(device.records.pendingRecordCount).toBe(0);
+});
+
+it('writes a record that the server lacks', async () => {
+  const { deviceA, deviceB } = await createSyncedDevices();
+  await deviceA.createDocument({ name: 'Passport' });
+
+  await syncInOrder(deviceA, deviceB);
+
+  expect(deviceB.listDocumentNames()).toEqual(['Original', 'Passport']);
+});
+
+it("overwrites another device's copy that has baseUpdatedAt", async () => {
+  const { deviceA, deviceB, id } = await createSyncedDevices();
+  await deviceB.renameDocument(id, 'From B');
+
+  await syncInOrder(deviceB, deviceA);
+
+  expect(deviceA.listDocumentNames()).toEqual(['From B']);
+  expect(deviceA.records.conflicts).toEqual([]);
+});
+
+it("stores the server's version and clears isPending after a push", async () => {
+  const { server, deviceA, id, path } = await createSyncedDevices();
+  await deviceA.renameDocument(id, 'Renamed');
+  jest
+    .spyOn(deviceA.services.remoteVault, 'listRecords')
+    .mockRejectedValue(new Error('Unreachable'));
+
+  await deviceA.syncVault();
+  await deviceA.restartApp();
+
+  const baseUpdatedAt = server.records.get(path).updatedAt;
+  expect(deviceA.findDocument(id)).toMatchObject({ baseUpdatedAt, isPending: false });
+});
+
+it("marks a tombstone for the server's purge", async () => {
+  const { server, deviceA, id, path } = await createSyncedDevices();
+  await deviceA.deleteDocument(id);
+
+  await deviceA.syncVault();
+
+  expect(server.records.get(path).deleted).toBe(true);
+});
+
+it.each(['runTransaction', 'getRecords'])('keeps an edit made during %s', async (methodName) => {
+  const { deviceA, deviceB, id } = await createSyncedDevices();
+  await deviceA.renameDocument(id, 'First');
+  interceptNextResponse(deviceA, methodName, () => deviceA.renameDocument(id, 'Second'));
+
+  await syncInOrder(deviceA, deviceA, deviceB);
+
+  expect(deviceB.listDocumentNames()).toEqual(['Second']);
+  expect(deviceB.records.conflicts).toEqual([]);
+});
+
+it('adopts an edit that another device pushed directly after the commit', async () => {
+  const { deviceA, deviceB, id } = await createSyncedDevices();
+  await deviceA.renameDocument(id, 'From A');
+  jest.spyOn(deviceA.services.remoteVault, 'listRecords').mockResolvedValue([]);
+  interceptNextResponse(deviceA, 'runTransaction', async () => {
+    await deviceB.syncVault();
+    await deviceB.renameDocument(id, 'From B');
+    await deviceB.syncVault();
+  });
+
+  await deviceA.syncVault();
+
+  expect(deviceA.listDocumentNames()).toEqual(['From B']);
+});
