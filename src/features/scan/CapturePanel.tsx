@@ -1,7 +1,8 @@
-import { useState } from 'react';
+import { useContext, useState } from 'react';
 
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { Button } from '../../ui/Button';
+import { ConcealmentContext } from '../../ui/ConcealmentContext';
 import { EmptyContent } from '../../ui/EmptyContent';
 import { LoadingIndicator } from '../../ui/LoadingIndicator';
 import { CameraPanel, type CaptureProps } from './CameraPanel';
@@ -12,9 +13,11 @@ export function CapturePanel(captureProps: CaptureProps) {
   const { t } = useTranslator();
   const { permission, enableCamera } = useCameraPermission();
   const [hasMountFailed, setHasMountFailed] = useState(false);
+  // The camera and the torch must not run behind the lock screen.
+  const isConcealed = useContext(ConcealmentContext);
   const cameraState = hasMountFailed ? 'failed' : permission;
 
-  if (cameraState === null) return <LoadingIndicator />;
+  if (cameraState === null || isConcealed) return <LoadingIndicator />;
   if (cameraState === 'granted') {
     return <CameraPanel {...captureProps} onMountError={() => setHasMountFailed(true)} />;
   }

@@ -1,0 +1,62 @@
+import {
+  expiresBeforeSignOff,
+  groupDocumentsByCategory,
+  groupDocumentsByFilter,
+  listNextExpiring,
+} from '../../../src/lib/documents/documentLists';
+import { buildDocument } from '../../support/builders';
+
+const archivedDocument = buildDocument({
+  expiryDate: '2020-01-01',
+  archivedAt: '2020-02-01T00:00:00.000Z',
+});
+const unlimitedDocument = buildDocument({ expiryDate: null, noExpiry: true });
+
+it('groups an archived document only under the archived filter', () => {
+  const groups = groupDocumentsByFilter([archivedDocument], '2027-01-08');
+
+  expect(groups).toMatchObject({ all: [], expired: [], archived: [archivedDocument] });
+});
+
+it('puts the section of unnamed scans first', () => {
+  const sections = groupDocumentsByCategory([
+    buildDocument(),
+    buildDocument({ name: '', category: 'other' }),
+  ]);
+
+  expect(sections.map(({ key }) => key)).toEqual(['newScans', 'medical']);
+});
+
+it('orders a section by expiry date, with undated documents last', () => {
+  const earlier = buildDocument({ expiryDate: '2028-01-01' });
+  const later = buildDocument({ expiryDate: '2029-01-01' });
+
+  const [section] = groupDocumentsByCategory([unlimitedDocument, later, earlier]);
+
+  expect(section.data).toEqual([earlier, later, unlimitedDocument]);
+});
+
+it('lists the five current documents that expire first', () => {
+  const documents = [2026, 2027, 2028, 2029, 2030, 2031].map((year) =>
+    buildDocument({ expiryDate: `${year}-01-01` }),
+  );
+
+  const nextExpiring = listNextExpiring(
+    [...documents, archivedDocument, unlimitedDocument].reverse(),
+  );
+
+  expect(nextExpiring).toEqual(documents.slice(0, 5));
+});
+
+it.each([
+  ['2027-01-07', '2027-04-18', false],
+  ['2027-01-08', '2027-04-18', true],
+  ['2027-04-17', '2027-04-18', true],
+  ['2027-04-18', '2027-04-18', false],
+  ['2027-02-01', null, false],
+])(
+  'expiresBeforeSignOff(%j, %j) is %j on 2027-01-08',
+  (expiryDate, plannedSignOff, expectedResult) => {
+    expect(expiresBeforeSignOff(expiryDate, plannedSignOff, '2027-01-08')).toBe(expectedResult);
+  },
+);

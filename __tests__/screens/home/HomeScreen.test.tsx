@@ -1,0 +1,44 @@
+import { renderScanReadyHome } from '../../support/documentFlows';
+
+it('offers the first document and the first voyage in an empty vault', async () => {
+  const app = await renderScanReadyHome();
+
+  expect(app.getByRole('button', { name: 'Add your first document' })).toBeVisible();
+  expect(app.getByRole('button', { name: 'Log a voyage' })).toBeVisible();
+});
+
+it('updates a status when the date changes, without a restart', async () => {
+  const app = await renderScanReadyHome({ documents: [{ expiryDate: '2025-09-01' }] });
+  const { clock, appLifecycle } = app.device.services;
+  await app.findByText('Expires today');
+
+  appLifecycle.setState('inactive');
+  clock.setTime(new Date(2025, 8, 2));
+  appLifecycle.setState('active');
+
+  expect(await app.findByText('Expired')).toBeVisible();
+});
+
+it('marks only the documents that expire before the planned sign-off', async () => {
+  const app = await renderScanReadyHome({
+    voyages: [{ signOn: '2025-08-01', signOff: null, plannedSignOff: '2026-02-01' }],
+    documents: [
+      { name: 'Crew visa', expiryDate: '2026-01-31' },
+      { name: 'Passport', expiryDate: '2026-02-01' },
+    ],
+  });
+
+  expect(app.getByRole('button', { name: /Expires before sign-off/ })).toHaveTextContent(
+    /Crew visa/,
+  );
+});
+
+it('shows the banner and still lists documents when notifications are denied', async () => {
+  const app = await renderScanReadyHome({
+    notificationPermission: 'denied',
+    documents: [{ name: 'Passport' }],
+  });
+
+  expect(await app.findByText(/Notifications are off/)).toBeVisible();
+  expect(app.getByText('Passport')).toBeVisible();
+});
