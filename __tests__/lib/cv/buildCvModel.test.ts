@@ -48,10 +48,10 @@ describe('profile', () => {
     expect(model.language).toBe(expectedLanguage);
   });
 
-  it('shows desiredRank in the heading in preference to currentRank', () => {
+  it('marks a desiredRank that differs from currentRank as an application', () => {
     const model = buildModel({ profile: { currentRank: 'chiefOfficer', desiredRank: 'master' } });
 
-    expect(model.rankName).toBe('Master');
+    expect(model.subheading).toBe('Applying for Master');
   });
 });
 

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { useTranslator } from '../../i18n/TranslatorContext';
 import type { CvModel } from '../../lib/cv/cvModel';
 import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
@@ -9,15 +10,19 @@ interface CvHeadingCardProps {
 }
 
 export function CvHeadingCard({ model }: CvHeadingCardProps) {
-  const { heading, rankName, contactLines, availability } = model;
+  const { t } = useTranslator();
+  const { heading, subheading, contactLines, availability } = model;
   return (
     <Card style={styles.card}>
+      <AppText variant="overline" color="muted">
+        {t('cv.preview')}
+      </AppText>
       <AppText role="heading" variant="smallFigure">
         {heading}
       </AppText>
-      {rankName !== null && (
+      {subheading !== null && (
         <AppText variant="section" color="primary">
-          {rankName}
+          {subheading}
         </AppText>
       )}
       {contactLines.length > 0 && <AppText color="muted">{contactLines.join('\n')}</AppText>}

@@ -51,7 +51,7 @@ export function ReadinessItemSheet({ item, contract, onClose }: ReadinessItemShe
         <ListRow
           icon={document ? 'description' : 'add-a-photo'}
           title={t(document ? 'readiness.actions.open' : 'readiness.actions.scan')}
-          subtitle={document?.name}
+          subtitle={document?.name === title ? undefined : document?.name}
           onPress={() => closeAndRun(() => openItem(item))}
         />
         {isLinkable && (

@@ -30,17 +30,18 @@ export const ReadinessRow = memo(function ReadinessRow({
   const openItem = useReadinessItemNavigation();
   const { restoreItem } = useRequirementOverrides(item.id);
   const title = getItemTitle(item, contract, t);
+  const isUnreviewed = item.status === 'unreviewed';
   const isDismissed = item.status === 'dismissed';
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, !isUnreviewed && styles.rowWithButton]}>
       <View style={styles.content}>
         <ListRow
           icon={item.document ? CATEGORY_ICONS[item.document.category] : 'add-a-photo'}
           iconTone={isDismissed ? 'neutral' : 'primary'}
           title={title}
           subtitle={describeItem(item, contract, currentDate, translator)}
-          trailing={null}
+          trailing={isUnreviewed ? undefined : null}
           onPress={() => openItem(item)}
         />
       </View>
@@ -51,7 +52,7 @@ export const ReadinessRow = memo(function ReadinessRow({
           onPress={restoreItem}
         />
       )}
-      {!isDismissed && item.status !== 'unreviewed' && (
+      {!isDismissed && !isUnreviewed && (
         <IconButton
           icon="more-vert"
           label={t('readiness.actions.more', { name: title })}
@@ -63,7 +64,8 @@ export const ReadinessRow = memo(function ReadinessRow({
 });
 
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
   // The button's touch target extends into the card's padding.
-  row: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.sm },
+  rowWithButton: { marginRight: -SPACING.sm },
   content: { flex: 1 },
 });

@@ -43,7 +43,11 @@ export function ShareCopiesForm({
     const initialDocuments = matchingDocuments.filter(({ id }) => initialDocumentIds.has(id));
     const otherDocuments = matchingDocuments.filter(({ id }) => !initialDocumentIds.has(id));
     return [
-      { key: 'initial', title: t('shareCopies.initialSelection'), data: initialDocuments },
+      {
+        key: 'initial',
+        title: t('shareCopies.initialSelection'),
+        data: groupDocumentsByCategory(initialDocuments).flatMap(({ data }) => data),
+      },
       ...groupDocumentsByCategory(otherDocuments).map((section) => ({
         ...section,
         title: t(`vault.sections.${section.key}`),

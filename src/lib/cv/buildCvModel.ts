@@ -25,17 +25,28 @@ export function omitExpiredDocuments(source: CvSource): CvSource {
   return { ...source, documents };
 }
 
+function isSeekingOtherRank({ currentRank, desiredRank }: ProfileFields): boolean {
+  return desiredRank !== null && desiredRank !== currentRank;
+}
+
+function getSubheading(profile: ProfileFields, { t }: Translator): string | null {
+  const rank = profile.desiredRank ?? profile.currentRank;
+  if (rank === null) return null;
+  const rankName = getRankName(rank, t);
+  return isSeekingOtherRank(profile) ? t('cv.applyingFor', { rank: rankName }) : rankName;
+}
+
 function buildPersonalDetails(
   profile: ProfileContent,
   { t, formatDate }: Translator,
 ): CvModel['personalDetails'] {
-  const { nationality, birthDate, currentRank, desiredRank } = profile;
-  // The heading already shows `currentRank` unless a different rank is sought.
-  const isSeekingOtherRank = desiredRank !== null && desiredRank !== currentRank;
+  const { nationality, birthDate } = profile;
+  // The subheading already shows the current rank unless a different one is sought.
+  const currentRank = isSeekingOtherRank(profile) ? profile.currentRank : null;
   const values: [keyof ProfileFields, string | null][] = [
     ['nationality', nationality && getCountryName(nationality, t)],
     ['birthDate', birthDate && formatDate(birthDate)],
-    ['currentRank', isSeekingOtherRank && currentRank ? getRankName(currentRank, t) : null],
+    ['currentRank', currentRank && getRankName(currentRank, t)],
     ['nearestAirport', profile.nearestAirport],
     ['spokenLanguages', profile.spokenLanguages],
     ['address', profile.address],
@@ -56,14 +67,13 @@ export function buildCvModel(source: CvSource): CvModel {
   const translator = createTranslator(language);
   const { t, formatDate } = translator;
   const { displayName, availabilityDate, hiddenCvSectionIds } = profile;
-  const rank = profile.desiredRank ?? profile.currentRank;
   const documents = selectCvDocuments(source.documents, hiddenCvSectionIds);
 
   return {
     language,
     documentTitle: displayName ? t('cv.documentTitle', { name: displayName }) : t('cv.untitled'),
     heading: displayName ?? t('cv.untitled'),
-    rankName: rank && getRankName(rank, t),
+    subheading: getSubheading(profile, translator),
     availability: availabilityDate && t('cv.availableFrom', { date: formatDate(availabilityDate) }),
     contactLines: [profile.phoneNumber, profile.contactEmail].filter((line) => line !== null),
     personalDetails: buildPersonalDetails(profile, translator),

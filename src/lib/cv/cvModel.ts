@@ -33,7 +33,7 @@ export interface CvModel {
   /** The PDF's title and base file name. */
   documentTitle: string;
   heading: string;
-  rankName: string | null;
+  subheading: string | null;
   availability: string | null;
   contactLines: string[];
   personalDetails: { title: string; fields: CvField[] } | null;

@@ -49,9 +49,9 @@ function renderTable({ title, columns, rows }: CvTable): string {
   </section>`;
 }
 
-function renderHeader({ heading, rankName, availability, contactLines }: CvModel): string {
+function renderHeader({ heading, subheading, availability, contactLines }: CvModel): string {
   return `<header>
-    <div class="identity">${renderText('h1', heading)}${renderText('p', rankName, 'class="rank"')}</div>
+    <div class="identity">${renderText('h1', heading)}${renderText('p', subheading, 'class="rank"')}</div>
     <div class="contact">
       ${contactLines.map((line) => renderText('p', line)).join('')}
       ${renderText('strong', availability)}
