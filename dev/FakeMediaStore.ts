@@ -1,15 +1,20 @@
 import { base64 } from '@scure/base';
-import { httpsCallable, type Functions } from 'firebase/functions';
+import { httpsCallableFromURL } from 'firebase/functions';
 
 import { IMAGE_REQUEST_TIMEOUT_MS } from '../src/lib/sync/syncTiming';
+import type { FirebaseClients } from '../src/services/firebase/initializeFirebase';
 import type { MediaStore } from '../src/services/interfaces/MediaStore';
 import type { MediaRequest, MediaResponse } from './functions/accessFakeMedia';
 
 /** Keeps the signed-in user's files on the development computer, through a dev-only function. */
-export function createFakeMediaStore(functions: Functions): MediaStore {
-  const accessMedia = httpsCallable<MediaRequest, MediaResponse>(functions, 'accessFakeMedia', {
-    timeout: IMAGE_REQUEST_TIMEOUT_MS,
-  });
+export function createFakeMediaStore({ functions, getFunctionUrl }: FirebaseClients): MediaStore {
+  const accessMedia = httpsCallableFromURL<MediaRequest, MediaResponse>(
+    functions,
+    getFunctionUrl('accessFakeMedia'),
+    {
+      timeout: IMAGE_REQUEST_TIMEOUT_MS,
+    },
+  );
 
   return {
     put: async (id, bytes) => {

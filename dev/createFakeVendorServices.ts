@@ -5,7 +5,7 @@ import { createFakeMediaStore } from './FakeMediaStore';
 export function createFakeVendorServices(firebase: FirebaseClients) {
   return {
     billing: null,
-    mediaStore: createFakeMediaStore(firebase.functions),
+    mediaStore: createFakeMediaStore(firebase),
     push: null,
   } satisfies VendorServices;
 }

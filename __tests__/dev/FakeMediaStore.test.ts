@@ -7,7 +7,7 @@ import { createTestAccount } from '../support/backend/testAccount';
 import { defineMediaStoreContract } from '../support/sync/mediaStoreContract';
 
 async function createSignedInMediaStore() {
-  return createFakeMediaStore((await createTestAccount()).functions);
+  return createFakeMediaStore(await createTestAccount());
 }
 
 describe('MediaStore contract', () => {
@@ -15,7 +15,7 @@ describe('MediaStore contract', () => {
 });
 
 it('refuses a client that is not signed in', async () => {
-  const mediaStore = createFakeMediaStore(createEmulatorClient().functions);
+  const mediaStore = createFakeMediaStore(createEmulatorClient());
 
   await expectRefusal(mediaStore.get(randomUUID()), 'unauthenticated', 'notSignedIn');
 });

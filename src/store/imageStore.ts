@@ -1,14 +1,13 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { runWithTimeout } from '../lib/async/runWithTimeout';
 import { createUuid } from '../lib/crypto/createUuid';
 import { listKnownImageIds } from '../lib/sync/planImageTasks';
-import { RECORD_REQUEST_TIMEOUT_MS } from '../lib/sync/syncTiming';
 import {
   createImageQueue,
   type ImageQueue,
   type ImageQueueCounts,
 } from '../services/sync/createImageQueue';
+import { removeUploadedImages } from '../services/sync/imageTransfers';
 import { createImageVault, type ImageVault } from '../services/vault/createImageVault';
 import type { RecordState } from './recordStore';
 import type { VaultContext } from './VaultContext';
@@ -37,8 +36,9 @@ export function createImageStore(
   const { mediaStore, random } = services;
   const { localVault } = records.getState();
   const imageVault = createImageVault(services, vaultSession);
+  let isTransferSuspended = false;
 
-  return createStore<ImageState>((set) => ({
+  return createStore<ImageState>((set, get) => ({
     downloadCount: 0,
     pendingUploadCount: 0,
     pendingDownloadCount: 0,
@@ -50,6 +50,7 @@ export function createImageStore(
       localVault,
       imageVault,
       isTransferAllowed: () =>
+        !isTransferSuspended &&
         appStores.environment.getState().isOnline &&
         !appStores.preferences.getState().preferences.isDataSaverEnabled,
       onCountsChange: set,
@@ -75,13 +76,17 @@ export function createImageStore(
 
     removeRemoteImages: async () => {
       if (!mediaStore) return;
-      const imageIds = listKnownImageIds(localVault.listCopies(), await imageVault.getInventory());
-      for (const imageId of imageIds) {
-        // If the account deletion then fails, the next sync uploads the image again.
-        await imageVault.updateSyncStates([imageId], { isUploaded: false });
-        await runWithTimeout('MediaStore.remove', RECORD_REQUEST_TIMEOUT_MS, () =>
-          mediaStore.remove(imageId),
+      isTransferSuspended = true;
+      try {
+        // An upload in progress must end before its image is removed.
+        await get().transferImages();
+        const imageIds = listKnownImageIds(
+          localVault.listCopies(),
+          await imageVault.getInventory(),
         );
+        await removeUploadedImages({ imageVault, mediaStore }, imageIds);
+      } finally {
+        isTransferSuspended = false;
       }
     },
   }));

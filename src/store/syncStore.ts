@@ -1,10 +1,11 @@
+import isDeepEqual from 'fast-deep-equal';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { IsoInstant } from '../lib/dates/isoDate';
 import type { SyncStatus } from '../lib/sync/SyncStatus';
 import type { Unsubscribe } from '../services/interfaces/device';
 import { createSyncScheduler, type AttemptOutcome } from '../services/sync/createSyncScheduler';
-import { getFailureStatus } from '../services/sync/getFailureStatus';
+import { getFailureStatus, isExpectedFailure } from '../services/sync/syncFailures';
 import { removeUnreferencedImages } from '../services/sync/imageTransfers';
 import { assertNotAborted, sendRequest } from '../services/sync/sendRequest';
 import type { SyncContext } from '../services/sync/SyncContext';
@@ -47,7 +48,7 @@ export function createSyncStore(
   { services, appStores, vaultSession }: VaultContext,
   { records, images, account }: SyncDependencies,
 ) {
-  const { keyValueStorage, remoteVault, mediaStore, random } = services;
+  const { keyValueStorage, remoteVault, mediaStore, random, logger } = services;
   const { localVault } = records.getState();
   const { imageVault, refreshImageCounts, transferImages, startImageQueue } = images.getState();
   const { refreshAccount } = account.getState();
@@ -55,13 +56,18 @@ export function createSyncStore(
   let checkpoint: SyncCheckpoint | null = null;
 
   return createStore<SyncState>((set, get) => {
+    function publishUnreadablePaths() {
+      const unreadablePaths = listUnreadablePaths(localVault, checkpoint);
+      if (!isDeepEqual(unreadablePaths, get().unreadablePaths)) set({ unreadablePaths });
+    }
+
     function setCheckpoint(newCheckpoint: SyncCheckpoint | null) {
       checkpoint = newCheckpoint;
       set({
         lastSyncAt: checkpoint?.serverTime ?? null,
         hasCompletedFirstPull: checkpoint !== null,
-        unreadablePaths: listUnreadablePaths(localVault, checkpoint),
       });
+      publishUnreadablePaths();
     }
 
     async function syncVault(signal: AbortSignal): Promise<SyncStatus> {
@@ -94,16 +100,17 @@ export function createSyncStore(
     }
 
     async function attemptSync(signal: AbortSignal): Promise<AttemptOutcome> {
-      const status = await syncVault(signal).catch(getFailureStatus);
-      set({
-        status: signal.aborted ? 'idle' : status,
-        isSyncing: false,
-        unreadablePaths: listUnreadablePaths(localVault, checkpoint),
+      const status = await syncVault(signal).catch((error: unknown) => {
+        if (signal.aborted) return 'idle' as const;
+        if (!isExpectedFailure(error)) logger.logError('Sync failed', error);
+        return getFailureStatus(error);
       });
+      set({ status, isSyncing: false });
       return status === 'synced' || status === 'offline' ? 'complete' : 'retry';
     }
 
     const scheduler = createSyncScheduler(attemptSync, random);
+    records.subscribe(publishUnreadablePaths);
 
     return {
       status: 'idle',

@@ -34,7 +34,7 @@ const commandArbitrary = fc.oneof(
       'crash',
     ),
   }),
-  defineCommand('deliverDelayedRequest', 1),
+  defineCommand('deliverDelayedRequests', 1),
   defineCommand('restartApp', 1),
   defineCommand('advanceDays', 2, { dayCount: fc.constantFrom(1, 13, 20, 45, 270) }),
   defineCommand('skewClocks', 1, {

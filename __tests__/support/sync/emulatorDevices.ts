@@ -8,7 +8,7 @@ export async function createEmulatorDevice(account, deviceId) {
   const remoteVault = createFirestoreVault(account.firestore);
   return createSyncDevice(await createVaultSession(remoteVault, account.uid, deviceId), {
     remoteVault,
-    mediaStore: createFakeMediaStore(account.functions),
+    mediaStore: createFakeMediaStore(account),
     cloudFunctions: { callFunction: account.callFunction },
   });
 }

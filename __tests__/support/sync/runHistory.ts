@@ -66,7 +66,8 @@ export async function runHistory(commands) {
     syncWithFault: (device, command) =>
       device.syncWithFault(command, () => runCommands(command.concurrentCommands)),
 
-    deliverDelayedRequest: () => Promise.allSettled([delayedRequests.shift()?.()]),
+    deliverDelayedRequests: () =>
+      Promise.allSettled(delayedRequests.splice(0).map((sendRequest) => sendRequest())),
     restartApp: (device) => device.restartApp(),
     advanceDays: (_device, { dayCount }) => server.advanceDays(dayCount),
 
@@ -86,6 +87,8 @@ export async function runHistory(commands) {
   await handlers.createDocument(devices[0]);
   await syncInOrder(...devices);
   await runCommands(commands);
-  await syncInOrder(...devices, ...devices);
+  await syncInOrder(...devices);
+  await handlers.deliverDelayedRequests();
+  await syncInOrder(...devices);
   return { devices, model };
 }

@@ -5,7 +5,8 @@ const PULL_OVERLAP_MS = 5 * 60_000;
 const MAX_INCREMENTAL_PULL_AGE_MS = 14 * MILLISECONDS_PER_DAY;
 const RETENTION_MS = 30 * MILLISECONDS_PER_DAY;
 
-export const RECORD_REQUEST_TIMEOUT_MS = 60_000;
+/** Allows for a page of documents and a page of voyages at once at 32 kbit/s. */
+export const RECORD_REQUEST_TIMEOUT_MS = 90_000;
 /** Allows for a 6 MB file at 256 kbit/s. */
 export const IMAGE_REQUEST_TIMEOUT_MS = 5 * 60_000;
 

@@ -1,3 +1,4 @@
+import { FirebaseError } from 'firebase/app';
 import {
   collection,
   doc,
@@ -14,7 +15,6 @@ import {
   where,
   type DocumentSnapshot,
   type Firestore,
-  type FirestoreError,
   type QueryConstraint,
 } from 'firebase/firestore/lite';
 
@@ -22,7 +22,12 @@ import { splitIntoBatches } from '../../lib/collections/splitIntoBatches';
 import type { VaultKey } from '../../lib/crypto/VaultKey';
 import { getVaultKeyPath, splitPath } from '../../lib/records/vaultPaths';
 import type { RemoteRecord, ServerVersion } from '../../lib/sync/remoteRecord';
-import { RequestRefusedError, type RecordQuery, type RemoteVault } from '../interfaces/RemoteVault';
+import {
+  RequestFailedError,
+  RequestRefusedError,
+  type RecordQuery,
+  type RemoteVault,
+} from '../interfaces/RemoteVault';
 
 const MAX_IN_FILTER_VALUE_COUNT = 30;
 const WHOLE_SECONDS_LENGTH = 'YYYY-MM-DDTHH:mm:ss'.length;
@@ -54,9 +59,12 @@ function createPageConstraints({ updatedAfter, startAfter: cursor, pageSize }: R
   ];
 }
 
-function throwVaultError(error: FirestoreError): never {
+function throwVaultError(error: unknown): never {
+  if (!(error instanceof FirebaseError)) throw error;
   const isRefusal = error.code === 'permission-denied' || error.code === 'invalid-argument';
-  throw isRefusal ? new RequestRefusedError({ cause: error }) : error;
+  throw isRefusal
+    ? new RequestRefusedError({ cause: error })
+    : new RequestFailedError({ cause: error });
 }
 
 export function createFirestoreVault(firestore: Firestore): RemoteVault {

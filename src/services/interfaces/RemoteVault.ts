@@ -2,12 +2,16 @@ import type { VaultKey } from '../../lib/crypto/VaultKey';
 import type { IsoInstant } from '../../lib/dates/isoDate';
 import type { RemoteRecord, RemoteWrite } from '../../lib/sync/remoteRecord';
 
-/** The server received a request and rejected it, as opposed to a transport failure. */
-export class RequestRefusedError extends Error {
+export class RequestFailedError extends Error {
   constructor(options?: ErrorOptions) {
-    super('The server refused the request', options);
-    this.name = 'RequestRefusedError';
+    super('The RemoteVault request failed', options);
+    this.name = 'RequestFailedError';
   }
+}
+
+/** The server received the request and rejected it, as opposed to a transport failure. */
+export class RequestRefusedError extends RequestFailedError {
+  override name = 'RequestRefusedError';
 }
 
 export interface RecordQuery {

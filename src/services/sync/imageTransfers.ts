@@ -1,8 +1,9 @@
 // Sync rule 8: image uploads, downloads and removal. See docs/sync.md.
+import { runWithTimeout } from '../../lib/async/runWithTimeout';
 import { DecryptionError } from '../../lib/crypto/envelope';
 import type { IsoInstant } from '../../lib/dates/isoDate';
 import { planImageCleanup } from '../../lib/sync/planImageTasks';
-import { IMAGE_REQUEST_TIMEOUT_MS } from '../../lib/sync/syncTiming';
+import { IMAGE_REQUEST_TIMEOUT_MS, RECORD_REQUEST_TIMEOUT_MS } from '../../lib/sync/syncTiming';
 import type { MediaStore } from '../interfaces/MediaStore';
 import type { ImageVault } from '../vault/createImageVault';
 import { sendRequest } from './sendRequest';
@@ -64,5 +65,18 @@ export async function removeUnreferencedImages(
   for (const imageId of plan.expiredIds) {
     if (mediaStore) await sendRequest(signal, () => mediaStore.remove(imageId));
     await imageVault.deleteImage(imageId);
+  }
+}
+
+/** Removes `imageIds` from the `MediaStore` only. A later sync uploads them again. */
+export async function removeUploadedImages(
+  { imageVault, mediaStore }: Omit<TransferContext, 'signal'>,
+  imageIds: readonly string[],
+) {
+  for (const imageId of imageIds) {
+    await imageVault.updateSyncStates([imageId], { isUploaded: false });
+    await runWithTimeout('MediaStore.remove', RECORD_REQUEST_TIMEOUT_MS, () =>
+      mediaStore.remove(imageId),
+    );
   }
 }
