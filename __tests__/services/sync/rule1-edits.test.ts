@@ -15,6 +15,17 @@ it('syncs voyages and the profile as it does documents', async () => {
   expect(deviceB.records.profile.displayName).toBe('Arnel Salonga');
 });
 
+it('removes a deleted voyage from the other device', async () => {
+  const { deviceA, deviceB } = await createSyncedDevices();
+  const voyage = await deviceA.records.createRecord('voyage', buildVoyageContent());
+  await syncInOrder(deviceA, deviceB);
+
+  await deviceA.records.deleteRecord('voyage', voyage);
+  await syncInOrder(deviceA, deviceB);
+
+  expect(deviceB.records.voyages).toEqual([]);
+});
+
 it('gives every save and delete a new editId', async () => {
   const { deviceA, id } = await createSyncedDevices();
   const createdRecord = deviceA.findDocument(id);

@@ -23,5 +23,5 @@ export function ConflictScanPages({ document }: ConflictScanPagesProps) {
 }
 
 const styles = StyleSheet.create({
-  page: { aspectRatio: 1 },
+  page: { aspectRatio: 4 / 3 },
 });

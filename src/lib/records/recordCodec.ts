@@ -34,15 +34,13 @@ export interface RecordCodec {
   decryptRemoteRecord: (remoteRecord: RemoteRecord) => DecryptionResult;
 }
 
-const REQUIRED_METADATA_FIELDS = ['id', 'updatedAt', 'deviceId', 'editId'];
-const REQUIRED_FIELDS = {
-  document: REQUIRED_METADATA_FIELDS,
-  voyage: [...REQUIRED_METADATA_FIELDS, 'signOn'],
-  profile: REQUIRED_METADATA_FIELDS,
-};
+const REQUIRED_FIELDS = ['id', 'updatedAt', 'deviceId', 'editId'];
+const REQUIRED_VOYAGE_FIELDS = [...REQUIRED_FIELDS, 'signOn'];
 
 function hasRequiredFields(type: RecordType, fields: object): fields is AnyRecord {
-  return REQUIRED_FIELDS[type].every((name) => typeof Reflect.get(fields, name) === 'string');
+  const isLiveVoyage = type === 'voyage' && !Reflect.get(fields, 'deleted');
+  const requiredNames = isLiveVoyage ? REQUIRED_VOYAGE_FIELDS : REQUIRED_FIELDS;
+  return requiredNames.every((name) => typeof Reflect.get(fields, name) === 'string');
 }
 
 export function createRecordCodec(
