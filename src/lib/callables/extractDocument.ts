@@ -1,3 +1,5 @@
+import { array, boolean, object, string, type ObjectSchema } from 'yup';
+
 import type { IsoDate } from '../dates/isoDate';
 import type { DocumentCategory } from '../documents/documentFields';
 
@@ -8,6 +10,16 @@ export interface ExtractDocumentRequest {
   hasConsent: boolean;
   pages: { mimeType: string; contentBase64: string }[];
 }
+
+const pageSchema = object({
+  mimeType: string().oneOf(['image/jpeg', 'image/png', 'application/pdf']).required(),
+  contentBase64: string().strict().required(),
+});
+
+export const extractDocumentRequestSchema: ObjectSchema<ExtractDocumentRequest> = object({
+  hasConsent: boolean().required(),
+  pages: array(pageSchema.required()).min(1).max(MAX_PAGE_COUNT).required(),
+});
 
 /** A field that was not read is `null`. */
 export interface ExtractedFields {

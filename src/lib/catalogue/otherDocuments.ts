@@ -26,7 +26,7 @@ export const OTHER_DOCUMENTS = {
   },
   yellowFever: {
     title: 'Yellow Fever Vaccination',
-    category: 'medical',
+    category: 'other',
     aliases: splitPhrases(`
       ICVP | Yellow Fever | Yellow Card | International Certificate of Vaccination
       Fièvre jaune | Febra galbenă | Жовта лихоманка | Sốt vàng | 黄热病

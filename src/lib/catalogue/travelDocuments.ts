@@ -36,8 +36,13 @@ export const TRAVEL_DOCUMENTS = {
     category: 'visa',
     aliases: splitPhrases(`
       C1/D | C-1/D | C1D | US Visa | U.S. Visa | USA Visa | US Crew Visa | United States Visa
-      American Visa
+      American Visa | US C1/D B1/B2 Visa
     `),
+  },
+  usVisitorVisa: {
+    title: 'US B1/B2 Visa',
+    category: 'visa',
+    aliases: ['B1/B2', 'B-1/B-2', 'B1 OCS'],
   },
   schengenVisa: {
     title: 'Schengen Visa',

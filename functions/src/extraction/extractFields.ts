@@ -1,0 +1,68 @@
+import type { AmbiguousField, ExtractionResult } from '../../../src/lib/callables/extractDocument';
+import { MAX_ISSUER_LENGTH, MAX_NAME_LENGTH } from '../../../src/lib/documents/documentFields';
+import { CONFIDENCE, type FieldReading } from './fields/fieldReading';
+import { selectIdentity, type DocumentIdentity } from './fields/selectIdentity';
+import { selectIssuer } from './fields/selectIssuer';
+import { selectNumber } from './fields/selectNumber';
+import { selectValidity, type Validity } from './fields/selectValidity';
+import { parseDocument } from './parseDocument';
+import type { TextPage } from './textLine';
+
+interface Readings extends DocumentIdentity, Validity {
+  number: FieldReading<string> | null;
+  issuer: FieldReading<string> | null;
+}
+
+function listAmbiguousFields(readings: Partial<Readings>): AmbiguousField[] {
+  return (['issueDate', 'expiryDate'] as const).flatMap((field) => {
+    const reading = readings[field];
+    return reading && reading.readings.length > 1
+      ? [{ field, rawText: reading.rawText, candidates: reading.readings }]
+      : [];
+  });
+}
+
+function buildResult(readings: Partial<Readings>): ExtractionResult {
+  const confidenceEntries = Object.entries(readings).flatMap(([field, reading]) =>
+    reading ? [[field, reading.confidence] as const] : [],
+  );
+  const confidences = confidenceEntries.map(([, confidence]) => confidence);
+  return {
+    fields: {
+      name: readings.name?.value.slice(0, MAX_NAME_LENGTH) ?? null,
+      category: readings.category?.value ?? null,
+      number: readings.number?.value ?? null,
+      issuer: readings.issuer?.value.slice(0, MAX_ISSUER_LENGTH) ?? null,
+      issueDate: readings.issueDate?.value ?? null,
+      expiryDate: readings.expiryDate?.value ?? null,
+      noExpiry: readings.noExpiry?.value ?? null,
+    },
+    fieldConfidence: Object.fromEntries(confidenceEntries),
+    ambiguousFields: listAmbiguousFields(readings),
+    confidence: confidences.length > 0 ? Math.min(...confidences) : 0,
+  };
+}
+
+/** Extracts the fields of one document from the positioned text of its pages. */
+export function extractFields(pages: TextPage[]): ExtractionResult {
+  const document = parseDocument(pages);
+  const identity = selectIdentity(document);
+  if (identity === null) return buildResult({});
+
+  const category = identity.category.value;
+  const number = selectNumber(document, category);
+  const validity = selectValidity(document, category);
+  // A blank form has a title and an issuer, and may have a form number and a revision date.
+  const isFilledIn =
+    (number?.confidence ?? 0) > CONFIDENCE.doubtful ||
+    (validity.issueDate?.confidence ?? 0) > CONFIDENCE.guessed ||
+    validity.expiryDate !== null ||
+    (number !== null && validity.issueDate !== null);
+  if (!isFilledIn) return buildResult({});
+  return buildResult({
+    ...identity,
+    number,
+    issuer: selectIssuer(document, category),
+    ...validity,
+  });
+}

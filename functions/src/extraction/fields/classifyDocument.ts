@@ -1,0 +1,132 @@
+import {
+  DOCUMENT_CATALOGUE,
+  getCatalogueEntry,
+  type CatalogueEntry,
+  type CatalogueId,
+} from '../../../../src/lib/catalogue/documentCatalogue';
+import { findCatalogueEntry } from '../../../../src/lib/catalogue/findCatalogueEntry';
+import { findMaximum } from '../collections';
+import { isProse } from '../layout/buildTextBlocks';
+import {
+  createPhrases,
+  createVocabulary,
+  findPhrases,
+  type PhraseMatch,
+} from '../layout/findPhrases';
+import { getRelativeHeight } from '../layout/prominence';
+import { countAlphanumerics, getLinePrefix, isOverlapping, type Span } from '../layout/span';
+import type { ParsedDocument } from '../parseDocument';
+import {
+  BASIC_TRAINING_MODULES,
+  IDENTIFYING_STATEMENTS,
+  PRINTED_TITLES,
+  REFINEMENTS,
+} from '../vocabulary/titles';
+import { createReading, type FieldReading } from './fieldReading';
+
+interface Evidence {
+  id: CatalogueId;
+  score: number;
+}
+
+const MIN_SCORE = 0.3;
+const CLEAR_SCORE = 0.6;
+const MAX_ABBREVIATION_LENGTH = 3;
+const FALLBACK_WEIGHT = 0.55;
+const MRZ_EVIDENCE: Record<string, Evidence> = {
+  // Some seaman's books also have the document code P, so a printed title outranks it.
+  P: { id: 'passport', score: 0.65 },
+  V: { id: 'otherVisa', score: 3 },
+};
+
+// OCR cannot tell regulation II/4 from III/4, so regulation numbers are not titles.
+const TITLES = [
+  ...createVocabulary(PRINTED_TITLES),
+  ...DOCUMENT_CATALOGUE.flatMap(({ id, title, aliases }) =>
+    createPhrases([title, ...aliases.filter((alias) => !/^[IV]+\/|^\d+$/.test(alias))], id),
+  ),
+];
+const FALLBACK_TITLES = DOCUMENT_CATALOGUE.flatMap(({ id, fallbackAliases = [] }) =>
+  createPhrases(fallbackAliases, id),
+);
+const STATEMENTS = createVocabulary(IDENTIFYING_STATEMENTS);
+
+/** Detects a mention of a document in a label ("Passport No."), a number or a negation. */
+function isReference(span: Span, { labels, links, identifiers }: ParsedDocument): boolean {
+  const fieldLabels = [
+    ...labels.filter(({ role }) => role === 'numberMarker'),
+    ...[...links.values()]
+      .map(({ label }) => label)
+      .filter(({ lastLine }) => lastLine.text.includes(':')),
+  ];
+  return (
+    fieldLabels.some((label) => label.firstLine === label.lastLine && isOverlapping(label, span)) ||
+    identifiers.some(
+      (value) => isOverlapping(value, span) && value.text.length > span.text.length + 3,
+    ) ||
+    /\b(?:not an?|not valid \w+|holder of|with(?:out)?|your) [\w ]{0,25}$/i.test(
+      getLinePrefix(span),
+    )
+  );
+}
+
+/** A title is large, fills its line, and is on the first page. */
+function scoreTitle(match: PhraseMatch<CatalogueId>, document: ParsedDocument): number {
+  if (isReference(match, document)) return 0;
+  const coverage = Math.min(1, match.key.length / countAlphanumerics(match.firstLine.text));
+  const isAbbreviation = /^\w+$/.test(match.key) && match.key.length <= MAX_ABBREVIATION_LENGTH;
+  if (isAbbreviation) return coverage > 0.5 && !/[a-z]/.test(match.text) ? MIN_SCORE : 0;
+  const size = Math.min(1.8, getRelativeHeight(match, document.lines));
+  const caseWeight = /^[a-z]/.test(match.text) ? 0.7 : 1;
+  const pageWeight = match.block.pageIndex === 0 ? 1 : 0.7;
+  const positionBonus =
+    0.15 *
+    (1 - document.lines.findIndex((line) => isOverlapping(line, match)) / document.lines.length);
+  return (0.45 + 0.45 * coverage + positionBonus) * size * caseWeight * pageWeight;
+}
+
+/** Looks a whole line up as a name, which finds titles with reordered or additional words. */
+function findLineEvidence(line: Span, document: ParsedDocument): Evidence[] {
+  const entry = isProse(line.text) || /\d|:/.test(line.text) ? null : findCatalogueEntry(line.text);
+  const isCourse =
+    entry !== null && (entry.category === 'stcw' || entry.id === 'ecdisTypeSpecific');
+  if (!isCourse || line.text.split(' ').filter((word) => word.length > 3).length < 2) return [];
+  return [{ id: entry.id, score: 0.75 * getRelativeHeight(line, document.lines) }];
+}
+
+function collectEvidence(document: ParsedDocument): Evidence[] {
+  const { blocks, lines, mrz } = document;
+  const mrzEvidence = MRZ_EVIDENCE[mrz?.documentCode ?? ''];
+  return [
+    ...findPhrases(blocks, TITLES).map((match) => ({
+      id: match.meaning,
+      score: scoreTitle(match, document),
+    })),
+    ...findPhrases(blocks, FALLBACK_TITLES).map((match) => ({
+      id: match.meaning,
+      score: FALLBACK_WEIGHT * Math.min(1, scoreTitle(match, document)),
+    })),
+    // An endorsement quotes the title of the certificate that it recognizes, so it outranks titles.
+    ...findPhrases(blocks, STATEMENTS).map(({ meaning }) => ({
+      id: meaning,
+      score: meaning === 'flagEndorsement' ? 2 : CLEAR_SCORE,
+    })),
+    ...lines.flatMap((line) => findLineEvidence(line, document)),
+    ...(mrzEvidence ? [mrzEvidence] : []),
+  ].filter(({ score }) => score >= MIN_SCORE);
+}
+
+function refineId(id: CatalogueId, matchedIds: Set<CatalogueId>): CatalogueId {
+  const moduleIds = BASIC_TRAINING_MODULES.filter((moduleId) => matchedIds.has(moduleId));
+  if (moduleIds.includes(id) && moduleIds.length > 2) return 'basicTraining';
+  return REFINEMENTS[id]?.find((refinedId) => matchedIds.has(refinedId)) ?? id;
+}
+
+/** Returns the catalogue entry that the pages name most prominently, if any. */
+export function classifyDocument(document: ParsedDocument): FieldReading<CatalogueEntry> | null {
+  const evidence = collectEvidence(document);
+  const bestEvidence = findMaximum(evidence, ({ score }) => score);
+  if (bestEvidence === null) return null;
+  const id = refineId(bestEvidence.id, new Set(evidence.map((item) => item.id)));
+  return createReading(getCatalogueEntry(id), bestEvidence.score >= CLEAR_SCORE);
+}

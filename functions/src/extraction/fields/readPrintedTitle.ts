@@ -1,0 +1,78 @@
+import { findMaximum, sumBy } from '../collections';
+import { isProse } from '../layout/buildTextBlocks';
+import { createVocabulary, findPhrases } from '../layout/findPhrases';
+import { getRowOffset, isBelow, isRightOf } from '../layout/geometry';
+import { getRelativeHeight } from '../layout/prominence';
+import {
+  countAlphanumerics,
+  getLineSuffix,
+  isOnSamePage,
+  isOverlapping,
+  type Span,
+} from '../layout/span';
+import type { ParsedDocument } from '../parseDocument';
+import { getMeanProbability } from '../textLine';
+import { ORGANIZATION_WORDS } from '../vocabulary/issuers';
+import { TITLE_CUES } from '../vocabulary/titles';
+import { createReading, type FieldReading } from './fieldReading';
+import { formatHeading } from './formatHeading';
+
+const CUES = createVocabulary(TITLE_CUES);
+const ORGANIZATIONS = createVocabulary(ORGANIZATION_WORDS);
+const MIN_TITLE_LENGTH = 6;
+const MIN_TITLE_PROBABILITY = 0.85;
+const MAX_CUE_ROW_OFFSET = 5;
+const CAPITALIZED_WORDS_PATTERN =
+  /[A-Z][\w&/'-]+(?: (?:(?:and|of|for|in|on|at|to|the|&) )*[A-Z(][\w&/'()-]+)+/;
+
+function isHeading({ text, firstLine }: Span): boolean {
+  return (
+    /^["“]?[A-Z]/.test(text) &&
+    !/\d{3}|:|</.test(text) &&
+    !isProse(text) &&
+    countAlphanumerics(text) >= MIN_TITLE_LENGTH &&
+    getMeanProbability(firstLine) >= MIN_TITLE_PROBABILITY
+  );
+}
+
+function findHeadingAfter(cue: Span, headings: Span[]): Span | undefined {
+  const { box } = cue.lastLine;
+  return headings.find(
+    (heading) =>
+      isOnSamePage(cue, heading) &&
+      (isRightOf(heading.box, box) ||
+        (isBelow(heading.box, box) && getRowOffset(box, heading.box) < MAX_CUE_ROW_OFFSET)),
+  );
+}
+
+/** Reads a title that is not in the catalogue: the course that was completed, or else the largest heading. */
+export function readPrintedTitle({ blocks, lines }: ParsedDocument): FieldReading<string> | null {
+  const cues = findPhrases(blocks, CUES);
+  const genericTitles = cues.filter(({ meaning }) => meaning === 'genericTitle');
+  const isGeneric = (line: Span) =>
+    sumBy(genericTitles, (title) => (isOverlapping(title, line) ? title.key.length : 0)) >
+    0.8 * countAlphanumerics(line.text);
+  const headings = lines.filter((line) => isHeading(line) && !isGeneric(line));
+
+  for (const cue of cues.filter(({ meaning }) => meaning === 'course')) {
+    const courseName =
+      CAPITALIZED_WORDS_PATTERN.exec(getLineSuffix(cue))?.[0] ??
+      findHeadingAfter(cue, headings)?.text;
+    if (courseName !== undefined) return createReading(formatHeading(courseName), true);
+  }
+
+  const holderNames = cues
+    .filter(({ meaning }) => meaning === 'holder')
+    .map((cue) => findHeadingAfter(cue, headings));
+  const organizations = findPhrases(blocks, ORGANIZATIONS);
+  const title = findMaximum(
+    headings.filter(
+      (line) =>
+        !holderNames.includes(line) && !organizations.some((word) => isOverlapping(word, line)),
+    ),
+    (line) =>
+      getRelativeHeight(line, lines) +
+      (/certificate|card|permit|licen[cs]e|credential|record/i.test(line.text) ? 0.5 : 0),
+  );
+  return title && createReading(formatHeading(title.text), false);
+}

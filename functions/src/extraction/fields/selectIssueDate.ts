@@ -1,0 +1,60 @@
+import type { IsoDate } from '../../../../src/lib/dates/isoDate';
+import type { DocumentCategory } from '../../../../src/lib/documents/documentFields';
+import { findMaximum } from '../collections';
+import { CONFIDENCE } from './fieldReading';
+import type { DateCandidate } from './listDateCandidates';
+import { rankDates, toDateReading, type DateReading, type RoleWeights } from './rankDates';
+import { isPlausiblePeriod, isTypicalPeriod } from './validityPeriods';
+
+const ROLE_WEIGHTS: RoleWeights = {
+  issue: 1,
+  weakIssue: 0.85,
+  event: 0.62,
+  validFrom: 0.58,
+  unspecified: 0.58,
+  rangeStart: 0.4,
+  course: 0.3,
+  unlabelled: 0.3,
+};
+
+const CLEAR_SCORE = 0.45;
+const CLEAR_PROBABILITY = 0.85;
+const CONTESTED_SCORE_RATIO = 0.9;
+
+/** Selects the printed issue date, else the date of the examination or the start of validity. */
+export function selectIssueDate(
+  candidates: DateCandidate[],
+  expiryDate: IsoDate | null,
+  category: DocumentCategory,
+): DateReading | null {
+  const rankedDates = rankDates(candidates, ROLE_WEIGHTS).filter(
+    ({ date, role }) =>
+      role === 'issue' || expiryDate === null || isPlausiblePeriod(date, expiryDate, 'passport'),
+  );
+
+  function scoreCandidate({ date, score, role }: DateCandidate): number {
+    // A visa is issued before it becomes valid; other documents after the dates that they quote.
+    const isPreferred = rankedDates.every(
+      (other) =>
+        other.role !== role || (category === 'visa' ? date <= other.date : date >= other.date),
+    );
+    const orderBonus = isPreferred ? 0.06 : 0;
+    if (expiryDate === null) return score + orderBonus;
+    // An endorsement expires with the certificate that it recognizes, whose period is the typical one.
+    const isTypical = category !== 'flagEndorsement' && isTypicalPeriod(date, expiryDate, category);
+    return score * (date < expiryDate ? 1 : 0.4) + orderBonus + (isTypical ? 0.05 : 0);
+  }
+
+  const best = findMaximum(rankedDates, scoreCandidate);
+  if (best === null) return null;
+  const isContested = rankedDates.some(
+    ({ date, score }) => date !== best.date && score > CONTESTED_SCORE_RATIO * best.score,
+  );
+  const isConsistent = expiryDate === null || isPlausiblePeriod(best.date, expiryDate, category);
+  if (isContested || !isConsistent) return toDateReading(best, CONFIDENCE.doubtful);
+  if (expiryDate !== null && isTypicalPeriod(best.date, expiryDate, category))
+    return toDateReading(best, CONFIDENCE.corroborated);
+  if (best.role === 'unlabelled') return toDateReading(best, CONFIDENCE.guessed);
+  const isClear = best.score >= CLEAR_SCORE && best.probability >= CLEAR_PROBABILITY;
+  return toDateReading(best, isClear ? CONFIDENCE.clear : CONFIDENCE.doubtful);
+}

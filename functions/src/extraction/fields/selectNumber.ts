@@ -1,0 +1,105 @@
+import { distance } from 'fastest-levenshtein';
+
+import type { DocumentCategory } from '../../../../src/lib/documents/documentFields';
+import { findMaximum } from '../collections';
+import type { Label } from '../labels/findLabels';
+import { toPhraseKey } from '../layout/findPhrases';
+import {
+  countAlphanumerics,
+  getLinePrefix,
+  getLineSuffix,
+  getMinimumProbability,
+} from '../layout/span';
+import type { ParsedDocument } from '../parseDocument';
+import type { IdentifierValue } from '../values/findIdentifiers';
+import { getOwnership } from '../vocabulary/subjects';
+import { CONFIDENCE, createReading, type FieldReading } from './fieldReading';
+import { scoreContextOwnership } from './scoreOwnership';
+
+const MIN_SCORE = 0.25;
+const UNLABELLED_SCORE = 0.38;
+const CLEAR_SCORE = 0.55;
+const CLEAR_PROBABILITY = 0.8;
+const MIN_TYPICAL_LENGTH = 5;
+
+function scoreLabel(label: Label, category: DocumentCategory): number {
+  if (label.subject !== null) {
+    return getOwnership(label.subject, category) * (label.role === 'impliedNumber' ? 0.75 : 1);
+  }
+  if (/^(?:id|code)$/i.test(label.text)) return 0.3;
+  // "No." alone refers to the document itself; after an unknown word, it may refer to anything.
+  return /[a-z][ .]*$/i.test(getLinePrefix(label)) ? 0.55 : 0.85;
+}
+
+function scoreIdentifier(
+  value: IdentifierValue,
+  document: ParsedDocument,
+  category: DocumentCategory,
+) {
+  const link = document.links.get(value);
+  const length = countAlphanumerics(value.identifier);
+  if (link === undefined) {
+    const isAlone = countAlphanumerics(getLinePrefix(value) + getLineSuffix(value)) <= 1;
+    return isAlone &&
+      length > MIN_TYPICAL_LENGTH &&
+      /\d{4}/.test(value.identifier) &&
+      !/[a-z]{3}/.test(value.text)
+      ? UNLABELLED_SCORE
+      : 0;
+  }
+  const isConventionReference =
+    /^(?:(?:STCW|MLC|ISO|ILO) ?)?(?:(?:19|20)\d\d|9001)$|^(?:[AB]-)?[IVL1]{1,3}\/\d/.test(
+      value.identifier,
+    );
+  if (isConventionReference && (link.label.role === 'impliedNumber' || length < MIN_TYPICAL_LENGTH))
+    return 0;
+  const lengthWeight = length < MIN_TYPICAL_LENGTH ? 0.7 : 1;
+  const contextWeight = Math.max(0.8, scoreContextOwnership(link, document.subjects, category));
+  // The square root makes the wording of a label count for more than its distance.
+  return Math.sqrt(link.score) * scoreLabel(link.label, category) * lengthWeight * contextWeight;
+}
+
+function countDifferences(firstNumber: string, secondNumber: string): number {
+  return distance(toPhraseKey(firstNumber), toPhraseKey(secondNumber));
+}
+
+/** The MRZ of some visas, including all US visas, holds the number of the passport. */
+function getOwnMrzNumber({ mrz, identifiers, links }: ParsedDocument, category: DocumentCategory) {
+  const number = mrz?.number ?? null;
+  if (number === null || category !== 'visa') return number;
+  const isPassportNumber = identifiers.some(
+    (value) =>
+      links.get(value)?.label.subject === 'passport' &&
+      countDifferences(value.identifier, number) <= 1,
+  );
+  return isPassportNumber || mrz?.issuingState === 'USA' ? null : number;
+}
+
+export function selectNumber(
+  document: ParsedDocument,
+  category: DocumentCategory,
+): FieldReading<string> | null {
+  const candidates = document.identifiers
+    .map((value) => ({ value, score: scoreIdentifier(value, document, category) }))
+    .filter(({ score }) => score >= MIN_SCORE);
+  const mrzNumber = getOwnMrzNumber(document, category);
+  if (mrzNumber !== null) {
+    // The MRZ has room for nine characters, so it omits the prefix or the end of a longer number.
+    const printedNumber = candidates
+      .map(({ value }) => value.identifier.replaceAll(' ', ''))
+      .find((identifier) => identifier.includes(mrzNumber));
+    return printedNumber
+      ? { value: printedNumber, confidence: CONFIDENCE.corroborated }
+      : createReading(mrzNumber, true);
+  }
+  const best = findMaximum(candidates, ({ score }) => score);
+  if (best === null) return null;
+  const isContested = candidates.some(
+    ({ value, score }) => score > 0.9 * best.score && value.identifier !== best.value.identifier,
+  );
+  const isLegible = getMinimumProbability(best.value, /\w/g) >= CLEAR_PROBABILITY;
+  return createReading(
+    best.value.identifier,
+    best.score >= CLEAR_SCORE && isLegible && !isContested,
+  );
+}

@@ -1,0 +1,43 @@
+import { addMonthsToDate, countDaysBetween } from '../../../../src/lib/dates/dateArithmetic';
+import type { IsoDate } from '../../../../src/lib/dates/isoDate';
+import type { DocumentCategory } from '../../../../src/lib/documents/documentFields';
+
+const DAYS_PER_MONTH = 365.25 / 12;
+
+/** A maximum allows for early revalidation, which adds up to a year to the usual period. */
+const VALIDITY_MONTHS: Record<DocumentCategory, { typical: number[]; maximum: number }> = {
+  medical: { typical: [12, 24], maximum: 27 },
+  stcw: { typical: [60], maximum: 72 },
+  coc: { typical: [60], maximum: 72 },
+  flagEndorsement: { typical: [3, 60], maximum: 72 },
+  passport: { typical: [60, 120], maximum: 130 },
+  seamansBook: { typical: [60, 120], maximum: 122 },
+  visa: { typical: [3, 6, 12, 36, 60, 120], maximum: 122 },
+  other: { typical: [48, 60], maximum: 122 },
+};
+
+/** Returns the number of months if the period is a whole number of them, give or take a day. */
+export function countWholeMonths(startDate: IsoDate, endDate: IsoDate): number | null {
+  const monthCount = Math.round(countDaysBetween(startDate, endDate) / DAYS_PER_MONTH);
+  if (monthCount <= 0) return null;
+  return Math.abs(countDaysBetween(addMonthsToDate(startDate, monthCount), endDate)) <= 1
+    ? monthCount
+    : null;
+}
+
+export function isTypicalPeriod(
+  startDate: IsoDate,
+  endDate: IsoDate,
+  category: DocumentCategory,
+): boolean {
+  return VALIDITY_MONTHS[category].typical.includes(countWholeMonths(startDate, endDate) ?? 0);
+}
+
+export function isPlausiblePeriod(
+  startDate: IsoDate,
+  endDate: IsoDate,
+  category: DocumentCategory,
+): boolean {
+  const monthCount = countDaysBetween(startDate, endDate) / DAYS_PER_MONTH;
+  return monthCount > 0.9 && monthCount <= VALIDITY_MONTHS[category].maximum;
+}

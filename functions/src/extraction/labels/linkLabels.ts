@@ -1,0 +1,121 @@
+import { findMaximum } from '../collections';
+import { getRowOffset, isBelow, isRightOf } from '../layout/geometry';
+import {
+  compareVerticalPositions,
+  countAlphanumerics,
+  getLinePrefix,
+  isOnSamePage,
+  isOverlapping,
+} from '../layout/span';
+import type { DateValue } from '../values/findDateValues';
+import type { IdentifierValue } from '../values/findIdentifiers';
+import { DATE_LABELS } from '../vocabulary/dateLabels';
+import type { Label, UnlimitedValue } from './findLabels';
+import { scorePlacement } from './scorePlacement';
+
+export type Value = DateValue | IdentifierValue | UnlimitedValue;
+
+export interface Link {
+  label: Label;
+  value: Value;
+  /** The strength of the positional evidence, 0 to 1. */
+  score: number;
+}
+
+const MIN_LINK_SCORE = 0.45;
+const MAX_TABLE_ROW_PITCH = 3;
+const TABLE_CELL_SCORE_FACTOR = 0.95;
+
+/** A value goes to a specific label even if a vague one, such as "on" or "Date", is closer. */
+const VAGUE_ROLE_PENALTIES: Partial<Record<Label['role'], number>> = {
+  unspecified: 0.26,
+  rangeStart: 0.2,
+  rangeEnd: 0.2,
+  impliedNumber: 0.22,
+};
+
+export const EXPIRY_ROLES: Label['role'][] = [
+  'expiry',
+  'renewal',
+  'extension',
+  'validity',
+  'rangeEnd',
+];
+
+function isCompatible({ role }: Label, { kind }: Value): boolean {
+  if (kind === 'identifier') return role === 'numberMarker' || role === 'impliedNumber';
+  if (kind === 'unlimited') return role === 'otherField' || EXPIRY_ROLES.includes(role);
+  return role in DATE_LABELS;
+}
+
+function getPriority({ label, value, score }: Link): number {
+  // Where a date and a word such as "None" both fit an expiry label, the date is its value.
+  return score - (VAGUE_ROLE_PENALTIES[label.role] ?? 0) - (value.kind === 'unlimited' ? 0.05 : 0);
+}
+
+function listPossibleLinks(label: Label, labels: Label[], values: Value[]): Link[] {
+  const pageValues = values.filter(
+    (value) => isOnSamePage(label, value) && !isOverlapping(label, value),
+  );
+  const unrelatedLabels = labels.filter(
+    (other) =>
+      isOnSamePage(label, other) &&
+      !(other.role in VAGUE_ROLE_PENALTIES) &&
+      !isTranslation(label, other),
+  );
+  const obstacles = [...unrelatedLabels, ...pageValues];
+  return pageValues
+    .filter((value) => isCompatible(label, value))
+    .map((value) => ({ label, value, score: scorePlacement(label, value, obstacles) }))
+    .filter(({ score }) => score >= MIN_LINK_SCORE);
+}
+
+function isTranslation(label: Label, other: Label): boolean {
+  return (
+    label.role === other.role &&
+    (label.subject === other.subject || label.subject === null || other.subject === null)
+  );
+}
+
+/** Returns the link of the previous cell if `value` continues a table's column or row. */
+function findPreviousCell(value: Value, links: Link[]): Link | null {
+  if (value.kind === 'identifier' || countAlphanumerics(getLinePrefix(value)) > 0) return null;
+  const previousCells = links.filter(({ label, value: cell }) => {
+    if (!isOnSamePage(cell, value) || !isCompatible(label, value)) return false;
+    return isRightOf(cell.box, label.box)
+      ? isRightOf(value.box, cell.box)
+      : cell.box.top > label.box.top &&
+          isBelow(value.box, cell.box) &&
+          getRowOffset(cell.box, value.box) < MAX_TABLE_ROW_PITCH;
+  });
+  return findMaximum(previousCells, ({ score }) => score);
+}
+
+/** Gives each value at most one label, best placements first. */
+export function linkLabels(labels: Label[], values: Value[]): Map<Value, Link> {
+  const possibleLinks = labels
+    .flatMap((label) => listPossibleLinks(label, labels, values))
+    .sort((first, second) => getPriority(second) - getPriority(first));
+  const links = new Map<Value, Link>();
+  const usedLabels = new Set<Label>();
+  for (const link of possibleLinks) {
+    const existingLink = links.get(link.value);
+    if (
+      usedLabels.has(link.label) ||
+      (existingLink && !isTranslation(existingLink.label, link.label))
+    )
+      continue;
+    // Both languages of a bilingual label are used up; the one that names a subject is kept.
+    usedLabels.add(link.label);
+    if (!existingLink || (existingLink.label.subject === null && link.label.subject !== null))
+      links.set(link.value, link);
+  }
+
+  for (const value of values
+    .filter((candidate) => !links.has(candidate))
+    .sort(compareVerticalPositions)) {
+    const cell = findPreviousCell(value, [...links.values()]);
+    if (cell) links.set(value, { ...cell, value, score: cell.score * TABLE_CELL_SCORE_FACTOR });
+  }
+  return links;
+}

@@ -1,0 +1,125 @@
+import { isProse } from '../layout/buildTextBlocks';
+import { getColumnGap, getRowOffset, isBelow, isRightOf } from '../layout/geometry';
+import {
+  countAlphanumerics,
+  getLinePrefix,
+  getLineSuffix,
+  getSentenceTextBetween,
+  getTextBetween,
+  type Span,
+} from '../layout/span';
+import type { Box } from '../textLine';
+import type { Label } from './findLabels';
+
+/** Scores, 0 to 1, one arrangement. `obstacles` are the page's other values and unrelated labels. */
+type ScoreArrangement = (label: Label, value: Span, obstacles: Span[]) => number;
+
+// These roles have common words as labels, so the value must follow immediately.
+const ADJACENT_ROLES: Label['role'][] = [
+  'rangeStart',
+  'rangeEnd',
+  'unspecified',
+  'impliedNumber',
+  'numberMarker',
+];
+const MAX_INLINE_GAP_LENGTH = 45;
+const MAX_ROW_OFFSET_BELOW_LABEL = 4;
+const MAX_ROW_OFFSET_ABOVE_CAPTION = 2.2;
+
+/** Counts the characters of `text` that are not a format hint or a translation of the label. */
+function measureGap(text: string): number {
+  return countAlphanumerics(text.replace(/\([^)]*\)|^[ .]*\/\D*/g, ''));
+}
+
+function isInSentence(label: Label): boolean {
+  const hasOtherWords = measureGap(getLineSuffix(label)) > 0;
+  return (
+    hasOtherWords &&
+    /^[a-z]/.test(label.text) &&
+    (isProse(label.lastLine.text) || ADJACENT_ROLES.includes(label.role))
+  );
+}
+
+/** Widens the label's box over its translation, up to the neighbouring labels of the line. */
+function getCellBox(label: Label, obstacles: Span[]): Box {
+  const neighbours = obstacles.filter(({ lastLine }) => lastLine === label.lastLine);
+  const hasPredecessor = neighbours.some(({ startIndex }) => startIndex < label.startIndex);
+  const successorEdges = neighbours
+    .filter(({ startIndex }) => startIndex >= label.endIndex)
+    .map(({ box }) => box.left);
+  return {
+    ...label.box,
+    left: hasPredecessor ? label.box.left : label.lastLine.box.left,
+    right: Math.min(label.lastLine.box.right, ...successorEdges),
+  };
+}
+
+/** Penalizes a value that follows other words, which are probably a label of its own. */
+function getPrefixPenalty(value: Span): number {
+  return /[a-z]{3}[^\d]*$/.test(getLinePrefix(value)) ? 0.35 : 0;
+}
+
+const scoreInline: ScoreArrangement = (label, value, obstacles) => {
+  const textBetween = getSentenceTextBetween(label, value);
+  if (textBetween === null) return 0;
+  const gapLength = measureGap(textBetween);
+  const isFormField =
+    /:\s*$/.test(textBetween) && label.role !== 'impliedNumber' && label.role !== 'unspecified';
+  const maxGapLength =
+    ADJACENT_ROLES.includes(label.role) && !isFormField ? 2 : MAX_INLINE_GAP_LENGTH;
+  const isObstructed = obstacles.some(
+    (obstacle) =>
+      getTextBetween(label, obstacle) !== null && getTextBetween(obstacle, value) !== null,
+  );
+  if (gapLength > maxGapLength || (isObstructed && gapLength > 0)) return 0;
+  return 1 - 0.005 * gapLength;
+};
+
+const scoreBeside: ScoreArrangement = (label, value, obstacles) => {
+  if (label.lastLine === value.lastLine || isInSentence(label)) return 0;
+  const rowBox = [label.box, label.firstLine.box].find((box) => isRightOf(value.box, box));
+  if (rowBox === undefined) return 0;
+  if (obstacles.some(({ box }) => isRightOf(box, rowBox) && isRightOf(value.box, box))) return 0;
+  const distancePenalty =
+    0.2 * Math.abs(getRowOffset(rowBox, value.box)) +
+    0.006 * getColumnGap(label.lastLine.box, value.box);
+  return 0.96 - distancePenalty - getPrefixPenalty(value);
+};
+
+function scoreStacked(upperBox: Box, lowerBox: Box, maxRowOffset: number, obstacles: Span[]) {
+  const rowOffset = getRowOffset(upperBox, lowerBox);
+  if (!isBelow(lowerBox, upperBox) || rowOffset > maxRowOffset) return 0;
+  if (obstacles.some(({ box }) => isBelow(box, upperBox) && isBelow(lowerBox, box))) return 0;
+  return 0.6 + 0.3 / Math.max(0.9, rowOffset);
+}
+
+const scoreColumn: ScoreArrangement = (label, value, obstacles) => {
+  if (isInSentence(label) || label.role === 'impliedNumber') return 0;
+  const cellBox = getCellBox(label, obstacles);
+  const headerScore = scoreStacked(cellBox, value.box, MAX_ROW_OFFSET_BELOW_LABEL, obstacles);
+  const isCaption = !getLineSuffix(label).includes(':');
+  const captionScore = isCaption
+    ? scoreStacked(value.box, cellBox, MAX_ROW_OFFSET_ABOVE_CAPTION, obstacles) - 0.05
+    : 0;
+  const alignmentPenalty = getColumnGap(label.box, value.box) < 0 ? 0 : 0.02;
+  return Math.max(headerScore, captionScore) - alignmentPenalty - getPrefixPenalty(value);
+};
+
+/** A sentence that ends one row with the label and starts the next row with the value. */
+const scoreWrapped: ScoreArrangement = (label, value) => {
+  const rowOffset = getRowOffset(label.box, value.box);
+  const isAdjacent = measureGap(getLineSuffix(label) + getLinePrefix(value)) === 0;
+  const isNextRow = rowOffset > 0.6 && rowOffset < 2.2 && value.box.left < label.box.right;
+  return isAdjacent && isNextRow && /(?:^| )[a-z]{2,} ?$/.test(getLinePrefix(label)) ? 0.75 : 0;
+};
+
+/** Scores, 0 to 1, how well the position of `value` fits `label`. */
+export function scorePlacement(label: Label, value: Span, obstacles: Span[]): number {
+  // Words such as "Seafarer" and "Class" are as often a value as a label.
+  if (label.role === 'impliedNumber' && label.subject === 'foreign')
+    return scoreInline(label, value, obstacles);
+  const arrangements = [scoreInline, scoreBeside, scoreColumn, scoreWrapped];
+  return Math.max(
+    ...arrangements.map((scoreArrangement) => scoreArrangement(label, value, obstacles)),
+  );
+}

@@ -1,0 +1,66 @@
+import { findMaximum } from '../collections';
+import { getMeanProbability, type TextLine, type TextPage } from '../textLine';
+import { getRowOffset, hasSimilarHeight, isBelow } from './geometry';
+import { mergeRowFragments } from './mergeRowFragments';
+
+export interface BlockLine extends TextLine {
+  /** The index of the line's first character in the block's `text`. */
+  startIndex: number;
+}
+
+/** Vertically adjacent lines: a paragraph, a wrapped heading or a table column. */
+export interface TextBlock {
+  /** The lines, joined by a space where a sentence continues and by `\n` elsewhere. */
+  text: string;
+  lines: [BlockLine, ...BlockLine[]];
+  pageIndex: number;
+}
+
+const MIN_LINE_PROBABILITY = 0.5;
+const MAX_LINE_PITCH = 2;
+const MIN_PROSE_LENGTH = 40;
+const MIN_PROSE_WORD_COUNT = 4;
+
+export function isProse(text: string): boolean {
+  const lowerCaseWordCount = text.match(/(?:^| )[a-z]{2,}/g)?.length ?? 0;
+  return text.length >= MIN_PROSE_LENGTH && lowerCaseWordCount >= MIN_PROSE_WORD_COUNT;
+}
+
+function isLegible(line: TextLine): boolean {
+  return /\d|\S.*\S/.test(line.text) && getMeanProbability(line) >= MIN_LINE_PROBABILITY;
+}
+
+/** The recognition model often returns the full-width form of a punctuation mark. */
+function normalizePunctuation(line: TextLine): TextLine {
+  return { ...line, text: line.text.replace(/[！-～]/g, (mark) => mark.normalize('NFKC')) };
+}
+
+function getLastLine({ lines }: TextBlock): BlockLine {
+  return lines.at(-1) ?? lines[0];
+}
+
+function appendLine(block: TextBlock, line: TextLine) {
+  const { text } = getLastLine(block);
+  block.text += isProse(text) && !/:|(?<!\bNo)\.$/.test(text) ? ' ' : '\n';
+  block.lines.push({ ...line, startIndex: block.text.length });
+  block.text += line.text;
+}
+
+export function buildTextBlocks(page: TextPage, pageIndex: number): TextBlock[] {
+  const lines = mergeRowFragments(page.filter(isLegible).map(normalizePunctuation));
+  const blocks: TextBlock[] = [];
+  for (const line of lines.sort((first, second) => first.box.top - second.box.top)) {
+    const adjacentBlocks = blocks.filter((block) => {
+      const { box } = getLastLine(block);
+      return (
+        isBelow(line.box, box) &&
+        getRowOffset(box, line.box) < MAX_LINE_PITCH &&
+        hasSimilarHeight(box, line.box)
+      );
+    });
+    const block = findMaximum(adjacentBlocks, (candidate) => getLastLine(candidate).box.bottom);
+    if (block) appendLine(block, line);
+    else blocks.push({ text: line.text, lines: [{ ...line, startIndex: 0 }], pageIndex });
+  }
+  return blocks;
+}

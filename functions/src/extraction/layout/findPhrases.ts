@@ -1,0 +1,111 @@
+import { distance } from 'fastest-levenshtein';
+
+import { normalizeForSearch } from '../../../../src/lib/text/normalizeText';
+import { splitPhrases } from '../../../../src/lib/text/splitPhrases';
+import type { TextBlock } from './buildTextBlocks';
+import { createSpan, removeOverlaps, type Span } from './span';
+
+export interface Phrase<Meaning> {
+  key: string;
+  meaning: Meaning;
+}
+
+export interface PhraseMatch<Meaning> extends Span, Phrase<Meaning> {
+  editCount: number;
+}
+
+// A key tolerates one OCR error for each of these lengths that it reaches.
+const EDIT_LENGTH_THRESHOLDS = [9, 11, 22];
+// OCR drops spaces, so a key of this length may start or end inside a word.
+const MIN_UNBOUNDED_LENGTH = 10;
+const EDIT_PENALTY = 2.5;
+
+/** Removes case, accents, spaces and punctuation, and merges the characters that OCR confuses. */
+export function toPhraseKey(text: string): string {
+  return normalizeForSearch(text)
+    .replace(/[l1łı]/g, 'i')
+    .replace(/[0ø°º]/g, 'o')
+    .replace(/[^\p{L}\d#]/gu, '');
+}
+
+export function createPhrases<Meaning>(
+  texts: readonly string[],
+  meaning: Meaning,
+): Phrase<Meaning>[] {
+  return texts.map((text) => ({ key: toPhraseKey(text), meaning }));
+}
+
+/** Converts `splitPhrases` tables, keyed by their meaning, to phrases. */
+export function createVocabulary<Meaning extends string>(
+  tables: Partial<Record<Meaning, string>>,
+): Phrase<Meaning>[] {
+  return (Object.entries(tables) as [Meaning, string][]).flatMap(([meaning, table]) =>
+    createPhrases(splitPhrases(table), meaning),
+  );
+}
+
+function isWordBoundary(text: string, index: number): boolean {
+  const pair = text.slice(Math.max(0, index - 1), index + 1);
+  return !/[a-z]{2}|[A-Z][A-Za-z]|\d\d/.test(pair);
+}
+
+/** A match with `n` edits contains at least one of `n + 1` pieces of the key unchanged. */
+function findApproximateStarts(text: string, key: string, maxEditCount: number): Set<number> {
+  const startIndexes = new Set<number>();
+  const pieceLength = key.length / (maxEditCount + 1);
+  for (let pieceIndex = 0; pieceIndex <= maxEditCount; pieceIndex++) {
+    const offset = Math.round(pieceIndex * pieceLength);
+    const piece = key.slice(offset, Math.round((pieceIndex + 1) * pieceLength));
+    for (let index = text.indexOf(piece); index >= 0; index = text.indexOf(piece, index + 1)) {
+      for (let shift = -maxEditCount; shift <= maxEditCount; shift++) {
+        startIndexes.add(Math.max(0, index - offset + shift));
+      }
+    }
+  }
+  return startIndexes;
+}
+
+function* findApproximateRanges(text: string, key: string) {
+  const maxEditCount = EDIT_LENGTH_THRESHOLDS.filter((length) => key.length >= length).length;
+  for (const start of findApproximateStarts(text, key, maxEditCount)) {
+    if (distance(text.slice(start, start + key.length), key) > 2 * maxEditCount) continue;
+    const maxEnd = Math.min(text.length, start + key.length + maxEditCount);
+    for (let end = start + key.length - maxEditCount; end <= maxEnd; end++) {
+      const editCount = distance(text.slice(start, end), key);
+      if (editCount <= maxEditCount) yield { start, end, editCount };
+    }
+  }
+}
+
+function findBlockPhrases<Meaning>(block: TextBlock, phrases: Phrase<Meaning>[]) {
+  const characterKeys = block.text.split('').map(toPhraseKey);
+  const textIndexes = characterKeys.flatMap((key, index) => key.split('').map(() => index));
+  const blockKey = characterKeys.join('');
+  const matches: PhraseMatch<Meaning>[] = [];
+  for (const phrase of phrases) {
+    for (const { start, end, editCount } of findApproximateRanges(blockKey, phrase.key)) {
+      const startIndex = textIndexes[start] ?? 0;
+      const endIndex = (textIndexes[end - 1] ?? 0) + 1;
+      const boundaryCount = [startIndex, endIndex].filter((index) =>
+        isWordBoundary(block.text, index),
+      ).length;
+      const requiredCount = phrase.key.length < MIN_UNBOUNDED_LENGTH ? 2 : Math.min(2, editCount);
+      if (boundaryCount >= requiredCount) {
+        matches.push({ ...createSpan(block, startIndex, endIndex), ...phrase, editCount });
+      }
+    }
+  }
+  return removeOverlaps(matches.sort((first, second) => scoreMatch(second) - scoreMatch(first)));
+}
+
+function scoreMatch({ key, editCount, text }: PhraseMatch<unknown>): number {
+  return key.length - EDIT_PENALTY * (editCount + Number(text.includes('\n')));
+}
+
+/** Finds `phrases` despite OCR errors and line wraps. Of overlapping matches, the longest remains. */
+export function findPhrases<Meaning>(
+  blocks: TextBlock[],
+  phrases: Phrase<Meaning>[],
+): PhraseMatch<Meaning>[] {
+  return blocks.flatMap((block) => findBlockPhrases(block, phrases));
+}

@@ -1,0 +1,47 @@
+import type { Box } from '../textLine';
+
+export function getHeight(box: Box): number {
+  return box.bottom - box.top;
+}
+
+export function mergeBoxes(first: Box, second: Box): Box {
+  return {
+    left: Math.min(first.left, second.left),
+    top: Math.min(first.top, second.top),
+    right: Math.max(first.right, second.right),
+    bottom: Math.max(first.bottom, second.bottom),
+  };
+}
+
+// The distances below are in line heights, so that they do not depend on the resolution.
+
+function getLineHeight(first: Box, second: Box): number {
+  return (getHeight(first) + getHeight(second)) / 2;
+}
+
+/** Returns the distance between the vertical centres; positive if `second` is lower. */
+export function getRowOffset(first: Box, second: Box): number {
+  return (second.top + second.bottom - first.top - first.bottom) / 2 / getLineHeight(first, second);
+}
+
+/** Returns the horizontal distance between the boxes; negative if they share a column. */
+export function getColumnGap(first: Box, second: Box): number {
+  const gap = Math.max(first.left, second.left) - Math.min(first.right, second.right);
+  return gap / getLineHeight(first, second);
+}
+
+export function hasSimilarHeight(first: Box, second: Box): boolean {
+  return Math.abs(getHeight(first) - getHeight(second)) < 0.45 * getLineHeight(first, second);
+}
+
+export function isRightOf(box: Box, reference: Box): boolean {
+  return (
+    box.left > reference.left &&
+    getColumnGap(reference, box) > -1 &&
+    Math.abs(getRowOffset(reference, box)) < 0.7
+  );
+}
+
+export function isBelow(box: Box, reference: Box): boolean {
+  return getColumnGap(reference, box) < 0 && getRowOffset(reference, box) > 0.45;
+}

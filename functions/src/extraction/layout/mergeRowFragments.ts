@@ -1,0 +1,48 @@
+import { findDates } from '../../../../src/lib/dates/findDates';
+import type { Box, TextLine } from '../textLine';
+import { getColumnGap, getRowOffset, hasSimilarHeight, mergeBoxes } from './geometry';
+
+const MAX_FRAGMENT_GAP = 0.7;
+// Forms print the day, month and year of a date in separate boxes.
+const MAX_DATE_PART_GAP = 2;
+const MAX_FRAGMENT_ROW_OFFSET = 0.3;
+
+function rescaleCharacters({ characters, box }: TextLine, target: Box) {
+  return characters.map(({ offset, probability }) => ({
+    offset:
+      (box.left + offset * (box.right - box.left) - target.left) / (target.right - target.left),
+    probability,
+  }));
+}
+
+function joinFragments(first: TextLine, second: TextLine): TextLine {
+  const box = mergeBoxes(first.box, second.box);
+  const space = { offset: (first.box.right - box.left) / (box.right - box.left), probability: 1 };
+  return {
+    text: `${first.text} ${second.text}`,
+    box,
+    characters: [...rescaleCharacters(first, box), space, ...rescaleCharacters(second, box)],
+  };
+}
+
+function isContinuation(line: TextLine, fragment: TextLine): boolean {
+  const isDatePart =
+    /(?:^| )\d\d[A-Z /.-]{0,11}$/.test(line.text) && /^(?:\d{2,4}|[A-Z]{3})$/.test(fragment.text);
+  return (
+    Math.abs(getColumnGap(line.box, fragment.box)) <
+      (isDatePart && findDates(line.text).length === 0 ? MAX_DATE_PART_GAP : MAX_FRAGMENT_GAP) &&
+    Math.abs(getRowOffset(line.box, fragment.box)) < MAX_FRAGMENT_ROW_OFFSET &&
+    hasSimilarHeight(line.box, fragment.box)
+  );
+}
+
+/** Joins the fragments into which the detector split one line at a wide space. */
+export function mergeRowFragments(fragments: TextLine[]): TextLine[] {
+  const lines: TextLine[] = [];
+  for (const fragment of [...fragments].sort((first, second) => first.box.left - second.box.left)) {
+    const precedingLine = lines.find((line) => isContinuation(line, fragment));
+    if (precedingLine) lines[lines.indexOf(precedingLine)] = joinFragments(precedingLine, fragment);
+    else lines.push(fragment);
+  }
+  return lines;
+}

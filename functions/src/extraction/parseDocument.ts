@@ -1,0 +1,44 @@
+import {
+  findLabels,
+  type Label,
+  type SubjectMatch,
+  type UnlimitedValue,
+} from './labels/findLabels';
+import { linkLabels, type Link, type Value } from './labels/linkLabels';
+import { buildTextBlocks, type TextBlock } from './layout/buildTextBlocks';
+import { listLineSpans, type Span } from './layout/span';
+import type { TextPage } from './textLine';
+import { findDateValues, type DateValue } from './values/findDateValues';
+import { findIdentifiers, type IdentifierValue } from './values/findIdentifiers';
+import { parseMrz, type Mrz } from './values/parseMrz';
+
+/** The labels and values on a document's pages, before any of them is selected as a field. */
+export interface ParsedDocument {
+  blocks: TextBlock[];
+  /** From the top of the first page to the bottom of the last. */
+  lines: Span[];
+  labels: Label[];
+  subjects: SubjectMatch[];
+  dates: DateValue[];
+  identifiers: IdentifierValue[];
+  unlimitedValues: UnlimitedValue[];
+  links: Map<Value, Link>;
+  mrz: Mrz | null;
+}
+
+export function parseDocument(pages: TextPage[]): ParsedDocument {
+  const blocks = pages.flatMap(buildTextBlocks);
+  const lines = listLineSpans(blocks);
+  const dates = blocks.flatMap(findDateValues);
+  const { labels, subjects, unlimitedValues } = findLabels(blocks, dates);
+  const mrzLines = lines.filter(({ text }) => text.includes('<'));
+  const explicitLabels = labels.filter(
+    ({ role, text }) => role !== 'impliedNumber' || text.length > 3,
+  );
+  const identifiers = blocks.flatMap((block) =>
+    findIdentifiers(block, [...dates, ...explicitLabels, ...mrzLines]),
+  );
+  const links = linkLabels(labels, [...dates, ...identifiers, ...unlimitedValues]);
+  const mrz = parseMrz(lines.map(({ text }) => text));
+  return { blocks, lines, labels, subjects, dates, identifiers, unlimitedValues, links, mrz };
+}

@@ -1,0 +1,55 @@
+import { findDates, type DateMatch } from '../../../../src/lib/dates/findDates';
+import type { TextBlock } from '../layout/buildTextBlocks';
+import {
+  createSpan,
+  getLinePrefix,
+  getLineSuffix,
+  removeOverlaps,
+  type Span,
+} from '../layout/span';
+import { repairDateText } from './repairDateText';
+
+export interface DateValue extends Span {
+  kind: 'date';
+  match: DateMatch;
+}
+
+/** Searches the characters of `text` at `indexes` as one string. */
+function findDatesAt(block: TextBlock, text: string, indexes: number[]): DateValue[] {
+  return findDates(indexes.map((index) => text[index]).join('')).map((match) => ({
+    ...createSpan(block, indexes[match.startIndex] ?? 0, (indexes[match.endIndex - 1] ?? 0) + 1),
+    kind: 'date',
+    match,
+  }));
+}
+
+/** Detects the date-like part of a number such as "TR/12/05/2023". */
+function isInsideIdentifier(date: DateValue, dates: DateValue[]): boolean {
+  const isRangeEnd = dates.some(({ endIndex }) => endIndex === date.startIndex - 1);
+  const isRangeStart = dates.some(({ startIndex }) => startIndex === date.endIndex + 1);
+  return (
+    (!isRangeEnd && /[A-Z\d][/-]$/.test(getLinePrefix(date)) && !date.text.includes(' ')) ||
+    (!isRangeStart && /^[/-][A-Z\d]/.test(getLineSuffix(date)) && !date.text.includes(' '))
+  );
+}
+
+export function findDateValues(block: TextBlock): DateValue[] {
+  const text = repairDateText(block.text);
+  const lineIndexes = block.lines.map((line) =>
+    line.characters.map((_, index) => line.startIndex + index),
+  );
+  // OCR inserts spaces into widely spaced print, so each line is also searched without them.
+  const lineDates = lineIndexes
+    .flatMap((indexes) => [indexes, indexes.filter((index) => text[index] !== ' ')])
+    .flatMap((indexes) => findDatesAt(block, text, indexes))
+    .sort((first, second) => second.text.length - first.text.length);
+  const wrappedDates = findDatesAt(
+    block,
+    text,
+    text.split('').map((_, index) => index),
+  ).filter((date) => /\d{4}/.test(date.text));
+  const dates = removeOverlaps([...lineDates, ...wrappedDates]);
+  return dates
+    .filter((date) => !isInsideIdentifier(date, dates))
+    .sort((first, second) => first.startIndex - second.startIndex);
+}

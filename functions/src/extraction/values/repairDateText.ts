@@ -1,0 +1,73 @@
+import { distance } from 'fastest-levenshtein';
+
+import { parseMonthName } from '../../../../src/lib/dates/monthNames';
+
+const MONTH_NAMES =
+  'january february march april may june july august september october november december'.split(
+    ' ',
+  );
+const ABBREVIATIONS = MONTH_NAMES.map((name) => name.slice(0, 3));
+const ABBREVIATION = `(?:${ABBREVIATIONS.join('|').toUpperCase()})`;
+const MIN_FUZZY_NAME_LENGTH = 5;
+
+const MISREAD_ABBREVIATIONS: Record<string, string> = {
+  '0CT': 'OCT',
+  N0V: 'NOV',
+  JU1: 'JUL',
+  JUI: 'JUL',
+  '5EP': 'SEP',
+  FE8: 'FEB',
+  AU6: 'AUG',
+};
+// The lookahead excludes the French "juin" and "juillet".
+const MISREAD_ABBREVIATION_PATTERN = new RegExp(
+  `(?:${Object.keys(MISREAD_ABBREVIATIONS).join('|')})(?![nl])`,
+  'gi',
+);
+const DIGIT_LOOKALIKE_PATTERN = /(?<![A-Za-z])[\dOoIl]+(?![A-Za-z])|\b[OIl]\d/g;
+// The other language of a bilingual month, such as "БЕР/MAR", is often misread.
+const LEADING_TRANSLATION_PATTERN = new RegExp(
+  `(?<=\\b\\d\\d ?)\\S{0,2}[^\\d\\s/]\\S{0,2} ?[/I7] ?(?=${ABBREVIATION} ?\\d\\d)`,
+  'g',
+);
+const TRAILING_TRANSLATION_PATTERN = new RegExp(
+  `(?<=\\d ?${ABBREVIATION}) ?[/I] ?[A-Z][A-Z0]{1,3}[A-Z](?= ?\\d\\d)`,
+  'g',
+);
+
+function repairMonthName(word: string): string {
+  if (parseMonthName(word) !== null) return word;
+  const name = MONTH_NAMES.find(
+    (candidate) =>
+      candidate.length >= MIN_FUZZY_NAME_LENGTH && distance(candidate, word.toLowerCase()) === 1,
+  );
+  return name?.slice(0, 3).padEnd(word.length) ?? word;
+}
+
+function replaceWithSpaces(text: string): string {
+  return ' '.repeat(text.length);
+}
+
+/** Corrects the OCR errors that are common in dates. Every character keeps its index. */
+export function repairDateText(text: string): string {
+  return text
+    .replace(
+      MISREAD_ABBREVIATION_PATTERN,
+      (word) => MISREAD_ABBREVIATIONS[word.toUpperCase()] ?? word,
+    )
+    .replace(/[a-z]{4,}(?=[ ,.-]*\d)/gi, repairMonthName)
+    .replace(DIGIT_LOOKALIKE_PATTERN, (word) => (/\d/.test(word) ? restoreDigits(word) : word))
+    .replace(LEADING_TRANSLATION_PATTERN, replaceWithSpaces)
+    .replace(TRAILING_TRANSLATION_PATTERN, replaceWithSpaces)
+    .replace(
+      /(?<=\b\d\d)[,:·](?= ?\d\d[.,:·] ?\d{4})|(?<=\b\d\d[.,:·] ?\d\d)[,:·](?= ?\d{4})/g,
+      '.',
+    )
+    .replace(/[—一](?=\w)/g, '-')
+    .replace(/[_"”*]/g, ' ');
+}
+
+/** Replaces the letters that OCR returns for 0 and 1. */
+export function restoreDigits(text: string): string {
+  return text.replace(/[Oo]/g, '0').replace(/[Il]/g, '1');
+}
