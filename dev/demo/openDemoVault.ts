@@ -32,7 +32,7 @@ export async function openDemoVault(email: string) {
   const services: AppServices = {
     ...createFakeDeviceServices(),
     ...createFirebaseServices(client),
-    mediaStore: createFakeMediaStore(client.functions),
+    mediaStore: createFakeMediaStore(client),
     billing: null,
     push: null,
   };
