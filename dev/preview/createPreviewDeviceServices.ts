@@ -25,6 +25,13 @@ function getQueryParameter(name: string): string | null {
   return new URLSearchParams(location.search).get(name);
 }
 
+// On the web, React Navigation sets its header titles in the desktop's own font.
+function applyAndroidHeaderFont() {
+  const styleSheet = new CSSStyleSheet();
+  styleSheet.insertRule('h1 { font-family: Roboto, system-ui !important }');
+  document.adoptedStyleSheets.push(styleSheet);
+}
+
 function createStoredPermission(name: string) {
   const storageKey = `preview.permission.${name}`;
 
@@ -46,6 +53,7 @@ function createStoredPermission(name: string) {
  * `notifications=denied`, and `biometrics=failure` or `biometrics=unavailable`.
  */
 export function createPreviewDeviceServices(): DeviceServices {
+  applyAndroidHeaderFont();
   const fakes = createFakeDeviceServices();
   const { clock, connectivity, deviceAuthenticator, notifications } = fakes;
   window.previewDevice = { clock, deviceAuthenticator, notifications };

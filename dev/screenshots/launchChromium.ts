@@ -5,9 +5,9 @@ import { chromium, type Browser, type LaunchOptions } from 'playwright-core';
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromium(): string {
-  if (process.env.CHROMIUM_PATH) return process.env.CHROMIUM_PATH;
-  const executablePath = (process.env.PATH ?? '')
-    .split(path.delimiter)
+  const { CHROMIUM_PATH, PATH = '' } = process.env as NodeJS.Dict<string>;
+  if (CHROMIUM_PATH) return CHROMIUM_PATH;
+  const executablePath = PATH.split(path.delimiter)
     .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)))
     .find((candidatePath) => existsSync(candidatePath));
   if (executablePath) return executablePath;
