@@ -38,6 +38,16 @@ describe('documentFormSchema', () => {
 });
 
 describe('toDocumentFields', () => {
+  it.each([
+    ['Advanced Fire Fighting', null, 'stcw'],
+    ['Advanced Fire Fighting', 'other', 'other'],
+    ['Gym membership', null, 'other'],
+  ])('saves the name %j with category %j as %j', (name, category, expectedCategory) => {
+    const fields = toDocumentFields(buildValues({ name, category }), DEFAULT_ALERT_WINDOW_DAYS);
+
+    expect(fields.category).toBe(expectedCategory);
+  });
+
   it('drops the expiry date when noExpiry is set', () => {
     const fields = toDocumentFields(buildValues({ noExpiry: true }), DEFAULT_ALERT_WINDOW_DAYS);
 

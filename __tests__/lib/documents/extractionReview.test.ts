@@ -75,7 +75,7 @@ describe('listDifferingFields', () => {
     expect(listDifferingFields(buildValues(VISA_FIELDS), unlimitedResult)).toEqual(['noExpiry']);
   });
 
-  it('accepts either candidate of an ambiguous date', () => {
+  it('does not compare an entered date with an ambiguous one', () => {
     const ambiguousFields = [{ field: 'expiryDate', candidates: ['2030-04-03', '2030-03-04'] }];
     const values = buildValues({ ...VISA_FIELDS, expiryDate: '2030-03-04' });
 

@@ -101,6 +101,14 @@ it('highlights only the field whose confidence is below 0.6', async () => {
   expect(app.getAllByText('Check this against the scan.')).toHaveLength(1);
 });
 
+it('repeats the warning about an uncertain expiry date beside Save', async () => {
+  const fieldConfidence = { expiryDate: 0.4 };
+
+  const app = await reviewResult(buildExtractionResult(PASSPORT_FIELDS, { fieldConfidence }));
+
+  expect(app.getByText('Check the expiry date against the scan.')).toBeVisible();
+});
+
 it('suggests the refresher date of a course without a printed expiry', async () => {
   const fields = { name: 'Advanced Fire Fighting', category: 'stcw', issueDate: '2024-02-10' };
   const app = await reviewResult(buildExtractionResult(fields));

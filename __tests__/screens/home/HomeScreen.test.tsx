@@ -42,3 +42,13 @@ it('shows the banner and still lists documents when notifications are denied', a
   expect(await app.findByText(/Notifications are off/)).toBeVisible();
   expect(app.getByText('Passport')).toBeVisible();
 });
+
+it('lists five documents and counts the others that expire before the planned sign-off', async () => {
+  const app = await renderScanReadyHome({
+    voyages: [{ signOn: '2025-08-01', signOff: null, plannedSignOff: '2026-02-01' }],
+    documents: Array.from({ length: 7 }, () => ({ name: 'Crew visa', expiryDate: '2026-01-15' })),
+  });
+
+  expect(app.getAllByText('Crew visa')).toHaveLength(5);
+  expect(app.getByText('2 more documents expire before sign-off.')).toBeVisible();
+});

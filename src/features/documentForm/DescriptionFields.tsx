@@ -1,5 +1,6 @@
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { DOCUMENT_CATEGORIES } from '../../lib/documents/documentFields';
+import { resolveCategory } from '../../lib/documents/documentForm';
 import { Columns } from '../../ui/Columns';
 import { FormField } from '../forms/FormField';
 import { FormTextField } from '../forms/FormTextField';
@@ -10,7 +11,9 @@ interface DescriptionFieldsProps {
   formState: DocumentFormState;
 }
 
-export function DescriptionFields({ formState: { form, getWarning } }: DescriptionFieldsProps) {
+export function DescriptionFields({
+  formState: { form, values, getWarning },
+}: DescriptionFieldsProps) {
   const { t } = useTranslator();
   const { control } = form;
   const categoryOptions = DOCUMENT_CATEGORIES.map((category) => ({
@@ -35,6 +38,7 @@ export function DescriptionFields({ formState: { form, getWarning } }: Descripti
           render={(field) => (
             <SelectField
               {...field}
+              value={resolveCategory(values)}
               label={t('documents.fields.category')}
               warning={getWarning('category')}
               options={categoryOptions}

@@ -1,8 +1,7 @@
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useTranslator } from '../../i18n/TranslatorContext';
-import { documentFormSchema, toDocumentFields } from '../../lib/documents/documentForm';
+import { toDocumentFields } from '../../lib/documents/documentForm';
 import type { DocumentContent, VaultDocument } from '../../lib/documents/vaultDocument';
-import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { ScreenLayout } from '../../ui/ScreenLayout';
 import { UnsavedChangesGuard } from '../forms/UnsavedChangesGuard';
@@ -10,6 +9,7 @@ import { ExtractionStatusBanner } from '../scan/ExtractionStatusBanner';
 import { ScanPreview } from '../scan/ScanPreview';
 import { DescriptionFields } from './DescriptionFields';
 import { DuplicateBanner } from './DuplicateBanner';
+import { FormNotice } from './FormNotice';
 import { ScanDifferencesBanner } from './ScanDifferencesBanner';
 import { useDocumentForm } from './useDocumentForm';
 import { useDocumentSaving } from './useDocumentSaving';
@@ -34,19 +34,9 @@ export function DocumentForm({ document }: DocumentFormProps) {
   );
   const isStored = 'id' in document;
 
-  // On a small screen the field that prevents the save can be scrolled out of view.
   const footer = (
     <>
-      {hasUnconfirmedDate && (
-        <AppText variant="caption" color="warning">
-          {t('review.confirmDates')}
-        </AppText>
-      )}
-      {isSubmitted && !documentFormSchema.isValidSync(values) && (
-        <AppText variant="caption" color="danger">
-          {t('documentForm.fixFields')}
-        </AppText>
-      )}
+      <FormNotice formState={formState} isSubmitted={isSubmitted} />
       <Button
         label={t('common.save')}
         isDisabled={hasUnconfirmedDate}

@@ -17,10 +17,11 @@ export function DeleteDocumentSheet({ document, onCancel }: DeleteDocumentSheetP
   const { showSuccess } = useToasts();
   const navigation = useRootNavigation();
   const deleteRecord = useVaultStore('records', (state) => state.deleteRecord);
-  const [deleteDocument, isDeleting] = useAsyncAction(async () => {
+  const [deleteDocument] = useAsyncAction(async () => {
+    // Leaving first keeps the "not found" state from appearing during the transition.
+    navigation.goBack();
     await deleteRecord('document', document);
     showSuccess(t('documentDetail.deleted'));
-    navigation.goBack();
   });
 
   return (
@@ -29,7 +30,6 @@ export function DeleteDocumentSheet({ document, onCancel }: DeleteDocumentSheetP
       message={t('documentDetail.deleteMessage')}
       confirmLabel={t('common.delete')}
       isDestructive
-      isBusy={isDeleting}
       onConfirm={deleteDocument}
       onCancel={onCancel}
     />

@@ -6,12 +6,15 @@ import { useVaultStore } from '../../hooks/useVaultStore';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { countDaysBetween } from '../../lib/dates/dateArithmetic';
 import type { IsoDate } from '../../lib/dates/isoDate';
-import { expiresBeforeSignOff, listNextExpiring } from '../../lib/documents/documentLists';
+import { expiresBeforeSignOff, listDocumentsByExpiry } from '../../lib/documents/documentLists';
 import { findActiveVoyage } from '../../lib/seaService/voyageDates';
 import { AppText } from '../../ui/AppText';
+import { Banner } from '../../ui/Banner';
 import { RowGroup } from '../../ui/RowGroup';
 import { SectionHeading } from '../../ui/SectionHeading';
 import { DocumentRow } from '../documents/DocumentRow';
+
+const MAX_ROW_COUNT = 5;
 
 export function ExpiringNextSection() {
   const { t, formatDate } = useTranslator();
@@ -22,7 +25,12 @@ export function ExpiringNextSection() {
     'records',
     (state) => findActiveVoyage(state.voyages, currentDate)?.plannedSignOff ?? null,
   );
-  const expiringDocuments = useMemo(() => listNextExpiring(documents), [documents]);
+  const expiringDocuments = useMemo(() => listDocumentsByExpiry(documents), [documents]);
+  const unlistedExpiryCount = expiringDocuments
+    .slice(MAX_ROW_COUNT)
+    .filter(({ expiryDate }) =>
+      expiresBeforeSignOff(expiryDate, plannedSignOff, currentDate),
+    ).length;
 
   function describeExpiry(expiryDate: IsoDate, alertWindowDays: number): string {
     const date = formatDate(expiryDate);
@@ -43,7 +51,7 @@ export function ExpiringNextSection() {
       />
       {expiringDocuments.length === 0 && <AppText color="muted">{t('home.noExpiryDates')}</AppText>}
       <RowGroup>
-        {expiringDocuments.map((document) => (
+        {expiringDocuments.slice(0, MAX_ROW_COUNT).map((document) => (
           <DocumentRow
             key={document.id}
             document={document}
@@ -56,6 +64,12 @@ export function ExpiringNextSection() {
           />
         ))}
       </RowGroup>
+      {unlistedExpiryCount > 0 && (
+        <Banner
+          tone="warning"
+          message={t('home.moreDuringContract', { count: unlistedExpiryCount })}
+        />
+      )}
     </>
   );
 }

@@ -1,5 +1,6 @@
 import { boolean, number, object, string, type ObjectSchema } from 'yup';
 
+import { findCatalogueEntry } from '../catalogue/findCatalogueEntry';
 import {
   createOptionalTextSchema,
   createRequiredTextSchema,
@@ -18,7 +19,7 @@ import {
 } from './documentFields';
 
 export interface DocumentFormValues extends Omit<DocumentFields, 'category' | 'alertWindowDays'> {
-  /** `null` until the user or the scan supplies one. It is saved as `other`. */
+  /** `null` until the user or the scan supplies one. */
   category: DocumentCategory | null;
   /** `null` follows the default of `category`. */
   alertWindowDays: number | null;
@@ -72,11 +73,16 @@ export function toFormValues(
   };
 }
 
+/** Returns the selected category, or else the one that the catalogue has for `name`. */
+export function resolveCategory({ category, name }: DocumentFormValues): DocumentCategory | null {
+  return category ?? findCatalogueEntry(name)?.category ?? null;
+}
+
 export function toDocumentFields(
   values: DocumentFormValues,
   defaultWindowDays: DefaultWindowDays,
 ): DocumentFields {
-  const category = values.category ?? 'other';
+  const category = resolveCategory(values) ?? 'other';
   return {
     ...values,
     category,

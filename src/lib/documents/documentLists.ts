@@ -24,7 +24,6 @@ export interface DocumentSection {
 
 const SECTION_KEYS = ['newScans', ...DOCUMENT_CATEGORIES] as const;
 const MAX_DATE = '9999-12-31';
-const NEXT_EXPIRING_COUNT = 5;
 
 function compareByExpiry(first: VaultDocument, second: VaultDocument): number {
   const dateOrder = compareDates(first.expiryDate ?? MAX_DATE, second.expiryDate ?? MAX_DATE);
@@ -61,13 +60,9 @@ export function groupDocumentsByCategory(documents: readonly VaultDocument[]): D
   })).filter(({ data }) => data.length > 0);
 }
 
-/** Returns the five current documents with the earliest expiry dates, expired ones included. */
-export function listNextExpiring(documents: readonly VaultDocument[]) {
-  return documents
-    .filter(isCurrentDocument)
-    .filter(hasExpiryDate)
-    .sort(compareByExpiry)
-    .slice(0, NEXT_EXPIRING_COUNT);
+/** Returns the current documents that have an expiry date, earliest first. */
+export function listDocumentsByExpiry(documents: readonly VaultDocument[]) {
+  return documents.filter(isCurrentDocument).filter(hasExpiryDate).sort(compareByExpiry);
 }
 
 /** A document is valid on its expiry date, so one that expires on `plannedSignOff` is excluded. */

@@ -37,7 +37,10 @@ export function fillBlankFields(
   };
 }
 
-/** Lists the fields whose extracted value differs by more than case and accents. */
+/**
+ * Lists the fields whose extracted value differs by more than case and accents. An entered date
+ * is not compared with an ambiguous one, because the form offers those candidates separately.
+ */
 export function listDifferingFields(
   values: DocumentFormValues,
   { fields, ambiguousFields }: ExtractionResult,
@@ -45,10 +48,10 @@ export function listDifferingFields(
   const enteredValues = { ...values, expiryDate: values.noExpiry ? null : values.expiryDate };
   const differingFields = VALUE_FIELDS.filter((fieldName) => {
     const extractedValue = fields[fieldName];
-    if (extractedValue === null) return false;
-    const candidates = ambiguousFields.find(({ field }) => field === fieldName)?.candidates;
-    const enteredValue = normalizeForSearch(enteredValues[fieldName] ?? '').trim();
-    return !(candidates ?? [extractedValue]).map(normalizeForSearch).includes(enteredValue);
+    const enteredValue = enteredValues[fieldName]?.trim() ?? '';
+    const isAmbiguous = ambiguousFields.some(({ field }) => field === fieldName);
+    if (extractedValue === null || (isAmbiguous && enteredValue !== '')) return false;
+    return normalizeForSearch(enteredValue) !== normalizeForSearch(extractedValue);
   });
   return fields.noExpiry && !values.noExpiry ? [...differingFields, 'noExpiry'] : differingFields;
 }

@@ -37,12 +37,21 @@ export function VaultScreen() {
     () => groupDocumentsByFilter(documents, currentDate),
     [documents, currentDate],
   );
+  // Sorting is separate from the search, so that a keystroke takes linear time.
+  const sortedSections = useMemo(
+    () => groupDocumentsByCategory(documentsByFilter[filter]),
+    [documentsByFilter, filter],
+  );
   const sections = useMemo(
     () =>
-      groupDocumentsByCategory(searchDocuments(documentsByFilter[filter], deferredQuery)).map(
-        (section) => ({ ...section, title: t(`vault.sections.${section.key}`) }),
-      ),
-    [documentsByFilter, filter, deferredQuery, t],
+      sortedSections
+        .map(({ key, data }) => ({
+          key,
+          title: t(`vault.sections.${key}`),
+          data: searchDocuments(data, deferredQuery),
+        }))
+        .filter(({ data }) => data.length > 0),
+    [sortedSections, deferredQuery, t],
   );
 
   function clearCriteria() {
