@@ -31,6 +31,12 @@ describe('sections', () => {
     );
   });
 
+  it('lists a yellow fever card under medicals when its category is other', () => {
+    const documents = [buildDocument({ name: 'Yellow fever', category: 'other' })];
+
+    expect(listSectionIds(buildModel({ documents }))).toEqual(['medicals']);
+  });
+
   it('omits empty columns', () => {
     const { tables } = buildModel({ documents: [buildDocument({ number: null, issuer: null })] });
 

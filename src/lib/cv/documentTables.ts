@@ -1,3 +1,4 @@
+import { findCatalogueEntry } from '../catalogue/findCatalogueEntry';
 import type { IsoDate } from '../dates/isoDate';
 import {
   DOCUMENT_CATEGORIES,
@@ -26,6 +27,11 @@ const SECTION_IDS_BY_CATEGORY: Record<DocumentCategory, CvSectionId> = {
   other: 'otherDocuments',
 };
 
+function getSectionId({ name, category }: DocumentFields): CvSectionId {
+  const isVaccination = category === 'other' && findCatalogueEntry(name)?.id === 'yellowFever';
+  return isVaccination ? 'medicals' : SECTION_IDS_BY_CATEGORY[category];
+}
+
 /** Returns the documents that the CV lists: current, reviewed, and in a visible section. */
 export function selectCvDocuments<Document extends DocumentContent>(
   documents: readonly Document[],
@@ -35,7 +41,7 @@ export function selectCvDocuments<Document extends DocumentContent>(
     (document) =>
       isCurrentDocument(document) &&
       isConfirmedDocument(document) &&
-      !hiddenSectionIds.includes(SECTION_IDS_BY_CATEGORY[document.category]),
+      !hiddenSectionIds.includes(getSectionId(document)),
   );
 }
 
@@ -84,11 +90,10 @@ export function buildDocumentTables(
 ): CvTable[] {
   const columns = defineColumns(currentDate, translator);
   const sortedDocuments = [...documents].sort(compareDocuments);
+  const sectionIds = sortedDocuments.map(getSectionId);
 
   return CV_SECTION_IDS.flatMap((id) => {
-    const entries = sortedDocuments.filter(
-      ({ category }) => SECTION_IDS_BY_CATEGORY[category] === id,
-    );
+    const entries = sortedDocuments.filter((_, index) => sectionIds[index] === id);
     if (entries.length === 0) return [];
     return { id, title: translator.t(`cv.sections.${id}`), ...createCvTable(columns, entries) };
   });

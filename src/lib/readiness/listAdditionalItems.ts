@@ -19,7 +19,14 @@ const FLAG_SPECIFIC_IDS: CatalogueIdList = [
   'flagSeamansBook',
 ];
 /** Two documents of one of these types can be unrelated, such as visas for two countries. */
-const GENERIC_IDS: CatalogueIdList = [null, 'otherVisa', 'ecdisTypeSpecific', ...FLAG_SPECIFIC_IDS];
+const GENERIC_IDS: CatalogueIdList = [
+  null,
+  'otherVisa',
+  'ecdisTypeSpecific',
+  'gasFuelledShips',
+  'polarWaters',
+  ...FLAG_SPECIFIC_IDS,
+];
 
 function isRelevant(
   { catalogueId, issuingCountry }: ClassifiedDocument<ReadinessDocument>,
