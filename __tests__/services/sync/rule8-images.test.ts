@@ -56,6 +56,33 @@ it('uploads only the remaining image after a failure and a restart', async () =>
   expect(server.mediaFiles.size).toBe(3);
 });
 
+describe('three images that the MediaStore rejects', () => {
+  async function createBlockedQueue() {
+    const { server, device, imageIds } = await createDeviceWithScan();
+    await device.createDocument({ imageIds: [await device.images.saveImage(JPEG_BYTES)] });
+    device.services.mediaStore.put = jest.fn(async (id, bytes) => {
+      if (imageIds.includes(id)) throw new Error('Rejected');
+      await server.mediaStore.put(id, bytes);
+    });
+    await device.images.transferImages();
+    return { server, device };
+  }
+
+  it('end the run', async () => {
+    const { device } = await createBlockedQueue();
+
+    expect(device.services.mediaStore.put).toHaveBeenCalledTimes(3);
+  });
+
+  it('do not block another image in the next run', async () => {
+    const { server, device } = await createBlockedQueue();
+
+    await device.images.transferImages();
+
+    expect(server.mediaFiles.size).toBe(1);
+  });
+});
+
 it('syncs records but no image while the data saver is on', async () => {
   const { device } = await createDeviceWithScan();
   await setDataSaver(device, true);

@@ -31,6 +31,9 @@ interface ImageQueueOptions {
   onDownload: () => void;
 }
 
+// Limits the data that one run spends on a MediaStore that rejects every transfer.
+const MAX_CONSECUTIVE_FAILURE_COUNT = 3;
+
 /** The queue is derived from the records and the files, so it resumes after a restart. */
 export function createImageQueue(options: ImageQueueOptions): ImageQueue {
   const { services, localVault, imageVault } = options;
@@ -38,6 +41,8 @@ export function createImageQueue(options: ImageQueueOptions): ImageQueue {
   let uploadIds = new Set<string>();
   let downloadIds = new Set<string>();
   const failedDownloads = new Map<string, 'absent' | 'unreadable'>();
+  const failureCounts = new Map<string, number>();
+  const getFailureCount = (imageId: string) => failureCounts.get(imageId) ?? 0;
 
   function publishCounts() {
     const unavailableImageCount = mediaStore ? failedDownloads.size : downloadIds.size;
@@ -79,13 +84,21 @@ export function createImageQueue(options: ImageQueueOptions): ImageQueue {
   async function transferQueuedImages(signal: AbortSignal): Promise<AttemptOutcome> {
     await refreshImageCounts();
     let outcome: AttemptOutcome = 'complete';
-    for (const imageId of [...uploadIds, ...downloadIds]) {
+    let consecutiveFailureCount = 0;
+    // An image that has failed is tried last, so that it does not block the others.
+    const imageIds = [...uploadIds, ...downloadIds].sort(
+      (firstId, secondId) => getFailureCount(firstId) - getFailureCount(secondId),
+    );
+    for (const imageId of imageIds) {
       if (!mediaStore || signal.aborted || !options.isTransferAllowed()) return 'complete';
       try {
         await transferImage({ imageVault, mediaStore, signal }, imageId);
+        consecutiveFailureCount = 0;
       } catch {
-        // The image stays queued, and does not block the others.
         outcome = 'retry';
+        failureCounts.set(imageId, getFailureCount(imageId) + 1);
+        consecutiveFailureCount += 1;
+        if (consecutiveFailureCount === MAX_CONSECUTIVE_FAILURE_COUNT) break;
       }
     }
     // An absent image is usually one that another device is still uploading.
