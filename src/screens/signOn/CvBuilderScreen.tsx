@@ -36,7 +36,7 @@ export function CvBuilderScreen({ navigation }: ScreenProps<'CvBuilder'>) {
 
   const emptyContent = (
     <EmptyContent icon="description" title={t('cv.empty.title')} message={t('cv.empty.message')}>
-      <Button label={t('cv.empty.addDocument')} onPress={() => navigation.navigate('Scan')} />
+      <Button label={t('vault.add')} onPress={() => navigation.navigate('Scan')} />
       <Button
         label={t('cv.empty.addVoyage')}
         variant="secondary"

@@ -1,6 +1,5 @@
 import { useMemo } from 'react';
 
-import { EmptyVaultContent } from '../../features/documents/EmptyVaultContent';
 import { ShareCopiesForm } from '../../features/sharing/ShareCopiesForm';
 import { useImageSizes } from '../../features/sharing/useImageSizes';
 import { useVaultStore } from '../../hooks/useVaultStore';
@@ -8,10 +7,12 @@ import { useTranslator } from '../../i18n/TranslatorContext';
 import { isCurrentDocument } from '../../lib/documents/documentStatus';
 import type { ScreenProps } from '../../navigation/routeParams';
 import { Banner } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
+import { EmptyContent } from '../../ui/EmptyContent';
 import { LoadingIndicator } from '../../ui/LoadingIndicator';
 import { ScreenLayout } from '../../ui/ScreenLayout';
 
-export function ShareCopiesScreen({ route }: ScreenProps<'ShareCopies'>) {
+export function ShareCopiesScreen({ route, navigation }: ScreenProps<'ShareCopies'>) {
   const { t } = useTranslator();
   const allDocuments = useVaultStore('records', (state) => state.documents);
   const { imageSizes, hasFailed, retryRead } = useImageSizes();
@@ -25,7 +26,13 @@ export function ShareCopiesScreen({ route }: ScreenProps<'ShareCopies'>) {
   if (documents.length === 0) {
     return (
       <ScreenLayout>
-        <EmptyVaultContent />
+        <EmptyContent
+          icon="share"
+          title={t('shareCopies.empty.title')}
+          message={t('shareCopies.empty.message')}
+        >
+          <Button label={t('vault.add')} onPress={() => navigation.navigate('Scan')} />
+        </EmptyContent>
       </ScreenLayout>
     );
   }
