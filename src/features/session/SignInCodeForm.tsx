@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { useTranslator } from '../../i18n/TranslatorContext';
+import { CallableError } from '../../lib/callables/CallableError';
 import { signInCodeFormSchema } from '../../lib/session/sessionSchemas';
 import type { EmailSignIn } from '../../services/session/createEmailSignIn';
 import { Banner } from '../../ui/Banner';
@@ -32,9 +33,15 @@ export function SignInCodeForm({ stage, emailSignIn, onSignedIn, children }: Sig
     (sendRequest: () => Promise<void>) => sendRequest(),
   );
 
-  const verifyCode = handleSubmit(async ({ code }) =>
-    onSignedIn(await emailSignIn.verifyCode(code)),
-  );
+  const verifyCode = handleSubmit(async ({ code }) => {
+    try {
+      await onSignedIn(await emailSignIn.verifyCode(code));
+    } catch (error) {
+      // A full field would ignore a pasted code. After other failures, the code is kept for a retry.
+      if (error instanceof CallableError && error.reason === 'wrongCode') reset();
+      throw error;
+    }
+  });
 
   async function resendCode() {
     await emailSignIn.requestCode(language);

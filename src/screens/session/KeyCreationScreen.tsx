@@ -32,6 +32,14 @@ export function KeyCreationScreen() {
     if (vaultKey) await publishVaultKey(vaultKey);
   });
 
+  const isWaiting = isCodeSaved && !vaultKey && !errorKey;
+  const progressCard = (
+    <DerivationProgressCard
+      label={t('recoveryCode.securing')}
+      fraction={vaultKey ? 1 : progressFraction}
+    />
+  );
+
   return (
     <SetupLayout
       stage="recoveryCode"
@@ -39,6 +47,8 @@ export function KeyCreationScreen() {
       message={t('recoveryCode.message')}
       footer={
         <>
+          {/* On a small screen, the card's usual position is outside the viewport. */}
+          {isWaiting && progressCard}
           <ChoiceRow
             role="checkbox"
             title={t('recoveryCode.saved')}
@@ -49,7 +59,7 @@ export function KeyCreationScreen() {
           <Button
             label={t('common.continue')}
             isDisabled={!isCodeSaved || !vaultKey}
-            isBusy={isCreating || (isCodeSaved && !vaultKey && !errorKey)}
+            isBusy={isCreating}
             onPress={createVault}
           />
         </>
@@ -63,10 +73,7 @@ export function KeyCreationScreen() {
           action={{ label: t('common.retry'), onPress: retryTask }}
         />
       ) : (
-        <DerivationProgressCard
-          label={t('recoveryCode.securing')}
-          fraction={vaultKey ? 1 : progressFraction}
-        />
+        !isWaiting && progressCard
       )}
       <ChangeAccountButton isDisabled={isCreating} />
     </SetupLayout>

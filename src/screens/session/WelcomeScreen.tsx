@@ -1,8 +1,11 @@
+import { StyleSheet, View } from 'react-native';
+
 import { AppLogo } from '../../features/session/AppLogo';
 import { EmailForm, type EmailFormProps } from '../../features/session/EmailForm';
 import { LanguageButton } from '../../features/session/LanguageButton';
 import { LegalLinks } from '../../features/session/LegalLinks';
 import { useTranslator } from '../../i18n/TranslatorContext';
+import { SPACING } from '../../theme/tokens';
 import { ListRow } from '../../ui/ListRow';
 import { RowGroup } from '../../ui/RowGroup';
 import { ScreenHeading } from '../../ui/ScreenHeading';
@@ -20,6 +23,7 @@ export function WelcomeScreen(formProps: EmailFormProps) {
       }
     >
       <LanguageButton />
+      <View style={styles.spacer} />
       <AppLogo />
       <ScreenHeading title={t('common.appName')} subtitle={t('welcome.tagline')} />
       <RowGroup>
@@ -42,3 +46,7 @@ export function WelcomeScreen(formProps: EmailFormProps) {
     </ScreenLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  spacer: { flexGrow: 1, maxHeight: SPACING.xxl },
+});
