@@ -51,7 +51,10 @@ describe('day and month order', () => {
     expect(planDates(datePairs)).toMatchObject({
       voyages: [],
       dateOrder: null,
-      ambiguousDate: { text: '03/04/2025', dayFirst: '2025-04-03', monthFirst: '2025-03-04' },
+      ambiguousDate: {
+        text: '03/04/2025',
+        candidates: [{ date: '2025-04-03' }, { date: '2025-03-04' }],
+      },
     });
   });
 
@@ -69,5 +72,22 @@ describe('day and month order', () => {
     });
 
     expect(summarizeIssues(rejections)).toEqual([[3, 'oppositeDateOrder']]);
+  });
+});
+
+describe('a two-digit year', () => {
+  const DATE_PAIRS = ['25-03-04;25-09-10'];
+
+  it('offers the yearFirst reading', () => {
+    expect(planDates(DATE_PAIRS).ambiguousDate.candidates).toEqual([
+      { order: 'dayFirst', date: '2004-03-25' },
+      { order: 'yearFirst', date: '2025-03-04' },
+    ]);
+  });
+
+  it('is read first when the user selects yearFirst', () => {
+    expect(planDates(DATE_PAIRS, { selectedDateOrder: 'yearFirst' }).voyages).toMatchObject([
+      { signOn: '2025-03-04', signOff: '2025-09-10' },
+    ]);
   });
 });

@@ -1,3 +1,5 @@
+import { LANGUAGES } from '../../../src/lib/localization/languages';
+import { loadMessages } from '../../../src/lib/localization/messages';
 import { parseVoyageTable } from '../../../src/lib/voyageCsv/parseVoyageTable';
 import { buildVoyageContent } from '../../support/builders';
 import { planImport } from '../../support/seaService/planImport';
@@ -60,6 +62,13 @@ it.each([
     rejections: [],
     warnings: [],
   });
+});
+
+it.each(LANGUAGES)('recognises the field labels of %s as headers', (language) => {
+  const labels = loadMessages(language).voyageFields;
+  const text = `${Object.values(labels).join(';')}\nAurora`;
+
+  expect(parseVoyageTable(text, language).headers).toEqual(labels);
 });
 
 it('prefers a Vessel column to a Name column', () => {

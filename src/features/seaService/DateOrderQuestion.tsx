@@ -1,5 +1,5 @@
 import { useTranslator } from '../../i18n/TranslatorContext';
-import { DATE_ORDERS, type AmbiguousDate, type DateOrder } from '../../lib/voyageCsv/dateCells';
+import type { AmbiguousDate, DateOrder } from '../../lib/voyageCsv/dateCells';
 import { Banner } from '../../ui/Banner';
 import { Chip } from '../../ui/Chip';
 import { ChipGroup } from '../../ui/ChipGroup';
@@ -19,10 +19,10 @@ export function DateOrderQuestion({ ambiguousDate, dateOrder, onSelect }: DateOr
       message={t('voyageImport.dateOrderScope')}
     >
       <ChipGroup>
-        {DATE_ORDERS.map((order) => (
+        {ambiguousDate.candidates.map(({ order, date }) => (
           <Chip
             key={order}
-            label={formatLongDate(ambiguousDate[order])}
+            label={formatLongDate(date)}
             isSelected={order === dateOrder}
             onPress={() => onSelect(order)}
           />

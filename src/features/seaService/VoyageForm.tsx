@@ -51,17 +51,22 @@ export function VoyageForm({ openedVoyage }: VoyageFormProps) {
     form.reset({ ...form.getValues(), ...toVesselFormValues(voyage) }, { keepDefaultValues: true });
   }
 
+  const footer = (
+    <>
+      {openedVoyage && isVoyageActive(openedVoyage, currentDate) && !isDirty && (
+        <EndDateButton action="signOff" voyage={openedVoyage} onSaved={() => navigation.goBack()} />
+      )}
+      <Button
+        label={t('common.save')}
+        isBusy={isSaving}
+        isDisabled={isDeleting}
+        onPress={() => submitForm({ isOverlapAccepted: false })}
+      />
+    </>
+  );
+
   return (
-    <ScreenLayout
-      footer={
-        <Button
-          label={t('common.save')}
-          isBusy={isSaving}
-          isDisabled={isDeleting}
-          onPress={() => submitForm({ isOverlapAccepted: false })}
-        />
-      }
-    >
+    <ScreenLayout footer={footer}>
       <FormTextField
         control={control}
         name="vesselName"
@@ -79,9 +84,6 @@ export function VoyageForm({ openedVoyage }: VoyageFormProps) {
         >
           <EndDateButton action="signOff" voyage={blockingVoyage} />
         </Banner>
-      )}
-      {openedVoyage && isVoyageActive(openedVoyage, currentDate) && !isDirty && (
-        <EndDateButton action="signOff" voyage={openedVoyage} onSaved={() => navigation.goBack()} />
       )}
       <VesselParticularsFields control={control} />
       {openedVoyage && (

@@ -25,7 +25,7 @@ import { useVoyages } from './useVoyages';
 /** Holds the state of the form that edits `openedVoyage`, or creates a voyage when it is `null`. */
 export function useVoyageForm(openedVoyage: Voyage | null) {
   const { t } = useTranslator();
-  const { showSuccess } = useToasts();
+  const { showSuccess, showError } = useToasts();
   const navigation = useRootNavigation();
   const currentDate = useCurrentDate();
   const profile = useVaultStore('records', (state) => state.profile);
@@ -66,9 +66,14 @@ export function useVoyageForm(openedVoyage: Voyage | null) {
     navigation.goBack();
   }
 
+  // The invalid field may be scrolled out of view.
+  function showValidationToast() {
+    showError(t('voyageErrors.summary'));
+  }
+
   const [submitForm, isSaving] = useAsyncAction(
     ({ isOverlapAccepted }: { isOverlapAccepted: boolean }) =>
-      form.handleSubmit((values) => saveValues(values, isOverlapAccepted))(),
+      form.handleSubmit((values) => saveValues(values, isOverlapAccepted), showValidationToast)(),
     'errors.saveFailed',
   );
 

@@ -2,26 +2,29 @@ import { addDaysToDate } from '../dates/dateArithmetic';
 import { buildIsoDate, findDates } from '../dates/findDates';
 import type { IsoDate } from '../dates/isoDate';
 
-export const DATE_ORDERS = ['dayFirst', 'monthFirst'] as const;
+const DATE_ORDERS = ['dayFirst', 'monthFirst', 'yearFirst'] as const;
 
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
 /** The date under each order, or `null` where that order gives no calendar date. */
 export type DateReadings = Record<DateOrder, IsoDate | null>;
 
-export interface AmbiguousDate extends Record<DateOrder, IsoDate> {
+export interface AmbiguousDate {
   text: string;
+  /** Two or more distinct dates. */
+  candidates: { order: DateOrder; date: IsoDate }[];
 }
 
 export interface DateOrderAnalysis {
-  /** `null` when no value settles the order, or when values contradict each other. */
+  /** `null` when no value settles day and month order, or when values contradict each other. */
   detectedOrder: DateOrder | null;
-  /** The first value that is a different date in each order. */
+  /** The first of the values that have the most candidates. */
   ambiguousDate: AmbiguousDate | null;
 }
 
 const MAX_DATE_CELL_LENGTH = 60;
 const YEAR_FIRST_PATTERN = /^((?:19|20)\d\d)-?(\d\d)-?(\d\d)$/;
+const TWO_DIGIT_YEAR_PATTERN = /^(\d\d)[./-](\d\d?)[./-](\d\d)(?!\d)/;
 // A spreadsheet saves an unformatted date as the number of days since this date.
 const SERIAL_DATE_EPOCH = '1899-12-30';
 const SERIAL_DATE_PATTERN = /^[2-5]\d{4}$/;
@@ -36,20 +39,40 @@ function parseFixedOrderDate(cell: string): IsoDate | null {
 export function parseDateCell(cell: string): DateReadings | null {
   if (cell.length > MAX_DATE_CELL_LENGTH) return null;
   const date = parseFixedOrderDate(cell);
-  if (date) return { dayFirst: date, monthFirst: date };
+  if (date) return { dayFirst: date, monthFirst: date, yearFirst: date };
   const [match, secondMatch] = findDates(cell);
-  return match && !secondMatch ? match : null;
+  if (!match || secondMatch) return null;
+
+  const { dayFirst, monthFirst } = match;
+  const [, year, month, day] = TWO_DIGIT_YEAR_PATTERN.exec(cell) ?? [];
+  if (year && month && day)
+    return { dayFirst, monthFirst, yearFirst: buildIsoDate(year, month, day) };
+  return { dayFirst, monthFirst, yearFirst: dayFirst === monthFirst ? dayFirst : null };
 }
 
+function listCandidates(readings: DateReadings): AmbiguousDate['candidates'] {
+  const dates = DATE_ORDERS.map((order) => readings[order]);
+  return DATE_ORDERS.flatMap((order, index) => {
+    const date = readings[order];
+    return date && dates.indexOf(date) === index ? { order, date } : [];
+  });
+}
+
+/** `yearFirst` is never detected; the user can select it for values such as "25-03-04". */
 export function analyzeDateOrder(cells: readonly string[]): DateOrderAnalysis {
   const requiredOrders = new Set<DateOrder>();
   let ambiguousDate: AmbiguousDate | null = null;
+  let maxCandidateCount = 1;
   for (const text of cells) {
     const readings = parseDateCell(text);
-    if (!readings || readings.dayFirst === readings.monthFirst) continue;
-    const { dayFirst, monthFirst } = readings;
-    if (dayFirst && monthFirst) ambiguousDate ??= { text, dayFirst, monthFirst };
-    else requiredOrders.add(dayFirst ? 'dayFirst' : 'monthFirst');
+    if (!readings) continue;
+    if (!readings.monthFirst) requiredOrders.add('dayFirst');
+    if (!readings.dayFirst) requiredOrders.add('monthFirst');
+    const candidates = listCandidates(readings);
+    if (candidates.length > maxCandidateCount) {
+      ambiguousDate = { text, candidates };
+      maxCandidateCount = candidates.length;
+    }
   }
   const [firstOrder = null] = requiredOrders;
   return { detectedOrder: requiredOrders.size === 1 ? firstOrder : null, ambiguousDate };

@@ -9,7 +9,13 @@ import { deleteIfExists } from './temporaryFiles';
 // Android's document providers disagree on the MIME types of CSV and ZIP files.
 const MIME_TYPES: Record<PickedFileType, string[]> = {
   pdf: ['application/pdf'],
-  csv: ['text/*', 'application/csv', 'application/vnd.ms-excel'],
+  // An .xlsx file is selectable so that the importer can explain how to save it as CSV.
+  csv: [
+    'text/*',
+    'application/csv',
+    'application/vnd.ms-excel',
+    'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+  ],
   zip: ['application/zip', 'application/x-zip-compressed'],
 };
 

@@ -6,6 +6,7 @@ import type { VoyageContent } from '../../lib/seaService/voyage';
 import { formatVoyageCsv } from '../../lib/voyageCsv/formatVoyageCsv';
 import { parseVoyageTable, type VoyageTable } from '../../lib/voyageCsv/parseVoyageTable';
 import type { FilePicker, FileSharer } from '../interfaces/fileExchange';
+import { writeAndShareFile } from '../sharing/writeAndShareFile';
 
 export interface VoyageFile extends VoyageTable {
   fileName: string;
@@ -36,7 +37,7 @@ export async function shareVoyageCsv(
   voyages: readonly VoyageContent[],
   currentDate: IsoDate,
 ): Promise<void> {
-  const file = await fileSharer.createOutgoingFile(`Sea service ${currentDate}.csv`, 'text/csv');
-  await file.appendBytes(new TextEncoder().encode(formatVoyageCsv(voyages)));
-  await file.openShareSheet();
+  const bytes = new TextEncoder().encode(formatVoyageCsv(voyages));
+  const metadata = { fileName: `Sea service ${currentDate}.csv`, mimeType: 'text/csv' };
+  await writeAndShareFile(fileSharer, metadata, (file) => file.appendBytes(bytes));
 }
