@@ -1,7 +1,7 @@
 // Expo otherwise replaces Node's fetch with its native one, which cannot reach the emulators.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 
-const ESM_ONLY_PACKAGES = '@noble|@scure|make-plural';
+const ESM_ONLY_PACKAGES = '@noble|@scure|make-plural|react-native-sse';
 
 const sharedOptions = {
   roots: ['<rootDir>/__tests__', '<rootDir>/src', '<rootDir>/functions/src'],

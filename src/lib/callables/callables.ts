@@ -1,12 +1,15 @@
 import type { IsoInstant } from '../dates/isoDate';
 import type { Language } from '../localization/languages';
 import type { Account } from '../subscription/entitlement';
+import type { AssistantEngine } from './askAssistant';
 import type { ExtractDocumentRequest, ExtractionResult } from './extractDocument';
 
 type EmptyObject = Record<string, never>;
 
 export interface GetAccountResponse extends Account {
   serverTime: IsoInstant;
+  /** Absent when the built-in engine answers. */
+  assistantEngine?: AssistantEngine;
 }
 
 /** The callables that return one response. `askAssistant` streams and has its own client. */

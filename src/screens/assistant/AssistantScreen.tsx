@@ -1,3 +1,32 @@
+import { ChatLayout } from '../../features/assistant/ChatLayout';
+import { AiConsentContent } from '../../features/consent/AiConsentContent';
+import { LockedFeatureContent } from '../../features/subscription/LockedFeatureContent';
+import { useArePaidFeaturesLocked } from '../../hooks/useEntitlement';
+import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useVaultStore } from '../../hooks/useVaultStore';
+import { useTranslator } from '../../i18n/TranslatorContext';
+import { ScreenHeading } from '../../ui/ScreenHeading';
+import { ScreenLayout } from '../../ui/ScreenLayout';
+
 export function AssistantScreen() {
-  return null;
+  const { t } = useTranslator();
+  const navigation = useRootNavigation();
+  const isLocked = useArePaidFeaturesLocked();
+  const hasConsent = useVaultStore('consent', (state) => state.aiConsent === 'granted');
+
+  function leaveIfDeclined(aiConsent: 'granted' | 'declined') {
+    if (aiConsent === 'declined') navigation.navigate('Tabs', { screen: 'Home' });
+  }
+
+  if (hasConsent && !isLocked) return <ChatLayout />;
+  return (
+    <ScreenLayout>
+      <ScreenHeading title={t('tabs.assistant')} />
+      {isLocked ? (
+        <LockedFeatureContent feature="assistant" />
+      ) : (
+        <AiConsentContent onDecided={leaveIfDeclined} />
+      )}
+    </ScreenLayout>
+  );
 }

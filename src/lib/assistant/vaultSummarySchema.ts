@@ -1,0 +1,78 @@
+import { array, boolean, mixed, number, object, string } from 'yup';
+
+import {
+  DOCUMENT_CATEGORIES,
+  MAX_ALERT_WINDOW_DAYS,
+  MAX_ISSUER_LENGTH,
+  MAX_NAME_LENGTH,
+  MAX_NUMBER_LENGTH,
+  MIN_ALERT_WINDOW_DAYS,
+} from '../documents/documentFields';
+import { MAX_DOCUMENT_COUNT } from '../documents/vaultDocument';
+import { MAX_CONTRACT_MONTHS } from '../readiness/plannedContract';
+import { MAX_RANK_LENGTH } from '../seaService/ranks';
+import { MAX_VOYAGE_COUNT, MAX_VOYAGE_TEXT_LENGTH, VESSEL_TYPES } from '../seaService/voyage';
+import {
+  createOptionalTextSchema,
+  createRequiredTextSchema,
+  optionalDateSchema,
+  requiredDateSchema,
+} from '../validation/fieldSchemas';
+
+function isStringRecord(value: unknown): value is Record<string, string> {
+  return (
+    typeof value === 'object' &&
+    value !== null &&
+    Object.values(value).every((entry) => typeof entry === 'string')
+  );
+}
+
+const optionalRankSchema = createOptionalTextSchema(MAX_RANK_LENGTH);
+const flagSchema = createOptionalTextSchema(2);
+const vesselTypeSchema = string().oneOf(VESSEL_TYPES);
+
+// Each extraction field is `null` for a scan that has not been read.
+const documentSchema = object({
+  id: string(),
+  name: string().max(MAX_NAME_LENGTH).ensure(),
+  category: string()
+    .oneOf(DOCUMENT_CATEGORIES)
+    .transform((category: unknown) => category ?? 'other')
+    .required(),
+  number: createOptionalTextSchema(MAX_NUMBER_LENGTH),
+  issuer: createOptionalTextSchema(MAX_ISSUER_LENGTH),
+  issueDate: optionalDateSchema,
+  expiryDate: optionalDateSchema,
+  noExpiry: boolean()
+    .transform((noExpiry: unknown) => noExpiry ?? false)
+    .required(),
+  alertWindowDays: number().min(MIN_ALERT_WINDOW_DAYS).max(MAX_ALERT_WINDOW_DAYS).required(),
+});
+
+const voyageSchema = object({
+  vesselName: createRequiredTextSchema(MAX_VOYAGE_TEXT_LENGTH),
+  vesselType: vesselTypeSchema.required(),
+  flag: flagSchema,
+  rank: createRequiredTextSchema(MAX_RANK_LENGTH),
+  signOn: requiredDateSchema,
+  signOff: optionalDateSchema,
+  plannedSignOff: optionalDateSchema,
+});
+
+const plannedContractSchema = object({
+  signOn: requiredDateSchema,
+  contractMonths: number().integer().min(1).max(MAX_CONTRACT_MONTHS).required(),
+  rank: optionalRankSchema,
+  vesselType: vesselTypeSchema.nullable().default(null),
+  flag: flagSchema,
+});
+
+export const vaultSummarySchema = object({
+  currentRank: optionalRankSchema,
+  documents: array(documentSchema.required()).max(MAX_DOCUMENT_COUNT).required(),
+  voyages: array(voyageSchema.required()).max(MAX_VOYAGE_COUNT).required(),
+  targetRank: optionalRankSchema,
+  plannedContract: plannedContractSchema.nullable().default(null),
+  dismissedRequirementIds: array(string().required()).default([]),
+  linkedDocumentIds: mixed(isStringRecord).default({}),
+});
