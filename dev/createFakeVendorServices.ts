@@ -1,11 +1,13 @@
 import type { VendorServices } from '../src/services/AppServices';
 import type { FirebaseClients } from '../src/services/firebase/initializeFirebase';
+import { createFakeBilling } from './FakeBilling';
 import { createFakeMediaStore } from './FakeMediaStore';
+import { createFakePush } from './FakePush';
 
 export function createFakeVendorServices(firebase: FirebaseClients) {
   return {
-    billing: null,
+    billing: createFakeBilling(firebase),
     mediaStore: createFakeMediaStore(firebase),
-    push: null,
+    push: createFakePush(),
   } satisfies VendorServices;
 }

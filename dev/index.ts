@@ -29,10 +29,14 @@ function createBrowserEnvironment() {
 const { device, persistence, host } =
   Platform.OS === 'web' ? createBrowserEnvironment() : createPhoneEnvironment();
 const firebase = initializeEmulatedFirebase({ appName: 'keelbook-dev', persistence, host });
+const vendorFakes = createFakeVendorServices(firebase);
+// Exposes the fakes' controls to the debugger's console.
+Object.assign(globalThis, { vendorFakes });
+
 const services: AppServices = {
   ...device,
   ...createFirebaseServices(firebase),
-  ...createFakeVendorServices(firebase),
+  ...vendorFakes,
 };
 
 registerRootComponent(() => createElement(App, { services }));

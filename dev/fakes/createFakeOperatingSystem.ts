@@ -1,3 +1,5 @@
+import type { NativeAppearance } from '../../src/services/interfaces/device';
+
 export function createFakeOperatingSystem() {
   const operatingSystem = {
     appVersion: '1.0.0',
@@ -7,6 +9,7 @@ export function createFakeOperatingSystem() {
     settingsOpenCount: 0,
     isSplashScreenVisible: true,
     isScreenPrivacyEnabled: false,
+    appearance: null as NativeAppearance | null,
 
     getLanguageTags: (): string[] => operatingSystem.languageTags,
     openAppSettings: async () => {
@@ -17,6 +20,9 @@ export function createFakeOperatingSystem() {
     },
     playHapticFeedback: async (outcome: string) => {
       operatingSystem.hapticOutcomes.push(outcome);
+    },
+    setAppearance: async (appearance: NativeAppearance) => {
+      operatingSystem.appearance = appearance;
     },
     hideSplashScreen: async () => {
       operatingSystem.isSplashScreenVisible = false;

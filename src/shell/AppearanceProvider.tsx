@@ -1,8 +1,9 @@
 import { StatusBar } from 'expo-status-bar';
-import { useMemo, type ReactNode } from 'react';
+import { useEffect, useMemo, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 
 import { useAppStore } from '../hooks/useAppStore';
+import { useServices } from '../hooks/useServices';
 import { TranslatorContext } from '../i18n/TranslatorContext';
 import { createTranslator } from '../lib/localization/createTranslator';
 import { PaletteContext } from '../theme/PaletteContext';
@@ -14,6 +15,7 @@ interface AppearanceProviderProps {
 
 /** Provides the palette and the translator that the preferences select. */
 export function AppearanceProvider({ children }: AppearanceProviderProps) {
+  const { operatingSystem, logger } = useServices();
   const theme = useAppStore('preferences', (state) => state.preferences.theme);
   const preferredLanguage = useAppStore('preferences', (state) => state.preferences.language);
   const deviceLanguage = useAppStore('environment', (state) => state.deviceLanguage);
@@ -21,6 +23,13 @@ export function AppearanceProvider({ children }: AppearanceProviderProps) {
   const palette = PALETTES[theme === 'system' ? systemTheme : theme];
   const language = preferredLanguage ?? deviceLanguage;
   const translator = useMemo(() => createTranslator(language), [language]);
+
+  useEffect(() => {
+    const colorScheme = theme === 'system' ? null : palette.colorScheme;
+    operatingSystem
+      .setAppearance({ colorScheme, backgroundColor: palette.canvas })
+      .catch((error: unknown) => logger.logError('Setting the native appearance failed', error));
+  }, [operatingSystem, logger, theme, palette]);
 
   return (
     <PaletteContext value={palette}>

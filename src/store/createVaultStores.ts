@@ -3,10 +3,12 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { Unsubscribe } from '../services/interfaces/device';
 import { createAccountStore, type AccountState } from './accountStore';
 import { createAlertStore, type AlertState } from './alertStore';
+import { createBillingStore, type BillingState } from './billingStore';
 import { createChatStore, type ChatState } from './chatStore';
 import { createConsentStore, type ConsentState } from './consentStore';
 import { createExtractionStore, type ExtractionQueueState } from './extractionStore';
 import { createImageStore, type ImageState } from './imageStore';
+import { createPushStore, type PushState } from './pushStore';
 import { createRecordStore, type RecordState } from './recordStore';
 import { createSyncStore, type SyncState } from './syncStore';
 import type { VaultContext } from './VaultContext';
@@ -20,6 +22,8 @@ export interface VaultStates {
   extraction: ExtractionQueueState;
   alerts: AlertState;
   chat: ChatState;
+  billing: BillingState;
+  push: PushState;
 }
 
 /** The stores that exist while a vault is open. */
@@ -34,7 +38,9 @@ export function createVaultStores(context: VaultContext): VaultStores {
   const extraction = createExtractionStore(context, { records, images, account, consent });
   const alerts = createAlertStore(context);
   const chat = createChatStore(context, { records, consent });
-  return { records, images, account, consent, sync, extraction, alerts, chat };
+  const billing = createBillingStore(context, { account });
+  const push = createPushStore(context, { sync });
+  return { records, images, account, consent, sync, extraction, alerts, chat, billing, push };
 }
 
 /** Reads the local data that Home needs. It makes no network request. */
@@ -50,9 +56,13 @@ export async function loadVaultStores(stores: VaultStores): Promise<void> {
 export function startBackgroundTasks(stores: VaultStores): Unsubscribe {
   const stopAutomaticSync = stores.sync.getState().startAutomaticSync();
   const stopExtractionQueue = stores.extraction.getState().startExtractionQueue();
+  const stopPurchaseReconciliation = stores.billing.getState().startPurchaseReconciliation();
+  const stopPushMessaging = stores.push.getState().startPushMessaging();
   return () => {
     stopAutomaticSync();
     stopExtractionQueue();
+    stopPurchaseReconciliation();
+    stopPushMessaging();
     stores.chat.getState().stopReply();
   };
 }

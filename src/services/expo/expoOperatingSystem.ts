@@ -4,7 +4,8 @@ import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { getLocales } from 'expo-localization';
 import { enableAppSwitcherProtectionAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
 import { hideAsync } from 'expo-splash-screen';
-import { Linking, Platform } from 'react-native';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { Appearance, Linking, Platform } from 'react-native';
 
 import type { OperatingSystem } from '../interfaces/device';
 
@@ -22,6 +23,10 @@ export const expoOperatingSystem: OperatingSystem = {
     await setStringAsync(text);
   },
   playHapticFeedback: (outcome) => notificationAsync(FEEDBACK_TYPES[outcome]),
+  setAppearance: async ({ colorScheme, backgroundColor }) => {
+    Appearance.setColorScheme(colorScheme ?? 'unspecified');
+    await setBackgroundColorAsync(backgroundColor);
+  },
   hideSplashScreen: hideAsync,
   // On Android the library's only means is FLAG_SECURE, which blocks screenshots too.
   enableScreenPrivacy: () =>

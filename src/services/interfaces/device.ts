@@ -23,6 +23,12 @@ export interface Connectivity {
   subscribe: (listener: (isOnline: boolean) => void) => Unsubscribe;
 }
 
+export interface NativeAppearance {
+  /** `null` follows the system setting. */
+  colorScheme: 'light' | 'dark' | null;
+  backgroundColor: string;
+}
+
 export interface OperatingSystem {
   appVersion: string;
   /** Returns the user's BCP 47 language tags, most preferred first. */
@@ -30,6 +36,8 @@ export interface OperatingSystem {
   openAppSettings: () => Promise<void>;
   copyText: (text: string) => Promise<void>;
   playHapticFeedback: (outcome: 'success' | 'error') => Promise<void>;
+  /** Applies a theme to native dialogs, pickers, the keyboard and the root view. */
+  setAppearance: (appearance: NativeAppearance) => Promise<void>;
   hideSplashScreen: () => Promise<void>;
   /** Hides the app's content in the app switcher. */
   enableScreenPrivacy: () => Promise<void>;
