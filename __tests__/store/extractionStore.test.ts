@@ -104,6 +104,19 @@ it('stops after five retries and resumes on reconnect', async () => {
   expect(vault.getDocument().extractionState).toBe('needsReview');
 });
 
+it('resumes after the user has signed in again', async () => {
+  const vault = await createQueuedScan();
+  vault.callFunction.mockRejectedValue(new CallableError('extractDocument', 'notSignedIn'));
+  await runQueue(vault);
+  const serverTime = new Date().toISOString();
+
+  vault.callFunction.mockResolvedValue(RESULT);
+  vault.account.setState({ account: { trialStart: serverTime, serverTime, subscription: null } });
+  await jest.runAllTimersAsync();
+
+  expect(vault.getDocument().extractionState).toBe('needsReview');
+});
+
 it('stores a permanent failure without a retry', async () => {
   const vault = await createQueuedScan();
   vault.callFunction.mockRejectedValue(new CallableError('extractDocument', 'pdfDamaged'));

@@ -88,6 +88,14 @@ export function createExtractionStore(
       void processQueue();
     }
 
+    /** A refreshed account proves that the user is signed in again. */
+    function clearSignInFailures() {
+      const entries = Object.entries(get().attempts).filter(
+        ([, attempt]) => attempt?.failureReason !== 'notSignedIn',
+      );
+      set({ attempts: Object.fromEntries(entries) });
+    }
+
     async function processQueue(): Promise<void> {
       set({ conditions: readConditions() });
       const signal = stopSignal;
@@ -125,6 +133,7 @@ export function createExtractionStore(
           environment.subscribe(({ isOnline }, previousState) => {
             if (isOnline && !previousState.isOnline) set({ attempts: {} });
           }),
+          account.subscribe(clearSignInFailures),
           ...[environment, preferences, records, account, consent].map((store) =>
             store.subscribe(() => void processQueue()),
           ),

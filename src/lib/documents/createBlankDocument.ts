@@ -1,4 +1,5 @@
 import type { ProfileContent } from '../profile/profile';
+import { DEFAULT_CONTENT } from '../records/recordTypes';
 import type { DocumentContent, VaultDocument } from './vaultDocument';
 
 /** A renewal inherits the name, the category and the alert window of its `predecessor`. */
@@ -6,22 +7,9 @@ export function createBlankDocument(
   profile: Pick<ProfileContent, 'defaultAlertWindowDays'>,
   predecessor?: VaultDocument,
 ): DocumentContent {
-  return {
-    name: predecessor?.name ?? '',
-    category: predecessor?.category ?? 'other',
-    number: null,
-    issuer: null,
-    issueDate: null,
-    expiryDate: null,
-    noExpiry: false,
-    alertWindowDays: predecessor?.alertWindowDays ?? profile.defaultAlertWindowDays.other,
-    imageIds: [],
-    scanMimeType: 'image/jpeg',
-    extractionState: 'none',
-    extractionResult: null,
-    extractionFailure: null,
-    extractionConfidence: null,
-    archivedAt: null,
-    predecessorId: predecessor?.id ?? null,
-  };
+  if (!predecessor) {
+    return { ...DEFAULT_CONTENT.document, alertWindowDays: profile.defaultAlertWindowDays.other };
+  }
+  const { id: predecessorId, name, category, alertWindowDays } = predecessor;
+  return { ...DEFAULT_CONTENT.document, predecessorId, name, category, alertWindowDays };
 }
