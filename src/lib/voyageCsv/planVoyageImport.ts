@@ -46,7 +46,7 @@ function parseRows(rows: readonly VoyageRow[], options: RowParserOptions): RowSe
 }
 
 // The end date is not part of the key: the user may have signed off since saving the file.
-function getDuplicateKey({ vesselName, signOn, rank }: VoyageSummary): string {
+export function getDuplicateKey({ vesselName, signOn, rank }: VoyageSummary): string {
   return `${signOn} ${getVesselKey(vesselName)} ${rank.toLowerCase()}`;
 }
 
