@@ -1,6 +1,8 @@
 import { pbkdf2Async } from '@noble/hashes/pbkdf2.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 
+import { yieldToEventLoop } from '../async/yieldToEventLoop';
+
 /** Receives an estimate from 0 to 1. */
 export type ProgressListener = (fraction: number) => void;
 
@@ -44,10 +46,6 @@ function startProgressTimer(estimatedDurationMs: number, onProgress: ProgressLis
     previousTime = currentTime;
     onProgress(Math.min(elapsedMs / estimatedDurationMs, MAX_ESTIMATED_FRACTION));
   }, PROGRESS_INTERVAL_MS);
-}
-
-function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
 }
 
 /** Runs PBKDF2-SHA256 in time slices, so that rendering and input continue. */

@@ -2,14 +2,14 @@ import { Zip, ZipDeflate } from 'fflate';
 
 export const ZIP_MIME_TYPE = 'application/zip';
 
-interface ByteSink {
+export interface ByteSink {
   appendBytes: (bytes: Uint8Array) => Promise<void>;
 }
 
 /** The caller must await each call before it makes the next. */
 export interface ZipWriter {
   /** `path` is relative, with `/` as the separator. */
-  addEntry: (path: string, bytes: Uint8Array) => Promise<void>;
+  addEntry: (path: string, bytes: Uint8Array) => Promise<{ crc32: number }>;
   /** Writes the central directory. */
   finishArchive: () => Promise<void>;
 }
@@ -34,6 +34,7 @@ export function createZipWriter(sink: ByteSink): ZipWriter {
       zip.add(entry);
       entry.push(bytes, true);
       await flushChunks();
+      return { crc32: entry.crc >>> 0 };
     },
     async finishArchive() {
       zip.end();

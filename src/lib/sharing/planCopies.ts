@@ -19,7 +19,7 @@ export interface CopiesPlan {
   incompleteDocuments: VaultDocument[];
 }
 
-function sumImageSizes(imageIds: readonly string[], imageSizes: ImageSizes): number {
+export function sumImageSizes(imageIds: readonly string[], imageSizes: ImageSizes): number {
   return imageIds.reduce((sum, imageId) => sum + (imageSizes.get(imageId) ?? 0), 0);
 }
 

@@ -1,7 +1,6 @@
 import { useCallback, useState } from 'react';
 
 import { ChangeAccountButton } from '../../features/session/ChangeAccountButton';
-import { DerivationProgressCard } from '../../features/session/DerivationProgressCard';
 import { RecoveryCodeCard } from '../../features/session/RecoveryCodeCard';
 import { SetupLayout } from '../../features/session/SetupLayout';
 import { useMountTask } from '../../features/session/useMountTask';
@@ -12,6 +11,7 @@ import type { VaultKey } from '../../lib/crypto/VaultKey';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { ChoiceRow } from '../../ui/ChoiceRow';
+import { ProgressCard } from '../../ui/ProgressCard';
 
 export function KeyCreationScreen() {
   const { t } = useTranslator();
@@ -34,10 +34,7 @@ export function KeyCreationScreen() {
 
   const isWaiting = isCodeSaved && !vaultKey && !errorKey;
   const progressCard = (
-    <DerivationProgressCard
-      label={t('recoveryCode.securing')}
-      fraction={vaultKey ? 1 : progressFraction}
-    />
+    <ProgressCard label={t('recoveryCode.securing')} fraction={vaultKey ? 1 : progressFraction} />
   );
 
   return (

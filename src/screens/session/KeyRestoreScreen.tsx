@@ -1,13 +1,13 @@
 import { useState } from 'react';
 
 import { ChangeAccountButton } from '../../features/session/ChangeAccountButton';
-import { DerivationProgressCard } from '../../features/session/DerivationProgressCard';
 import { LostCodeButton } from '../../features/session/LostCodeButton';
 import { RecoveryCodeForm } from '../../features/session/RecoveryCodeForm';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import type { Session } from '../../lib/session/Session';
 import { Banner } from '../../ui/Banner';
+import { ProgressCard } from '../../ui/ProgressCard';
 
 interface KeyRestoreScreenProps {
   session: Session;
@@ -32,9 +32,7 @@ export function KeyRestoreScreen({ session }: KeyRestoreScreenProps) {
       onSubmit={submitCode}
       secondaryAction={<ChangeAccountButton isDisabled={isDeriving} />}
     >
-      {isDeriving && (
-        <DerivationProgressCard label={t('restore.checking')} fraction={progressFraction} />
-      )}
+      {isDeriving && <ProgressCard label={t('restore.checking')} fraction={progressFraction} />}
       {session.hasKeyConflict && (
         <Banner tone="warning" icon="warning-amber" message={t('restore.keyConflict')} />
       )}

@@ -1,17 +1,17 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useTranslator } from '../../i18n/TranslatorContext';
-import { SPACING } from '../../theme/tokens';
-import { AppText } from '../../ui/AppText';
-import { Card } from '../../ui/Card';
-import { ProgressBar } from '../../ui/ProgressBar';
+import { useTranslator } from '../i18n/TranslatorContext';
+import { SPACING } from '../theme/tokens';
+import { AppText } from './AppText';
+import { Card } from './Card';
+import { ProgressBar } from './ProgressBar';
 
-interface DerivationProgressCardProps {
+interface ProgressCardProps {
   label: string;
   fraction: number;
 }
 
-export function DerivationProgressCard({ label, fraction }: DerivationProgressCardProps) {
+export function ProgressCard({ label, fraction }: ProgressCardProps) {
   const { t } = useTranslator();
   return (
     <Card>
