@@ -8,6 +8,7 @@ import { PendingScansBanner } from '../../features/home/PendingScansBanner';
 import { ReadinessCard } from '../../features/readiness/ReadinessCard';
 import { ContractCountdownCard } from '../../features/seaService/ContractCountdownCard';
 import { SeaTimeCard } from '../../features/seaService/SeaTimeCard';
+import { SubscriptionBanner } from '../../features/subscription/SubscriptionBanner';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useSyncRefreshControl } from '../../hooks/useSyncRefreshControl';
 import { useVaultStore } from '../../hooks/useVaultStore';
@@ -31,6 +32,7 @@ export function HomeScreen() {
         <ScreenHeading title={t('tabs.home')} />
         <SyncStatusLine />
       </View>
+      <SubscriptionBanner />
       <AlertPermissionBanner />
       <PendingScansBanner />
       <ContractCountdownCard />

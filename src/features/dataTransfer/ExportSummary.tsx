@@ -1,0 +1,56 @@
+import { useAppStore } from '../../hooks/useAppStore';
+import { useVaultStore } from '../../hooks/useVaultStore';
+import { useTranslator } from '../../i18n/TranslatorContext';
+import { formatFileSize, joinCaptionParts } from '../../lib/localization/displayNames';
+import { sumImageSizes } from '../../lib/sharing/planCopies';
+import { Banner } from '../../ui/Banner';
+import { DetailRow } from '../../ui/DetailRow';
+import { RowGroup } from '../../ui/RowGroup';
+import { useImageSizes } from '../sharing/useImageSizes';
+
+/** Shows what an export will contain, and warns of the records that it cannot contain. */
+export function ExportSummary() {
+  const { t, formatNumber } = useTranslator();
+  const documents = useVaultStore('records', (state) => state.documents);
+  const voyageCount = useVaultStore('records', (state) => state.voyages.length);
+  const conflictCount = useVaultStore('records', (state) => state.conflicts.length);
+  const unreadableCount = useVaultStore('sync', (state) => state.unreadablePaths.length);
+  const hasCompletedFirstPull = useVaultStore('sync', (state) => state.hasCompletedFirstPull);
+  const isRestore = useAppStore('session', (state) => state.session?.isRestore);
+  const { imageSizes } = useImageSizes();
+  const imageIds = documents.flatMap((document) => document.imageIds);
+  const byteCount = imageSizes ? sumImageSizes(imageIds, imageSizes) : 0;
+
+  return (
+    <>
+      <RowGroup>
+        <DetailRow label={t('dataExport.documents')} value={formatNumber(documents.length)} />
+        <DetailRow label={t('dataExport.voyages')} value={formatNumber(voyageCount)} />
+        <DetailRow
+          label={t('dataExport.scans')}
+          value={joinCaptionParts([
+            formatNumber(imageIds.length),
+            byteCount > 0 && formatFileSize(byteCount, t),
+          ])}
+        />
+      </RowGroup>
+      {isRestore && !hasCompletedFirstPull && (
+        <Banner tone="warning" message={t('restore.interrupted')} />
+      )}
+      {conflictCount > 0 && (
+        <Banner
+          tone="neutral"
+          title={t('conflicts.count', { count: conflictCount })}
+          message={t('dataExport.conflictsExcluded')}
+        />
+      )}
+      {unreadableCount > 0 && (
+        <Banner
+          tone="warning"
+          title={t('backup.unreadableCount', { count: unreadableCount })}
+          message={t('backup.unreadableAdvice')}
+        />
+      )}
+    </>
+  );
+}
