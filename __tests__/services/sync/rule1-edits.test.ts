@@ -128,6 +128,19 @@ describe('a form that stays open', () => {
     expect(deviceA.findDocument(id)).toMatchObject({ name: 'Typed', number: 'EXTRACTED' });
   });
 
+  it("does not conflict with a pulled edit that the device's own edit has replaced", async () => {
+    const { deviceA, deviceB, id } = await createSyncedDevices();
+    const openedRecord = deviceA.findDocument(id);
+    await deviceB.renameDocument(id, 'From B');
+    await syncInOrder(deviceB, deviceA);
+    await deviceA.renameDocument(id, 'From A');
+
+    await deviceA.records.updateRecord('document', openedRecord, { number: '1' });
+    await deviceA.syncVault();
+
+    expect(deviceA.records.conflicts).toEqual([]);
+  });
+
   it('cannot save a record that the same device has deleted', async () => {
     const { deviceA, id } = await createSyncedDevices();
     const openedRecord = deviceA.findDocument(id);

@@ -1,3 +1,4 @@
+/* eslint-disable jest/no-export -- The test file of each implementation imports these tests. */
 import { randomBytes, randomUUID } from 'node:crypto';
 
 const LARGE_FILE_BYTE_COUNT = 6_000_000;

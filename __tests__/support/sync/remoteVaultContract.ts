@@ -1,3 +1,4 @@
+/* eslint-disable jest/no-export -- The test file of each implementation imports these tests. */
 const VAULT_KEY = { wrappedKey: 'Zmlyc3Q=', salt: 'c2FsdA==', kdfIterations: 310_000 };
 
 /** Defines the tests of a RemoteVault. `createSubject` resolves to one for a new, empty account. */

@@ -19,17 +19,17 @@ export interface EditTarget {
   openedRecord: AnyRecord;
   /** The copy that the local vault holds now. */
   currentRecord: AnyRecord | undefined;
+  /** The device that makes the edit. */
+  deviceId: string;
 }
 
 /**
- * Returns the base of the opened copy, so that the push detects an edit that the user has not seen.
- * A pending edit with an older base has such a conflict outstanding, so that base is retained.
+ * Returns the copy that an edit derives from. It is the opened copy, so that the push detects an
+ * edit that the user has not seen, unless this device wrote the current copy: a device never
+ * conflicts with itself, so its edit in between would be reverted.
  */
-function selectBase({ openedRecord, currentRecord }: EditTarget): ServerVersion | null {
-  const hasOlderPendingBase =
-    currentRecord?.isPending &&
-    (currentRecord.baseUpdatedAt ?? '') < (openedRecord.baseUpdatedAt ?? '');
-  return hasOlderPendingBase ? currentRecord.baseUpdatedAt : openedRecord.baseUpdatedAt;
+function selectSourceRecord({ openedRecord, currentRecord, deviceId }: EditTarget): AnyRecord {
+  return currentRecord?.deviceId === deviceId ? currentRecord : openedRecord;
 }
 
 export function planCreation(type: RecordType, id: string, content: object): Edit {
@@ -37,21 +37,16 @@ export function planCreation(type: RecordType, id: string, content: object): Edi
 }
 
 export function planReplacement(target: EditTarget, content: object): Edit {
-  const { type, openedRecord } = target;
-  return { type, id: openedRecord.id, content, deleted: false, baseUpdatedAt: selectBase(target) };
+  const { id, baseUpdatedAt } = selectSourceRecord(target);
+  return { type: target.type, id, content, deleted: false, baseUpdatedAt };
 }
 
-/**
- * Applies the changed fields to the opened copy, or to the current copy if `deviceId` wrote it: a
- * device never conflicts with itself, so its edit in between would otherwise be reverted.
- */
-export function planUpdate(target: EditTarget, changes: object, deviceId: string): Edit {
-  const { openedRecord, currentRecord } = target;
-  const sourceRecord = currentRecord?.deviceId === deviceId ? currentRecord : openedRecord;
+export function planUpdate(target: EditTarget, changes: object): Edit {
+  const sourceRecord = selectSourceRecord(target);
   if (sourceRecord.deleted) {
-    throw new UserFacingError(`Record ${openedRecord.id} is deleted`, 'records.alreadyDeleted');
+    throw new UserFacingError(`Record ${sourceRecord.id} is deleted`, 'records.alreadyDeleted');
   }
-  const changedFields = pickChangedFields(openedRecord, changes);
+  const changedFields = pickChangedFields(target.openedRecord, changes);
   return planReplacement(target, { ...getContent(sourceRecord), ...changedFields });
 }
 

@@ -64,7 +64,8 @@ export function createRecordEditor(
   const saveEdits = createEditWriter(services, vaultSession, localVault, onEdit);
 
   function getTarget(type: RecordType, openedRecord: AnyRecord) {
-    return { type, openedRecord, currentRecord: localVault.findRecord(type, openedRecord.id) };
+    const currentRecord = localVault.findRecord(type, openedRecord.id);
+    return { type, openedRecord, currentRecord, deviceId };
   }
 
   function planImport(type: RecordType, { id, ...content }: { id: string }) {
@@ -96,9 +97,7 @@ export function createRecordEditor(
     },
 
     updateRecord: async (type, openedRecord, changes) => {
-      const [record] = await saveEdits(() => [
-        planUpdate(getTarget(type, openedRecord), changes, deviceId),
-      ]);
+      const [record] = await saveEdits(() => [planUpdate(getTarget(type, openedRecord), changes)]);
       return record as RecordOfType<typeof type>;
     },
 
@@ -107,7 +106,7 @@ export function createRecordEditor(
         const record = localVault.findRecord('document', documentId);
         if (!record || record.deleted) return [];
         const changes = getChanges(record as VaultDocument);
-        return changes ? [planUpdate(getTarget('document', record), changes, deviceId)] : [];
+        return changes ? [planUpdate(getTarget('document', record), changes)] : [];
       });
     },
 
@@ -117,7 +116,7 @@ export function createRecordEditor(
 
     updateProfile: async (changes) => {
       await saveEdits(() => [
-        planUpdate(getTarget('profile', localVault.getSnapshot().profile), changes, deviceId),
+        planUpdate(getTarget('profile', localVault.getSnapshot().profile), changes),
       ]);
     },
 
