@@ -6,20 +6,26 @@ import {
   initializeFirebase,
   type FirebaseClients,
 } from '../src/services/firebase/initializeFirebase';
-import { getBackendPorts, LOOPBACK_HOST, PROJECT_ID } from './backend/backendAddresses';
+import {
+  getBackendPorts,
+  LOOPBACK_HOST,
+  PROJECT_ID,
+  type BackendPorts,
+} from './backend/backendAddresses';
 
 interface EmulatedFirebaseOptions {
   appName: string;
   persistence: Persistence;
   host?: string;
+  ports?: Pick<BackendPorts, 'auth' | 'firestore' | 'functions'>;
 }
 
 export function initializeEmulatedFirebase({
   appName,
   persistence,
   host = LOOPBACK_HOST,
+  ports = getBackendPorts(),
 }: EmulatedFirebaseOptions): FirebaseClients {
-  const ports = getBackendPorts();
   // The emulators accept any API key. Tests attribute a request to its app by the `key` parameter.
   const clients = initializeFirebase(
     appName,
