@@ -1,12 +1,12 @@
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { joinCaptionParts } from '../../lib/localization/displayNames';
+import { formatDateRange } from '../../lib/localization/formatDateRange';
 import type { Overlap } from '../../lib/seaService/overlaps';
 import type { Voyage } from '../../lib/seaService/voyage';
 import { AppText } from '../../ui/AppText';
 import { ConfirmationSheet } from '../../ui/ConfirmationSheet';
 import { ListRow } from '../../ui/ListRow';
 import { RowGroup } from '../../ui/RowGroup';
-import { formatDateRange } from './formatDateRange';
 
 interface OverlapSheetProps {
   overlaps: readonly Overlap<Voyage>[];

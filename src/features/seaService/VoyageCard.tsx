@@ -5,6 +5,7 @@ import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { getCountryName, getRankName, joinCaptionParts } from '../../lib/localization/displayNames';
+import { formatDateRange } from '../../lib/localization/formatDateRange';
 import { calculateSeaTime } from '../../lib/seaService/seaTime';
 import type { VoyageSummary } from '../../lib/seaService/voyage';
 import { getVoyageStatus } from '../../lib/seaService/voyageDates';
@@ -13,7 +14,6 @@ import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
 import { SplitRow } from '../../ui/SplitRow';
 import { StatusPill } from '../../ui/StatusPill';
-import { formatDateRange } from './formatDateRange';
 
 interface VoyageCardProps {
   voyage: VoyageSummary;

@@ -1,5 +1,5 @@
-import type { IsoDate } from '../../lib/dates/isoDate';
-import type { Translator } from '../../lib/localization/createTranslator';
+import type { IsoDate } from '../dates/isoDate';
+import type { Translator } from './createTranslator';
 
 export function formatDateRange(
   startDate: IsoDate,
