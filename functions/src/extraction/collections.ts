@@ -15,3 +15,8 @@ export function findMaximum<Item>(
   }
   return bestItem;
 }
+
+/** Returns the upper median, or `NaN` if `values` is empty. */
+export function calculateMedian(values: readonly number[]): number {
+  return [...values].sort((first, second) => first - second)[Math.floor(values.length / 2)] ?? NaN;
+}

@@ -1,5 +1,6 @@
 import type { AmbiguousField, ExtractionResult } from '../../../src/lib/callables/extractDocument';
 import { MAX_ISSUER_LENGTH, MAX_NAME_LENGTH } from '../../../src/lib/documents/documentFields';
+import { addNumberSubjects } from './fields/addNumberSubjects';
 import { CONFIDENCE, type FieldReading } from './fields/fieldReading';
 import { selectIdentity, type DocumentIdentity } from './fields/selectIdentity';
 import { selectIssuer } from './fields/selectIssuer';
@@ -50,13 +51,13 @@ export function extractFields(pages: TextPage[]): ExtractionResult {
   if (identity === null) return buildResult({});
 
   const category = identity.category.value;
-  const number = selectNumber(document, category);
-  const validity = selectValidity(document, category);
+  const number = selectNumber(document, category, identity.name?.value ?? '');
+  const validity = selectValidity(addNumberSubjects(document, number), category);
   // A blank form has a title and an issuer, and may have a form number and a revision date.
   const isFilledIn =
     (number?.confidence ?? 0) > CONFIDENCE.doubtful ||
     (validity.issueDate?.confidence ?? 0) > CONFIDENCE.guessed ||
-    validity.expiryDate !== null ||
+    (validity.expiryDate !== null && validity.expiryDate.rawText !== validity.issueDate?.rawText) ||
     (number !== null && validity.issueDate !== null);
   if (!isFilledIn) return buildResult({});
   return buildResult({

@@ -1,8 +1,8 @@
 import {
   findLabels,
   type Label,
+  MAX_NUMBER_PREFIX_LENGTH,
   type SubjectMatch,
-  type UnlimitedValue,
 } from './labels/findLabels';
 import { linkLabels, type Link, type Value } from './labels/linkLabels';
 import { buildTextBlocks, type TextBlock } from './layout/buildTextBlocks';
@@ -10,6 +10,7 @@ import { listLineSpans, type Span } from './layout/span';
 import type { TextPage } from './textLine';
 import { findDateValues, type DateValue } from './values/findDateValues';
 import { findIdentifiers, type IdentifierValue } from './values/findIdentifiers';
+import { findUnlimitedValues, type UnlimitedValue } from './values/findUnlimitedValues';
 import { parseMrz, type Mrz } from './values/parseMrz';
 
 /** The labels and values on a document's pages, before any of them is selected as a field. */
@@ -30,10 +31,12 @@ export function parseDocument(pages: TextPage[]): ParsedDocument {
   const blocks = pages.flatMap(buildTextBlocks);
   const lines = listLineSpans(blocks);
   const dates = blocks.flatMap(findDateValues);
-  const { labels, subjects, unlimitedValues } = findLabels(blocks, dates);
+  const unlimitedValues = findUnlimitedValues(blocks);
+  const { labels, subjects } = findLabels(blocks, [...dates, ...unlimitedValues]);
   const mrzLines = lines.filter(({ text }) => text.includes('<'));
   const explicitLabels = labels.filter(
-    ({ role, text }) => role !== 'impliedNumber' || text.length > 3,
+    ({ role, text }) =>
+      role !== 'impliedNumber' || text.length > MAX_NUMBER_PREFIX_LENGTH || /[a-z]$/.test(text),
   );
   const identifiers = blocks.flatMap((block) =>
     findIdentifiers(block, [...dates, ...explicitLabels, ...mrzLines]),

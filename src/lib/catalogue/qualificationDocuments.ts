@@ -1,7 +1,7 @@
 import { splitPhrases } from '../text/splitPhrases';
 import type { CatalogueDefinitions } from './catalogueDefinition';
 
-const OPEN_REGISTRY_NAMES = splitPhrases(`
+export const OPEN_REGISTRY_NAMES = splitPhrases(`
   Panama | Panamanian | Liberia | Liberian | Marshall Islands | RMI | Malta | Maltese | Bahamas
   Cyprus | Antigua | Bermuda | Cayman | Isle of Man | Vanuatu | Belize | Palau | Barbados
 `);

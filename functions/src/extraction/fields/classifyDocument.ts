@@ -14,7 +14,13 @@ import {
   type PhraseMatch,
 } from '../layout/findPhrases';
 import { getRelativeHeight } from '../layout/prominence';
-import { countAlphanumerics, getLinePrefix, isOverlapping, type Span } from '../layout/span';
+import {
+  countAlphanumerics,
+  getLinePrefix,
+  getTextBetween,
+  isOverlapping,
+  type Span,
+} from '../layout/span';
 import type { ParsedDocument } from '../parseDocument';
 import {
   BASIC_TRAINING_MODULES,
@@ -23,6 +29,7 @@ import {
   REFINEMENTS,
 } from '../vocabulary/titles';
 import { createReading, type FieldReading } from './fieldReading';
+import { isRecognition } from './isRecognition';
 
 interface Evidence {
   id: CatalogueId;
@@ -33,11 +40,17 @@ const MIN_SCORE = 0.3;
 const CLEAR_SCORE = 0.6;
 const MAX_ABBREVIATION_LENGTH = 3;
 const FALLBACK_WEIGHT = 0.55;
+const LARGE_RELATIVE_HEIGHT = 1.25;
+const REMARK_PREFIX_PATTERN =
+  /\b(?:not an?|not valid \w+|holder of|without|your|paid by|details of|particulars of) [\w ]{0,25}$/i;
 const MRZ_EVIDENCE: Record<string, Evidence> = {
   // Some seaman's books also have the document code P, so a printed title outranks it.
   P: { id: 'passport', score: 0.65 },
   V: { id: 'otherVisa', score: 3 },
 };
+
+// An endorsement quotes the title of the certificate that it recognizes, so it outranks titles.
+const RECOGNITION_EVIDENCE: Evidence = { id: 'flagEndorsement', score: 2 };
 
 // OCR cannot tell regulation II/4 from III/4, so regulation numbers are not titles.
 const TITLES = [
@@ -51,22 +64,23 @@ const FALLBACK_TITLES = DOCUMENT_CATALOGUE.flatMap(({ id, fallbackAliases = [] }
 );
 const STATEMENTS = createVocabulary(IDENTIFYING_STATEMENTS);
 
-/** Detects a mention of a document in a label ("Passport No."), a number or a negation. */
-function isReference(span: Span, { labels, links, identifiers }: ParsedDocument): boolean {
+/** Detects a mention of a document in a label ("Passport No."), a number or a remark. */
+function isReference(span: Span, { labels, links, identifiers, lines }: ParsedDocument): boolean {
+  const isLarge = getRelativeHeight(span, lines) > LARGE_RELATIVE_HEIGHT;
   const fieldLabels = [
     ...labels.filter(({ role }) => role === 'numberMarker'),
-    ...[...links.values()]
-      .map(({ label }) => label)
-      .filter(({ lastLine }) => lastLine.text.includes(':')),
+    ...[...links.values()].map(({ label }) => label),
   ];
-  return (
+  const isLabel =
     fieldLabels.some((label) => label.firstLine === label.lastLine && isOverlapping(label, span)) ||
+    (!span.lastLine.text.includes(' ') &&
+      identifiers.some((value) => getTextBetween(span, value) === '\n'));
+  return (
+    (isLabel && !isLarge) ||
     identifiers.some(
       (value) => isOverlapping(value, span) && value.text.length > span.text.length + 3,
     ) ||
-    /\b(?:not an?|not valid \w+|holder of|with(?:out)?|your) [\w ]{0,25}$/i.test(
-      getLinePrefix(span),
-    )
+    REMARK_PREFIX_PATTERN.test(getLinePrefix(span))
   );
 }
 
@@ -80,9 +94,9 @@ function scoreTitle(match: PhraseMatch<CatalogueId>, document: ParsedDocument): 
   const caseWeight = /^[a-z]/.test(match.text) ? 0.7 : 1;
   const pageWeight = match.block.pageIndex === 0 ? 1 : 0.7;
   const positionBonus =
-    0.15 *
+    0.25 *
     (1 - document.lines.findIndex((line) => isOverlapping(line, match)) / document.lines.length);
-  return (0.45 + 0.45 * coverage + positionBonus) * size * caseWeight * pageWeight;
+  return (0.4 + 0.45 * coverage + positionBonus) * size * caseWeight * pageWeight;
 }
 
 /** Looks a whole line up as a name, which finds titles with reordered or additional words. */
@@ -106,11 +120,8 @@ function collectEvidence(document: ParsedDocument): Evidence[] {
       id: match.meaning,
       score: FALLBACK_WEIGHT * Math.min(1, scoreTitle(match, document)),
     })),
-    // An endorsement quotes the title of the certificate that it recognizes, so it outranks titles.
-    ...findPhrases(blocks, STATEMENTS).map(({ meaning }) => ({
-      id: meaning,
-      score: meaning === 'flagEndorsement' ? 2 : CLEAR_SCORE,
-    })),
+    ...findPhrases(blocks, STATEMENTS).map(({ meaning }) => ({ id: meaning, score: CLEAR_SCORE })),
+    ...(isRecognition(document) ? [RECOGNITION_EVIDENCE] : []),
     ...lines.flatMap((line) => findLineEvidence(line, document)),
     ...(mrzEvidence ? [mrzEvidence] : []),
   ].filter(({ score }) => score >= MIN_SCORE);

@@ -18,3 +18,10 @@ export const CONFIDENCE = {
 export function createReading<Value>(value: Value, isClear: boolean): FieldReading<Value> {
   return { value, confidence: isClear ? CONFIDENCE.clear : CONFIDENCE.doubtful };
 }
+
+export function limitConfidence<Reading extends FieldReading<unknown>>(
+  reading: Reading,
+  maxConfidence: number,
+): Reading {
+  return { ...reading, confidence: Math.min(reading.confidence, maxConfidence) };
+}

@@ -14,6 +14,6 @@ function formatWord(word: string, index: number): string {
 
 /** Trims punctuation, and converts a heading that is printed in capitals to title case. */
 export function formatHeading(heading: string): string {
-  const text = heading.replace(/\s+/g, ' ').replace(/^[\s:/,."“-]+|[\s:/,"”-]+$/g, '');
+  const text = heading.replace(/\s+/g, ' ').replace(/["“”]|^[\s:/,.-]+|[\s:/,-]+$/g, '');
   return /[a-z]{2}/.test(text) ? text : text.replace(/[A-Za-z']+/g, formatWord);
 }

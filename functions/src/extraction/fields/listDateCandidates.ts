@@ -2,7 +2,7 @@ import { countDaysBetween } from '../../../../src/lib/dates/dateArithmetic';
 import type { IsoDate } from '../../../../src/lib/dates/isoDate';
 import type { DocumentCategory } from '../../../../src/lib/documents/documentFields';
 import { isRightOf } from '../layout/geometry';
-import { getMinimumProbability, getTextBetween, isOnSamePage } from '../layout/span';
+import { getTextBetween, isOnSamePage } from '../layout/span';
 import type { ParsedDocument } from '../parseDocument';
 import type { DateValue } from '../values/findDateValues';
 import type { DateRole } from '../vocabulary/dateLabels';
@@ -17,12 +17,10 @@ export interface DateCandidate {
   role: DateRole | 'unlabelled';
   /** The evidence, 0 to 1, that the label applies to this date and to the scanned document. */
   score: number;
-  /** The lowest OCR probability among the digits. */
-  probability: number;
 }
 
-const RANGE_CONNECTOR_PATTERN =
-  /^\s*(?:[-–—~/至到]|to|until|till|through|thru|up ?to|au|al|bis|hasta|s[/.]d\.?)?\s*$/i;
+const RANGE_CONNECTOR_PATTERN = /^(?:[-–—~/&至到一]{1,2}|to|and|al?|s[/.]d\.?)$/i;
+const MAX_CONNECTOR_LENGTH = 20;
 const VALIDITY_START_ROLES: DateCandidate['role'][] = ['validFrom', 'validity', 'expiry'];
 const MAX_COURSE_DAY_COUNT = 300;
 
@@ -37,7 +35,6 @@ function createCandidate(
     source,
     date: readings[0],
     readings,
-    probability: getMinimumProbability(source, /\d/g),
   };
   // The MRZ omits the century.
   if (readings[0].slice(2) === document.mrz?.birthDate?.slice(2))
@@ -59,12 +56,9 @@ function isRange(start: DateCandidate, end: DateCandidate, { links }: ParsedDocu
     return start.date < end.date;
   if (end.role === 'rangeEnd' && isRightOf(end.source.box, start.source.box)) return true;
   const textBetween = getTextBetween(start.source, end.source);
-  return (
-    ['rangeEnd', 'unlabelled', 'unrelated'].includes(end.role) &&
-    textBetween !== null &&
-    RANGE_CONNECTOR_PATTERN.test(textBetween) &&
-    (end.role === 'rangeEnd' || textBetween.trim() !== '')
-  );
+  if (textBetween === null) return false;
+  if (end.role === 'rangeEnd') return textBetween.length <= MAX_CONNECTOR_LENGTH;
+  return !links.has(end.source) && RANGE_CONNECTOR_PATTERN.test(textBetween.trim());
 }
 
 /** "From A to B" is the validity or the duration of a course; its label or its length tells which. */
@@ -77,8 +71,8 @@ function assignRangeRoles(start: DateCandidate, end: DateCandidate, category: Do
   } else if (isLong && start.role !== 'course') {
     end.role = 'rangeEnd';
   } else {
+    end.role = start.role === 'event' ? 'event' : 'course';
     start.role = 'unrelated';
-    end.role = 'course';
   }
 }
 

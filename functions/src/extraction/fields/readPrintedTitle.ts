@@ -28,7 +28,7 @@ const CAPITALIZED_WORDS_PATTERN =
 function isHeading({ text, firstLine }: Span): boolean {
   return (
     /^["“]?[A-Z]/.test(text) &&
-    !/\d{3}|:|</.test(text) &&
+    !/\d{3}|:|<|\bno\.$/i.test(text) &&
     !isProse(text) &&
     countAlphanumerics(text) >= MIN_TITLE_LENGTH &&
     getMeanProbability(firstLine) >= MIN_TITLE_PROBABILITY

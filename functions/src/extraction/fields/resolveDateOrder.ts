@@ -1,4 +1,3 @@
-import { getMinimumProbability } from '../layout/span';
 import type { ParsedDocument } from '../parseDocument';
 import type { DateValue } from '../values/findDateValues';
 import { countWholeMonths } from './validityPeriods';
@@ -25,7 +24,7 @@ function isSupported(order: DateOrder, date: DateValue, { dates, lines, mrz }: P
     if (reading === null || reading === otherReading || getSeparator(other) !== getSeparator(date))
       return false;
     if (reading === mrz?.expiryDate || reading === mrz?.birthDate) return true;
-    return otherReading === null && getMinimumProbability(other, /\d/g) >= MIN_EVIDENCE_PROBABILITY;
+    return otherReading === null && other.probability >= MIN_EVIDENCE_PROBABILITY;
   };
   return dates.some(isProvenBy) || lines.some(({ text }) => FORMAT_HINTS[order].test(text));
 }

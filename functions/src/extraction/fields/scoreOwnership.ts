@@ -1,6 +1,6 @@
 import type { DocumentCategory } from '../../../../src/lib/documents/documentFields';
 import { findMaximum } from '../collections';
-import type { SubjectMatch } from '../labels/findLabels';
+import type { Label, SubjectMatch } from '../labels/findLabels';
 import type { Link } from '../labels/linkLabels';
 import { isProse } from '../layout/buildTextBlocks';
 import { getColumnGap, getRowOffset } from '../layout/geometry';
@@ -12,11 +12,27 @@ const MAX_SECTION_ROW_OFFSET = 9;
 
 /** Finds "Passport" in "Passport No. P123 issued at Manila and valid until …". */
 export function findSentenceSubject(span: Span, subjects: SubjectMatch[]): SubjectMatch | null {
-  const precedingSubjects = subjects.filter(
-    (subject) =>
-      (getSentenceTextBetween(subject, span)?.length ?? Infinity) < MAX_SENTENCE_DISTANCE,
-  );
+  const precedingSubjects = subjects.filter((subject) => {
+    const textBetween = getSentenceTextBetween(subject, span);
+    // "… and is valid until" continues the main clause, whose subject is not the nearest one.
+    return (
+      textBetween !== null &&
+      textBetween.length < MAX_SENTENCE_DISTANCE &&
+      !/and (?:is|remains|shall|will)[a-z ]{0,12}$|\bhas (?!been issued)\w+/.test(textBetween)
+    );
+  });
   return findMaximum(precedingSubjects, ({ endIndex }) => endIndex);
+}
+
+/** Detects "Passport No. P123, valid until …" in a sentence that is not about the scanned document. */
+function isAttributeOf(label: Label, subject: SubjectMatch, subjects: SubjectMatch[]): boolean {
+  const ownSubjects = subjects.filter(({ meaning }) => meaning === 'self');
+  const followsNumber = /^(?:.{0,25}\d\w?(?: of [\w ]+)?)?[ ,(]*$/.test(
+    getSentenceTextBetween(subject, label) ?? '',
+  );
+  return (
+    followsNumber && /^[a-z]/.test(label.text) && findSentenceSubject(label, ownSubjects) === null
+  );
 }
 
 /** Finds the nearest subject in a section heading, a column header or an earlier form field. */
@@ -52,7 +68,12 @@ export function scoreContextOwnership(
   category: DocumentCategory,
 ): number {
   const sentenceSubject = findSentenceSubject(link.label, subjects);
-  if (sentenceSubject) return 0.5 + 0.5 * getOwnership(sentenceSubject.meaning, category) ** 2;
+  if (sentenceSubject) {
+    const ownership = getOwnership(sentenceSubject.meaning, category);
+    return ownership === 0 && isAttributeOf(link.label, sentenceSubject, subjects)
+      ? 0
+      : 0.5 + 0.5 * ownership ** 2;
+  }
   const sectionSubject = findSectionSubject(link, subjects);
   return sectionSubject ? 0.8 + 0.2 * getOwnership(sectionSubject.meaning, category) ** 2 : 0.95;
 }
@@ -63,7 +84,9 @@ export function scoreOwnership(
   subjects: SubjectMatch[],
   category: DocumentCategory,
 ): number {
-  const { subject } = link.label;
+  const { subject, role } = link.label;
+  // Another document is not examined or attended, so only the label itself can disown these roles.
+  if (subject === null && (role === 'event' || role === 'course')) return 1;
   return subject === null
     ? scoreContextOwnership(link, subjects, category)
     : getOwnership(subject, category);

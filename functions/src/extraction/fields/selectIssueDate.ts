@@ -1,3 +1,4 @@
+import { addMonthsToDate } from '../../../../src/lib/dates/dateArithmetic';
 import type { IsoDate } from '../../../../src/lib/dates/isoDate';
 import type { DocumentCategory } from '../../../../src/lib/documents/documentFields';
 import { findMaximum } from '../collections';
@@ -9,17 +10,23 @@ import { isPlausiblePeriod, isTypicalPeriod } from './validityPeriods';
 const ROLE_WEIGHTS: RoleWeights = {
   issue: 1,
   weakIssue: 0.85,
-  event: 0.62,
-  validFrom: 0.58,
-  unspecified: 0.58,
+  event: 0.68,
+  unspecified: 0.6,
+  validFrom: 0.52,
   rangeStart: 0.4,
   course: 0.3,
   unlabelled: 0.3,
 };
 
+const MAX_VALIDITY_MONTH_COUNT = 15 * 12;
 const CLEAR_SCORE = 0.45;
 const CLEAR_PROBABILITY = 0.85;
 const CONTESTED_SCORE_RATIO = 0.9;
+
+/** Excludes a birth date whose label was not recognized. */
+function isPossibleIssueDate(date: IsoDate, expiryDate: IsoDate): boolean {
+  return date < expiryDate && addMonthsToDate(date, MAX_VALIDITY_MONTH_COUNT) > expiryDate;
+}
 
 /** Selects the printed issue date, else the date of the examination or the start of validity. */
 export function selectIssueDate(
@@ -29,7 +36,7 @@ export function selectIssueDate(
 ): DateReading | null {
   const rankedDates = rankDates(candidates, ROLE_WEIGHTS).filter(
     ({ date, role }) =>
-      role === 'issue' || expiryDate === null || isPlausiblePeriod(date, expiryDate, 'passport'),
+      role === 'issue' || expiryDate === null || isPossibleIssueDate(date, expiryDate),
   );
 
   function scoreCandidate({ date, score, role }: DateCandidate): number {
@@ -48,13 +55,14 @@ export function selectIssueDate(
   const best = findMaximum(rankedDates, scoreCandidate);
   if (best === null) return null;
   const isContested = rankedDates.some(
-    ({ date, score }) => date !== best.date && score > CONTESTED_SCORE_RATIO * best.score,
+    ({ date, role, score }) =>
+      role === best.role && date !== best.date && score > CONTESTED_SCORE_RATIO * best.score,
   );
   const isConsistent = expiryDate === null || isPlausiblePeriod(best.date, expiryDate, category);
   if (isContested || !isConsistent) return toDateReading(best, CONFIDENCE.doubtful);
   if (expiryDate !== null && isTypicalPeriod(best.date, expiryDate, category))
     return toDateReading(best, CONFIDENCE.corroborated);
   if (best.role === 'unlabelled') return toDateReading(best, CONFIDENCE.guessed);
-  const isClear = best.score >= CLEAR_SCORE && best.probability >= CLEAR_PROBABILITY;
+  const isClear = best.score >= CLEAR_SCORE && best.source.probability >= CLEAR_PROBABILITY;
   return toDateReading(best, isClear ? CONFIDENCE.clear : CONFIDENCE.doubtful);
 }

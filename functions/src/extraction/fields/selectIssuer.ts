@@ -36,15 +36,15 @@ const STATE_ISSUED_CATEGORIES: DocumentCategory[] = [
   'visa',
 ];
 const STATE_ISSUER_WEIGHTS = { administration: 1, government: 0.7, provider: 0.5, company: 0.3 };
-const COURSE_ISSUER_WEIGHTS = { administration: 0.9, government: 0.55, provider: 1, company: 0.8 };
-const MIN_SCORE = 0.3;
+const COURSE_ISSUER_WEIGHTS = { administration: 0.95, government: 0.55, provider: 1, company: 0.8 };
+const MIN_SCORE = 0.45;
 const CLEAR_SCORE = 0.9;
 const MAX_CUE_DISTANCE = 40;
 const LETTERHEAD_LINE_COUNT = 3;
 
 // A name is a run of capitalized words. It continues on the next line only at a connecting word.
-const CONNECTOR = '(?:of|and|for|the|de|del|OF|AND|FOR|&)';
-const WORD = "[A-Z\\u4e00-\\u9fff][\\p{L}'.-]*";
+const CONNECTOR = '(?:of|and|for|the|de|del|la|für|und|OF|AND|FOR|&)';
+const WORD = `["“]?[A-Z\\u4e00-\\u9fff][\\p{L}'."”-]*`;
 const JOINT = `(?: |(?:\\s${CONNECTOR})+\\s)`;
 const NAME_START_PATTERN = new RegExp(`(?:${WORD}${JOINT}){0,7}\\p{L}*$`, 'u');
 const NAME_END_PATTERN = new RegExp(`^[\\p{L}]*(?:(?:(?:\\s${CONNECTOR})+\\s| )${WORD}){0,7}`, 'u');
@@ -76,6 +76,12 @@ function listCandidates(document: ParsedDocument, weights: Record<OrganizationKi
   const issuerLabels = labels.filter(({ role }) => role === 'issuer');
   const fieldLabels = labels.filter(({ role }) => role === 'issuer' || role === 'numberMarker');
 
+  const isFieldLabel = (line: Span) =>
+    labels.some(
+      (label) =>
+        label.role !== 'impliedNumber' && label.text.length > 3 && isOverlapping(label, line),
+    );
+
   function scoreWord(word: PhraseMatch<OrganizationKind>): number {
     const lineIndex = lines.findIndex((line) => isOverlapping(line, word));
     return (
@@ -100,7 +106,10 @@ function listCandidates(document: ParsedDocument, weights: Record<OrganizationKi
     );
   const labelledNames = issuerLabels.map((label) => {
     const inlineName = /^\s*:?\s*(?:the )?([A-Z].*)/.exec(getLineSuffix(label))?.[1];
-    const name = inlineName ?? lines.find((line) => isIntroducedBy(line, label))?.text ?? '';
+    const name =
+      inlineName ??
+      lines.find((line) => isIntroducedBy(line, label) && !isFieldLabel(line))?.text ??
+      '';
     return { name: formatHeading(name), score: 0.75 };
   });
   return [...organizations, ...labelledNames].filter(

@@ -1,5 +1,6 @@
 import { distance } from 'fastest-levenshtein';
 
+import { findCatalogueEntry } from '../../../../src/lib/catalogue/findCatalogueEntry';
 import type { DocumentCategory } from '../../../../src/lib/documents/documentFields';
 import { findMaximum } from '../collections';
 import type { Label } from '../labels/findLabels';
@@ -24,9 +25,9 @@ const MIN_TYPICAL_LENGTH = 5;
 
 function scoreLabel(label: Label, category: DocumentCategory): number {
   if (label.subject !== null) {
-    return getOwnership(label.subject, category) * (label.role === 'impliedNumber' ? 0.75 : 1);
+    return getOwnership(label.subject, category) * (label.role === 'impliedNumber' ? 0.85 : 1);
   }
-  if (/^(?:id|code)$/i.test(label.text)) return 0.3;
+  if (/^(?:id|code)$/i.test(label.text)) return 0.35;
   // "No." alone refers to the document itself; after an unknown word, it may refer to anything.
   return /[a-z][ .]*$/i.test(getLinePrefix(label)) ? 0.55 : 0.85;
 }
@@ -75,12 +76,32 @@ function getOwnMrzNumber({ mrz, identifiers, links }: ParsedDocument, category: 
   return isPassportNumber || mrz?.issuingState === 'USA' ? null : number;
 }
 
+/** Detects a label that names the scanned document, such as "SID No." on an identity document. */
+function isNamedByLabel(value: IdentifierValue, { links }: ParsedDocument, name: string): boolean {
+  const label = links.get(value)?.label;
+  const entry = label?.role === 'numberMarker' ? findCatalogueEntry(label.text) : null;
+  return entry !== null && entry === findCatalogueEntry(name);
+}
+
+/** OCR reads "№" and "N°" as a separate "N", which is a prefix only after another number marker. */
+function removeNumberSign(value: IdentifierValue, { links }: ParsedDocument): string {
+  return links.get(value)?.label.role === 'numberMarker'
+    ? value.identifier
+    : value.identifier.replace(/^N /, '');
+}
+
 export function selectNumber(
   document: ParsedDocument,
   category: DocumentCategory,
+  name: string,
 ): FieldReading<string> | null {
   const candidates = document.identifiers
-    .map((value) => ({ value, score: scoreIdentifier(value, document, category) }))
+    .map((value) => ({
+      value,
+      score:
+        scoreIdentifier(value, document, category) *
+        (isNamedByLabel(value, document, name) ? 1.25 : 1),
+    }))
     .filter(({ score }) => score >= MIN_SCORE);
   const mrzNumber = getOwnMrzNumber(document, category);
   if (mrzNumber !== null) {
@@ -99,7 +120,7 @@ export function selectNumber(
   );
   const isLegible = getMinimumProbability(best.value, /\w/g) >= CLEAR_PROBABILITY;
   return createReading(
-    best.value.identifier,
+    removeNumberSign(best.value, document),
     best.score >= CLEAR_SCORE && isLegible && !isContested,
   );
 }

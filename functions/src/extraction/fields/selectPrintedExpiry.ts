@@ -5,25 +5,54 @@ import { findMaximum } from '../collections';
 import { CONFIDENCE } from './fieldReading';
 import type { DateCandidate } from './listDateCandidates';
 import { rankDates, toDateReading, type DateReading, type RoleWeights } from './rankDates';
-import { isPlausiblePeriod, isTypicalPeriod } from './validityPeriods';
+import { isNearlyTypicalPeriod, isPlausiblePeriod, isTypicalPeriod } from './validityPeriods';
 
 const ROLE_WEIGHTS: RoleWeights = {
   extension: 1,
   expiry: 1,
   validity: 0.85,
-  renewal: 0.7,
-  rangeEnd: 0.68,
+  renewal: 0.78,
+  rangeEnd: 0.76,
 };
+
+const GUESSABLE_ROLES: DateCandidate['role'][] = ['unlabelled', 'unspecified', 'rangeStart'];
 
 const CLEAR_SCORE = 0.7;
 const CORROBORATED_SCORE = 0.55;
-const CLEAR_PROBABILITY = 0.9;
+const CLEAR_PROBABILITY = 0.95;
 const CORROBORATED_PROBABILITY = 0.6;
+const ATYPICAL_WEIGHT = 0.7;
 const TIED_SCORE_RATIO = 0.92;
 const CONTESTED_SCORE_RATIO = 0.72;
 const MIN_GUESSED_DAY_COUNT = 80;
 
-/** An extension supersedes the original expiry. Among equally supported dates, the earliest is the safest. */
+/** Ranks the labelled expiries. One that fits no issue date is probably another document's. */
+function rankExpiries(candidates: DateCandidate[], category: DocumentCategory): DateCandidate[] {
+  const issueDates = candidates.filter(
+    ({ role }) => role === 'issue' || role === 'weakIssue' || role === 'event',
+  );
+  const isTypical = (expiry: DateCandidate) =>
+    issueDates.some(({ date }) => isTypicalPeriod(date, expiry.date, category));
+  // A bare "to" or "until" also ends a course, so it marks the expiry only on the latest date.
+  const expiries = candidates.filter(
+    ({ role, date }) =>
+      role in ROLE_WEIGHTS &&
+      (role !== 'rangeEnd' ||
+        candidates.every((other) => other.date < date || other.role === role)),
+  );
+  // An endorsement ends with the certificate that it recognizes, so it has no typical period.
+  const hasTypicalExpiry = category !== 'flagEndorsement' && expiries.some(isTypical);
+  return rankDates(
+    expiries.map((expiry) =>
+      hasTypicalExpiry && !isTypical(expiry)
+        ? { ...expiry, score: expiry.score * ATYPICAL_WEIGHT }
+        : expiry,
+    ),
+    ROLE_WEIGHTS,
+  );
+}
+
+/** An extension supersedes the original expiry. Of equally supported dates, the earliest is safest. */
 function selectBestCandidate(rankedDates: DateCandidate[]): DateCandidate | null {
   const extensions = rankedDates.filter(({ role }) => role === 'extension');
   const tiedDates = rankedDates.filter(
@@ -43,9 +72,7 @@ function rateExpiry(
   const otherDates = candidates.filter(({ source }) => source !== expiry.source);
   const startDates = otherDates.filter(({ role }) => !(role in ROLE_WEIGHTS));
   const labelledStartDates = startDates.filter(({ role }) => role !== 'unlabelled');
-  const isPlausible = labelledStartDates.some(({ date }) =>
-    isPlausiblePeriod(date, expiry.date, category),
-  );
+  const isPlausible = startDates.some(({ date }) => isPlausiblePeriod(date, expiry.date, category));
   const precedesIssue = startDates.some(
     ({ role, date }) => role === 'issue' && date >= expiry.date,
   );
@@ -62,18 +89,24 @@ function rateExpiry(
   if (
     isTypical &&
     expiry.score >= CORROBORATED_SCORE &&
-    expiry.probability >= CORROBORATED_PROBABILITY
+    expiry.source.probability >= CORROBORATED_PROBABILITY
   )
     return CONFIDENCE.corroborated;
+  const mayBeMisread = startDates.some(({ date }) =>
+    isNearlyTypicalPeriod(date, expiry.date, category),
+  );
   const isClear =
-    isPlausible && expiry.score >= CLEAR_SCORE && expiry.probability >= CLEAR_PROBABILITY;
+    !mayBeMisread &&
+    isPlausible &&
+    expiry.score >= CLEAR_SCORE &&
+    expiry.source.probability >= CLEAR_PROBABILITY;
   return isClear ? CONFIDENCE.clear : CONFIDENCE.doubtful;
 }
 
 /** Without a known label, the latest date is the expiry if it is long after another date. */
 function guessExpiry(candidates: DateCandidate[], category: DocumentCategory): DateReading | null {
   const latest = findMaximum(candidates, ({ date }) => toEpochDay(date));
-  if (latest === null || !['unlabelled', 'unspecified'].includes(latest.role)) return null;
+  if (latest === null || !GUESSABLE_ROLES.includes(latest.role)) return null;
   const previous = findMaximum(
     candidates.filter(({ date }) => date < latest.date),
     ({ date }) => toEpochDay(date),
@@ -113,7 +146,7 @@ export function selectPrintedExpiry(
   mrzDate: IsoDate | null,
   category: DocumentCategory,
 ): DateReading | null {
-  const best = selectBestCandidate(rankDates(candidates, ROLE_WEIGHTS));
+  const best = selectBestCandidate(rankExpiries(candidates, category));
   const printed = best
     ? toDateReading(best, rateExpiry(best, candidates, category))
     : guessExpiry(candidates, category);

@@ -1,17 +1,11 @@
-import {
-  addDaysToDate,
-  addMonthsToDate,
-  countDaysBetween,
-} from '../../../../src/lib/dates/dateArithmetic';
-import type { IsoDate } from '../../../../src/lib/dates/isoDate';
+import { countDaysBetween } from '../../../../src/lib/dates/dateArithmetic';
 import type { DocumentCategory } from '../../../../src/lib/documents/documentFields';
-import type { UnlimitedValue } from '../labels/findLabels';
-import { EXPIRY_ROLES } from '../labels/linkLabels';
-import { isRightOf } from '../layout/geometry';
-import { getLineSuffix, isOnSamePage } from '../layout/span';
+import { EXPIRY_ROLES } from '../labels/findLabels';
+import { getLineSuffix } from '../layout/span';
 import type { ParsedDocument } from '../parseDocument';
-import { findValidityPeriod } from '../values/findValidityPeriod';
+import type { UnlimitedValue } from '../values/findUnlimitedValues';
 import { getOwnership } from '../vocabulary/subjects';
+import { applyValidityPeriod } from './applyValidityPeriod';
 import { CONFIDENCE, type FieldReading } from './fieldReading';
 import { listDateCandidates, type DateCandidate } from './listDateCandidates';
 import type { DateReading } from './rankDates';
@@ -51,40 +45,6 @@ function rateUnlimitedValue(
   return isForeign || isConditional || value.editCount > 1 ? CONFIDENCE.doubtful : CONFIDENCE.clear;
 }
 
-/** Calculates the expiry from a statement such as "valid for five years". */
-function calculateExpiry(
-  document: ParsedDocument,
-  issueDate: DateReading,
-  candidates: DateCandidate[],
-): DateReading | null {
-  const formRows = document.labels
-    .filter(({ text }) => /valid|expir/i.test(text))
-    .map(
-      (label) =>
-        `${label.lastLine.text} ${document.lines.find((line) => isOnSamePage(line, label) && isRightOf(line.box, label.lastLine.box))?.text ?? ''}`,
-    );
-  const period =
-    findValidityPeriod(document.blocks.map(({ text }) => text).join('.')) ??
-    findValidityPeriod(formRows.join('.'));
-  if (period === null) return null;
-  const addPeriod = (date: IsoDate) =>
-    addDaysToDate(addMonthsToDate(date, period.monthCount), period.dayCount);
-  const hasOtherStart = candidates.some(
-    ({ role, date }) =>
-      date !== issueDate.value &&
-      (role === 'validFrom' || (period.startsAtEvent && ['event', 'course'].includes(role))),
-  );
-  return {
-    value: addPeriod(issueDate.value),
-    readings: issueDate.readings.map(addPeriod),
-    rawText: issueDate.rawText,
-    confidence: Math.min(
-      issueDate.confidence,
-      period.isConditional || hasOtherStart ? CONFIDENCE.doubtful : CONFIDENCE.clear,
-    ),
-  };
-}
-
 export function selectValidity(document: ParsedDocument, category: DocumentCategory): Validity {
   const unlimitedConfidence = Math.max(
     0,
@@ -98,8 +58,7 @@ export function selectValidity(document: ParsedDocument, category: DocumentCateg
   );
   const printedExpiry = selectPrintedExpiry(candidates, document.mrz?.expiryDate ?? null, category);
   const issueDate = selectIssueDate(candidates, printedExpiry?.value ?? null, category);
-  const expiryDate =
-    printedExpiry ?? (issueDate && calculateExpiry(document, issueDate, candidates));
+  const expiryDate = applyValidityPeriod(document, candidates, issueDate, printedExpiry);
 
   if (expiryDate !== null && expiryDate.confidence >= unlimitedConfidence) {
     const confidence =
@@ -111,18 +70,13 @@ export function selectValidity(document: ParsedDocument, category: DocumentCateg
     };
   }
   if (unlimitedConfidence === 0) return { issueDate, expiryDate: null, noExpiry: null };
+  const startDate = selectIssueDate(candidates, null, category);
   const isContradicted =
-    printedExpiry !== null ||
+    expiryDate !== null ||
     candidates.some(
       ({ date }) =>
-        issueDate !== null && countDaysBetween(issueDate.value, date) > MAX_START_DELAY_DAYS,
+        startDate !== null && countDaysBetween(startDate.value, date) > MAX_START_DELAY_DAYS,
     );
-  return {
-    issueDate,
-    expiryDate: null,
-    noExpiry: {
-      value: true,
-      confidence: isContradicted ? CONFIDENCE.doubtful : unlimitedConfidence,
-    },
-  };
+  const confidence = isContradicted ? CONFIDENCE.doubtful : unlimitedConfidence;
+  return { issueDate: startDate, expiryDate: null, noExpiry: { value: true, confidence } };
 }

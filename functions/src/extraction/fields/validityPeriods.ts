@@ -1,4 +1,10 @@
-import { addMonthsToDate, countDaysBetween } from '../../../../src/lib/dates/dateArithmetic';
+import { distance } from 'fastest-levenshtein';
+
+import {
+  addDaysToDate,
+  addMonthsToDate,
+  countDaysBetween,
+} from '../../../../src/lib/dates/dateArithmetic';
 import type { IsoDate } from '../../../../src/lib/dates/isoDate';
 import type { DocumentCategory } from '../../../../src/lib/documents/documentFields';
 
@@ -31,6 +37,19 @@ export function isTypicalPeriod(
   category: DocumentCategory,
 ): boolean {
   return VALIDITY_MONTHS[category].typical.includes(countWholeMonths(startDate, endDate) ?? 0);
+}
+
+/** Detects an `endDate` that one misread or dropped digit separates from a typical period. */
+export function isNearlyTypicalPeriod(
+  startDate: IsoDate,
+  endDate: IsoDate,
+  category: DocumentCategory,
+): boolean {
+  if (countWholeMonths(startDate, endDate) !== null) return false;
+  return VALIDITY_MONTHS[category].typical
+    .map((monthCount) => addMonthsToDate(startDate, monthCount))
+    .flatMap((anniversary) => [anniversary, addDaysToDate(anniversary, -1)])
+    .some((typicalDate) => distance(typicalDate, endDate) === 1);
 }
 
 export function isPlausiblePeriod(

@@ -11,7 +11,6 @@ import {
 import { DATE_LABELS, type DateRole } from '../vocabulary/dateLabels';
 import { FIELD_LABELS } from '../vocabulary/fieldLabels';
 import { isDocumentSubject, SUBJECTS, type Subject } from '../vocabulary/subjects';
-import { UNLIMITED_TERMS } from '../vocabulary/validityTerms';
 
 export interface Label extends Span {
   /** `impliedNumber` is a subject without a number marker, as in "Passport: P1234567". */
@@ -20,19 +19,23 @@ export interface Label extends Span {
   subject: Subject | null;
 }
 
-export interface UnlimitedValue extends PhraseMatch<keyof typeof UNLIMITED_TERMS> {
-  kind: 'unlimited';
+export const EXPIRY_ROLES: Label['role'][] = [
+  'expiry',
+  'renewal',
+  'extension',
+  'validity',
+  'rangeEnd',
+];
+
+export interface SubjectMatch extends Span {
+  meaning: Subject;
 }
 
-export type SubjectMatch = PhraseMatch<Subject>;
+/** An abbreviation up to this length may be either a label or the start of the number. */
+export const MAX_NUMBER_PREFIX_LENGTH = 3;
 
-// One search over all tables lets "no expiry" displace both "no" and "expiry".
-const VOCABULARY = createVocabulary({
-  ...DATE_LABELS,
-  ...FIELD_LABELS,
-  ...SUBJECTS,
-  ...UNLIMITED_TERMS,
-});
+// One search over all tables lets "place of issue" displace "issue".
+const VOCABULARY = createVocabulary({ ...DATE_LABELS, ...FIELD_LABELS, ...SUBJECTS });
 
 function filterByTable<Meaning extends string>(
   matches: PhraseMatch<string>[],
@@ -43,36 +46,65 @@ function filterByTable<Meaning extends string>(
 
 /** Detects a phrase that is part of a number, such as "NO" in "NO-2231" or "12/REV/7". */
 function isInsideIdentifier(span: Span): boolean {
+  if (/^\d\W?\w$/.test(span.text)) return true;
   if (/[a-z ]/.test(span.text) || !/^\w{1,4}$/.test(span.text)) return false;
   return (
     /^[/-](?:[A-Z]+[/-]?)*\d/.test(getLineSuffix(span)) || /\d[/-]?$/.test(getLinePrefix(span))
   );
 }
 
-function isQualifiedBy(label: Span, subject: Span): boolean {
-  const textBetween = getTextBetween(subject, label);
+/** Detects "date of issue" in "valid for two years from the date of issue". */
+function isPeriodStart(span: Span): boolean {
+  return (
+    /date/i.test(span.text) &&
+    /[a-z)] ?(?:from|after|since) ?(?:the |its )?$/.test(getLinePrefix(span))
+  );
+}
+
+/** Detects "COC" in "No. COC 0041877". */
+function isNumberPrefix(subject: Span): boolean {
+  return subject.text.length <= MAX_NUMBER_PREFIX_LENGTH && /^ ?\d/.test(getLineSuffix(subject));
+}
+
+function isQualifiedBy(span: Span, subject: Span): boolean {
+  const textBetween = getTextBetween(subject, span);
   if (textBetween === null) return false;
   // A wrapped label has its subject at the end of the previous line.
-  if (textBetween === '\n') return /^n\w*$/i.test(label.text);
-  return /^(?:'s)?[ .)]{0,3}$/.test(textBetween);
+  if (textBetween === '\n') return /^n(?:o|r|umber)$/i.test(span.text);
+  return /^(?:['’]s)?[ .,)]{0,3}$/.test(textBetween);
+}
+
+/** Detects "Date of expiry of passport", "Número de pasaporte" and "Expiry (CoC)". */
+function isFollowedBy(label: Span, subject: Span): boolean {
+  const textBetween = getTextBetween(label, subject);
+  return (
+    textBetween !== null &&
+    /^\.? ?(?:(?:of|de|du|del|di) ?(?:the |la )?|\()?$/i.test(textBetween) &&
+    !isNumberPrefix(subject)
+  );
 }
 
 function findSubject(label: Span, subjects: SubjectMatch[]): SubjectMatch | null {
   const subject =
     subjects.find((candidate) => isQualifiedBy(label, candidate)) ??
-    subjects.find((candidate) =>
-      /^\.? ?(?:(?:of|de|du|del|di) ?(?:the |la )?|\()?$/i.test(
-        getTextBetween(label, candidate) ?? '\n',
-      ),
-    );
+    subjects.find((candidate) => isFollowedBy(label, candidate));
   if (subject === undefined) return null;
   // In "Doctor's registration No.", the first subject determines whose number it is.
-  const isForeign = subjects.some(
+  const owner = subjects.find(
     (other) =>
-      other.meaning === 'foreign' &&
-      /^(?:'s)?[ .,]{0,3}$/.test(getTextBetween(other, subject) ?? '\n'),
+      isQualifiedBy(subject, other) &&
+      (other.meaning === 'foreign' ||
+        (other.meaning === 'otherRecord' && subject.meaning !== 'certificate')),
   );
-  return isForeign ? { ...subject, meaning: 'foreign' } : subject;
+  return owner ? { ...subject, meaning: owner.meaning } : subject;
+}
+
+/** In "holder of Certificate No. 55210", the certificate is another one. */
+function markHeldDocument(subject: SubjectMatch): SubjectMatch {
+  const isHeld =
+    subject.meaning !== 'self' &&
+    /(?:holder of|holding|holds) (?:an? )?$/i.test(getLinePrefix(subject));
+  return isHeld ? { ...subject, meaning: 'foreign' } : subject;
 }
 
 function createLabel(match: PhraseMatch<Label['role']>, subjects: SubjectMatch[]): Label {
@@ -87,13 +119,15 @@ function createLabel(match: PhraseMatch<Label['role']>, subjects: SubjectMatch[]
   return { ...span, role: match.meaning, subject: subject?.meaning ?? null };
 }
 
-export function findLabels(blocks: TextBlock[], dates: Span[]) {
+/** Finds the labels outside `values`, and every mention of a document. */
+export function findLabels(blocks: TextBlock[], values: Span[]) {
   const matches = findPhrases(blocks, VOCABULARY).filter(
     (match) =>
       !isInsideIdentifier(match) &&
-      (match.editCount > 0 || !dates.some((date) => isOverlapping(date, match))),
+      !isPeriodStart(match) &&
+      !values.some((value) => isOverlapping(value, match)),
   );
-  const subjects = filterByTable(matches, SUBJECTS);
+  const subjects = filterByTable(matches, SUBJECTS).map(markHeldDocument);
   const documentSubjects = subjects.filter(({ meaning }) => isDocumentSubject(meaning));
   const explicitLabels = filterByTable(matches, { ...DATE_LABELS, ...FIELD_LABELS }).map((match) =>
     createLabel(
@@ -108,13 +142,5 @@ export function findLabels(blocks: TextBlock[], dates: Span[]) {
         !/^\w/.test(getLineSuffix(subject)),
     )
     .map((subject): Label => ({ ...subject, role: 'impliedNumber', subject: subject.meaning }));
-  const unlimitedValues = filterByTable(matches, UNLIMITED_TERMS).map((match): UnlimitedValue => ({
-    ...match,
-    kind: 'unlimited',
-  }));
-  return {
-    labels: [...explicitLabels, ...impliedLabels],
-    subjects: documentSubjects,
-    unlimitedValues,
-  };
+  return { labels: [...explicitLabels, ...impliedLabels], subjects: documentSubjects };
 }

@@ -9,8 +9,9 @@ import {
 } from '../layout/span';
 import type { DateValue } from '../values/findDateValues';
 import type { IdentifierValue } from '../values/findIdentifiers';
+import type { UnlimitedValue } from '../values/findUnlimitedValues';
 import { DATE_LABELS } from '../vocabulary/dateLabels';
-import type { Label, UnlimitedValue } from './findLabels';
+import { EXPIRY_ROLES, type Label } from './findLabels';
 import { scorePlacement } from './scorePlacement';
 
 export type Value = DateValue | IdentifierValue | UnlimitedValue;
@@ -20,6 +21,11 @@ export interface Link {
   value: Value;
   /** The strength of the positional evidence, 0 to 1. */
   score: number;
+}
+
+interface Assignment {
+  links: Map<Value, Link>;
+  labelValues: Map<Label, Value>;
 }
 
 const MIN_LINK_SCORE = 0.45;
@@ -33,14 +39,6 @@ const VAGUE_ROLE_PENALTIES: Partial<Record<Label['role'], number>> = {
   rangeEnd: 0.2,
   impliedNumber: 0.22,
 };
-
-export const EXPIRY_ROLES: Label['role'][] = [
-  'expiry',
-  'renewal',
-  'extension',
-  'validity',
-  'rangeEnd',
-];
 
 function isCompatible({ role }: Label, { kind }: Value): boolean {
   if (kind === 'identifier') return role === 'numberMarker' || role === 'impliedNumber';
@@ -91,29 +89,61 @@ function findPreviousCell(value: Value, links: Link[]): Link | null {
   return findMaximum(previousCells, ({ score }) => score);
 }
 
+function assignBestLinks(possibleLinks: Link[]): Assignment {
+  const assignment: Assignment = { links: new Map(), labelValues: new Map() };
+  for (const link of possibleLinks) {
+    const existingLink = assignment.links.get(link.value) ?? link;
+    if (assignment.labelValues.has(link.label) || !isTranslation(existingLink.label, link.label))
+      continue;
+    // Both languages of a bilingual label are used up; the one that names a subject is kept.
+    const label =
+      existingLink.label.subject === null && link.label.subject !== null
+        ? link.label
+        : existingLink.label;
+    assignment.labelValues.set(link.label, link.value);
+    assignment.links.set(link.value, { ...existingLink, label });
+  }
+  return assignment;
+}
+
+/**
+ * In a column of values with captions, each caption is also above the next value. If the captions
+ * were taken for headers, the first value and the last caption are left over; this follows that
+ * augmenting path and moves each caption to the value above it.
+ */
+function assignCaption(value: Value, possibleLinks: Link[], assignment: Assignment): boolean {
+  const link = possibleLinks.find(
+    (candidate) =>
+      candidate.value === value &&
+      !(candidate.label.role in VAGUE_ROLE_PENALTIES) &&
+      isBelow(candidate.label.box, value.box),
+  );
+  if (link === undefined) return false;
+  const displacedValue = assignment.labelValues.get(link.label);
+  if (
+    displacedValue &&
+    !(
+      isBelow(displacedValue.box, link.label.box) &&
+      assignCaption(displacedValue, possibleLinks, assignment)
+    )
+  )
+    return false;
+  assignment.links.set(value, link);
+  assignment.labelValues.set(link.label, value);
+  return true;
+}
+
 /** Gives each value at most one label, best placements first. */
 export function linkLabels(labels: Label[], values: Value[]): Map<Value, Link> {
   const possibleLinks = labels
     .flatMap((label) => listPossibleLinks(label, labels, values))
     .sort((first, second) => getPriority(second) - getPriority(first));
-  const links = new Map<Value, Link>();
-  const usedLabels = new Set<Label>();
-  for (const link of possibleLinks) {
-    const existingLink = links.get(link.value);
-    if (
-      usedLabels.has(link.label) ||
-      (existingLink && !isTranslation(existingLink.label, link.label))
-    )
-      continue;
-    // Both languages of a bilingual label are used up; the one that names a subject is kept.
-    usedLabels.add(link.label);
-    if (!existingLink || (existingLink.label.subject === null && link.label.subject !== null))
-      links.set(link.value, link);
-  }
-
+  const assignment = assignBestLinks(possibleLinks);
+  const { links } = assignment;
   for (const value of values
     .filter((candidate) => !links.has(candidate))
     .sort(compareVerticalPositions)) {
+    if (assignCaption(value, possibleLinks, assignment)) continue;
     const cell = findPreviousCell(value, [...links.values()]);
     if (cell) links.set(value, { ...cell, value, score: cell.score * TABLE_CELL_SCORE_FACTOR });
   }

@@ -9,7 +9,7 @@ import {
   type Span,
 } from '../layout/span';
 import type { Box } from '../textLine';
-import type { Label } from './findLabels';
+import { EXPIRY_ROLES, type Label } from './findLabels';
 
 /** Scores, 0 to 1, one arrangement. `obstacles` are the page's other values and unrelated labels. */
 type ScoreArrangement = (label: Label, value: Span, obstacles: Span[]) => number;
@@ -23,6 +23,7 @@ const ADJACENT_ROLES: Label['role'][] = [
   'numberMarker',
 ];
 const MAX_INLINE_GAP_LENGTH = 45;
+const MAX_TRANSLATION_ROW_OFFSET = 1.2;
 const MAX_ROW_OFFSET_BELOW_LABEL = 4;
 const MAX_ROW_OFFSET_ABOVE_CAPTION = 2.2;
 
@@ -54,9 +55,9 @@ function getCellBox(label: Label, obstacles: Span[]): Box {
   };
 }
 
-/** Penalizes a value that follows other words, which are probably a label of its own. */
+/** Words before a value are probably a label of its own, unless they end in a comma as a city does. */
 function getPrefixPenalty(value: Span): number {
-  return /[a-z]{3}[^\d]*$/.test(getLinePrefix(value)) ? 0.35 : 0;
+  return /[a-z]{3}[^\d,]*$/.test(getLinePrefix(value)) ? 0.35 : 0;
 }
 
 const scoreInline: ScoreArrangement = (label, value, obstacles) => {
@@ -72,16 +73,27 @@ const scoreInline: ScoreArrangement = (label, value, obstacles) => {
       getTextBetween(label, obstacle) !== null && getTextBetween(obstacle, value) !== null,
   );
   if (gapLength > maxGapLength || (isObstructed && gapLength > 0)) return 0;
+  if (!EXPIRY_ROLES.includes(label.role) && /\b(?:until|till)\b/i.test(textBetween)) return 0;
   return 1 - 0.005 * gapLength;
 };
 
+/** Returns the neighbouring lines that may hold the label in a language that was not recognized. */
+function listTranslationBoxes(label: Label, obstacles: Span[]): Box[] {
+  return label.block.lines
+    .filter((line) => Math.abs(getRowOffset(line.box, label.box)) < MAX_TRANSLATION_ROW_OFFSET)
+    .filter((line) => !obstacles.some(({ lastLine }) => lastLine === line))
+    .map(({ box }) => box);
+}
+
 const scoreBeside: ScoreArrangement = (label, value, obstacles) => {
   if (label.lastLine === value.lastLine || isInSentence(label)) return 0;
-  const rowBox = [label.box, label.firstLine.box].find((box) => isRightOf(value.box, box));
+  const rowBox = [label.box, label.firstLine.box, ...listTranslationBoxes(label, obstacles)].find(
+    (box) => isRightOf(value.box, box),
+  );
   if (rowBox === undefined) return 0;
   if (obstacles.some(({ box }) => isRightOf(box, rowBox) && isRightOf(value.box, box))) return 0;
   const distancePenalty =
-    0.2 * Math.abs(getRowOffset(rowBox, value.box)) +
+    0.2 * Math.abs(getRowOffset(label.box, value.box)) +
     0.006 * getColumnGap(label.lastLine.box, value.box);
   return 0.96 - distancePenalty - getPrefixPenalty(value);
 };
@@ -116,7 +128,10 @@ const scoreWrapped: ScoreArrangement = (label, value) => {
 /** Scores, 0 to 1, how well the position of `value` fits `label`. */
 export function scorePlacement(label: Label, value: Span, obstacles: Span[]): number {
   // Words such as "Seafarer" and "Class" are as often a value as a label.
-  if (label.role === 'impliedNumber' && label.subject === 'foreign')
+  if (
+    label.role === 'impliedNumber' &&
+    (label.subject === 'foreign' || label.subject === 'otherRecord')
+  )
     return scoreInline(label, value, obstacles);
   const arrangements = [scoreInline, scoreBeside, scoreColumn, scoreWrapped];
   return Math.max(

@@ -1,6 +1,6 @@
 import { findMaximum } from '../collections';
 import { getMeanProbability, type TextLine, type TextPage } from '../textLine';
-import { getRowOffset, hasSimilarHeight, isBelow } from './geometry';
+import { getHeight, getRowOffset, hasSimilarHeight, isBelow } from './geometry';
 import { mergeRowFragments } from './mergeRowFragments';
 
 export interface BlockLine extends TextLine {
@@ -39,9 +39,20 @@ function getLastLine({ lines }: TextBlock): BlockLine {
   return lines.at(-1) ?? lines[0];
 }
 
+function continuesSentence(previousLine: TextLine, line: TextLine): boolean {
+  const leftIndent = line.box.left - previousLine.box.left;
+  const rightIndent = previousLine.box.right - line.box.right;
+  const isLeftAlignedOrCentered =
+    Math.min(leftIndent, Math.abs(leftIndent - rightIndent)) < 2 * getHeight(line.box);
+  return (
+    isLeftAlignedOrCentered &&
+    isProse(previousLine.text) &&
+    !/:|(?<!\bNo)\.$/.test(previousLine.text)
+  );
+}
+
 function appendLine(block: TextBlock, line: TextLine) {
-  const { text } = getLastLine(block);
-  block.text += isProse(text) && !/:|(?<!\bNo)\.$/.test(text) ? ' ' : '\n';
+  block.text += continuesSentence(getLastLine(block), line) ? ' ' : '\n';
   block.lines.push({ ...line, startIndex: block.text.length });
   block.text += line.text;
 }

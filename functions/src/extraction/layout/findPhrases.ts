@@ -72,7 +72,9 @@ function* findApproximateRanges(text: string, key: string) {
     const maxEnd = Math.min(text.length, start + key.length + maxEditCount);
     for (let end = start + key.length - maxEditCount; end <= maxEnd; end++) {
       const editCount = distance(text.slice(start, end), key);
-      if (editCount <= maxEditCount) yield { start, end, editCount };
+      // Without this, "certified" would match "certified on".
+      const lacksEnding = end - start < key.length - 1 && key.startsWith(text.slice(start, end));
+      if (editCount <= maxEditCount && !lacksEnding) yield { start, end, editCount };
     }
   }
 }
@@ -86,11 +88,9 @@ function findBlockPhrases<Meaning>(block: TextBlock, phrases: Phrase<Meaning>[])
     for (const { start, end, editCount } of findApproximateRanges(blockKey, phrase.key)) {
       const startIndex = textIndexes[start] ?? 0;
       const endIndex = (textIndexes[end - 1] ?? 0) + 1;
-      const boundaryCount = [startIndex, endIndex].filter((index) =>
-        isWordBoundary(block.text, index),
-      ).length;
-      const requiredCount = phrase.key.length < MIN_UNBOUNDED_LENGTH ? 2 : Math.min(2, editCount);
-      if (boundaryCount >= requiredCount) {
+      const isWholeWords =
+        isWordBoundary(block.text, startIndex) && isWordBoundary(block.text, endIndex);
+      if (isWholeWords || (editCount === 0 && phrase.key.length >= MIN_UNBOUNDED_LENGTH)) {
         matches.push({ ...createSpan(block, startIndex, endIndex), ...phrase, editCount });
       }
     }
@@ -98,8 +98,13 @@ function findBlockPhrases<Meaning>(block: TextBlock, phrases: Phrase<Meaning>[])
   return removeOverlaps(matches.sort((first, second) => scoreMatch(second) - scoreMatch(first)));
 }
 
-function scoreMatch({ key, editCount, text }: PhraseMatch<unknown>): number {
-  return key.length - EDIT_PENALTY * (editCount + Number(text.includes('\n')));
+/** An edit, a line break and a partial word each make a match less likely than an overlapping one. */
+function scoreMatch(match: PhraseMatch<unknown>): number {
+  const penaltyCount =
+    match.editCount +
+    Number(match.text.includes('\n')) +
+    Number(!isWordBoundary(match.block.text, match.endIndex));
+  return match.key.length - EDIT_PENALTY * penaltyCount;
 }
 
 /** Finds `phrases` despite OCR errors and line wraps. Of overlapping matches, the longest remains. */

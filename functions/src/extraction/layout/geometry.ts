@@ -31,7 +31,7 @@ export function getColumnGap(first: Box, second: Box): number {
 }
 
 export function hasSimilarHeight(first: Box, second: Box): boolean {
-  return Math.abs(getHeight(first) - getHeight(second)) < 0.45 * getLineHeight(first, second);
+  return Math.abs(getHeight(first) - getHeight(second)) < 0.6 * getLineHeight(first, second);
 }
 
 export function isRightOf(box: Box, reference: Box): boolean {

@@ -4,7 +4,7 @@ import { getColumnGap, getRowOffset, hasSimilarHeight, mergeBoxes } from './geom
 
 const MAX_FRAGMENT_GAP = 0.7;
 // Forms print the day, month and year of a date in separate boxes.
-const MAX_DATE_PART_GAP = 2;
+const MAX_DATE_PART_GAP = 3.5;
 const MAX_FRAGMENT_ROW_OFFSET = 0.3;
 
 function rescaleCharacters({ characters, box }: TextLine, target: Box) {
@@ -27,7 +27,8 @@ function joinFragments(first: TextLine, second: TextLine): TextLine {
 
 function isContinuation(line: TextLine, fragment: TextLine): boolean {
   const isDatePart =
-    /(?:^| )\d\d[A-Z /.-]{0,11}$/.test(line.text) && /^(?:\d{2,4}|[A-Z]{3})$/.test(fragment.text);
+    /(?:^|: ?)\d\d(?: \d\d)?[A-Z /.-]{0,11}$/.test(line.text) &&
+    /^(?:\d{2,4}|[A-Z]{3})$/.test(fragment.text);
   return (
     Math.abs(getColumnGap(line.box, fragment.box)) <
       (isDatePart && findDates(line.text).length === 0 ? MAX_DATE_PART_GAP : MAX_FRAGMENT_GAP) &&

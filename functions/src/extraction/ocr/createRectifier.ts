@@ -1,6 +1,6 @@
 import { sumBy } from '../collections';
 import type { Box } from '../textLine';
-import { getAxisDifference, rotatePoint, type TextRegion } from './textRegion';
+import { filterSingleLines, getAxisDifference, rotatePoint, type TextRegion } from './textRegion';
 
 const MAX_SLOPE = 0.15;
 
@@ -13,7 +13,7 @@ export function createRectifier(
   regions: TextRegion[],
   pageAngle: number,
 ): (region: TextRegion) => Box {
-  const samples = regions
+  const samples = filterSingleLines(regions)
     .map(({ center, angle, width }) => ({
       ...rotatePoint(center, -pageAngle),
       slope: getAxisDifference(angle, pageAngle),

@@ -10,8 +10,8 @@ function clampValue(value: number, minimum: number, maximum: number): number {
 }
 
 /** Samples `region` bilinearly into an upright strip of the recognition model's input height. */
-export function cropRegion(image: RgbImage, region: TextRegion, horizontalScale = 1): RgbImage {
-  const scaledWidth = Math.round((region.width / region.height) * CROP_HEIGHT * horizontalScale);
+export function cropRegion(image: RgbImage, region: TextRegion): RgbImage {
+  const scaledWidth = Math.round((region.width / region.height) * CROP_HEIGHT);
   const width = clampValue(scaledWidth, MIN_CROP_WIDTH, MAX_CROP_WIDTH);
   const pixels = new Uint8Array(width * CROP_HEIGHT * CHANNEL_COUNT);
   const cosine = Math.cos(region.angle);

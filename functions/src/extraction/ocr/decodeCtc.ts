@@ -1,3 +1,4 @@
+import { sumBy } from '../collections';
 import type { RecognizedCharacter, TextLine } from '../textLine';
 
 export type RecognizedText = Pick<TextLine, 'text' | 'characters'>;
@@ -55,4 +56,10 @@ export function decodeCtc(probabilities: Float32Array, alphabet: string[]): Reco
     previousIndex = symbolIndex;
   }
   return { text, characters };
+}
+
+/** Estimates the number of correct characters, to compare two readings of one line. */
+export function scoreRecognition({ text, characters }: RecognizedText): number {
+  const printedCharacters = characters.filter((_, index) => text[index] !== ' ');
+  return sumBy(printedCharacters, ({ probability }) => probability ** 3);
 }

@@ -1,8 +1,16 @@
 import { findMaximum, sumBy } from '../collections';
-import { getAxisDifference, rotatePoint, type Point, type TextRegion } from './textRegion';
+import {
+  filterSingleLines,
+  getAxisDifference,
+  rotatePoint,
+  type Point,
+  type TextRegion,
+} from './textRegion';
 
 // The detector marks a shrunken core of each line; this ratio restores the line's full size.
 const UNCLIP_RATIO = 1.6;
+// The extra margin keeps the first and last characters whole.
+const HORIZONTAL_PADDING_RATIO = 1.3;
 // The principal axis of a component with a lower aspect ratio is not a reliable direction.
 const MIN_ORIENTED_ASPECT_RATIO = 6;
 const PARALLEL_TOLERANCE_RADIANS = 0.12;
@@ -31,7 +39,7 @@ function fitRegion(points: Point[], angle: number): TextRegion {
 function expandRegion(region: TextRegion): TextRegion {
   const { width, height } = region;
   const padding = (width * height * UNCLIP_RATIO) / (width + height);
-  return { ...region, width: width + padding, height: height + padding };
+  return { ...region, width: width + padding * HORIZONTAL_PADDING_RATIO, height: height + padding };
 }
 
 /** Returns the width-weighted mean direction of the largest group of parallel regions. */
@@ -65,7 +73,7 @@ export function fitTextRegions(components: Point[][]): {
     };
   });
   const pageAngle = estimatePageAngle(
-    fits.filter((fit) => fit.isOriented).map((fit) => fit.region),
+    filterSingleLines(fits.filter((fit) => fit.isOriented).map((fit) => fit.region)),
   );
   const regions = fits.map(({ points, region, isOriented }) =>
     isOriented

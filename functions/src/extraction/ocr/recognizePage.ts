@@ -1,10 +1,11 @@
-import { sumBy } from '../collections';
 import type { TextPage } from '../textLine';
 import { createRectifier } from './createRectifier';
 import { cropRegion } from './cropRegion';
+import { scoreRecognition } from './decodeCtc';
 import { detectTextRegions } from './detectTextRegions';
 import type { OcrModels } from './ocrModels';
-import { recognizeCrop, recognizeRegions, retryUncertainRegions } from './recognizeRegions';
+import { recognizeCrop } from './recognizeCrop';
+import { recognizeRegions, retryUncertainRegions } from './recognizeRegions';
 import type { RgbImage } from './rgbImage';
 import { getAxisDifference, type TextRegion } from './textRegion';
 
@@ -16,8 +17,7 @@ const MAX_SKEW_RADIANS = 0.35;
 
 async function scoreLegibility(models: OcrModels, image: RgbImage, region: TextRegion) {
   const width = Math.min(region.width, region.height * ORIENTATION_SAMPLE_ASPECT_RATIO);
-  const { characters } = await recognizeCrop(models, cropRegion(image, { ...region, width }));
-  return sumBy(characters, ({ probability }) => probability ** 4);
+  return scoreRecognition(await recognizeCrop(models, cropRegion(image, { ...region, width })));
 }
 
 function invertRegion(region: TextRegion): TextRegion {

@@ -1,8 +1,9 @@
 import { sumBy } from '../collections';
 import { getMeanProbability } from '../textLine';
 import { cropRegion } from './cropRegion';
-import { decodeCtc, type RecognizedText } from './decodeCtc';
+import { scoreRecognition, type RecognizedText } from './decodeCtc';
 import type { OcrModels } from './ocrModels';
+import { recognizeCrop } from './recognizeCrop';
 import type { RgbImage } from './rgbImage';
 import { suppressColoredInk } from './suppressColoredInk';
 import type { TextRegion } from './textRegion';
@@ -12,17 +13,16 @@ export interface RecognizedRegion extends RecognizedText {
 }
 
 const VALUE_WORD_PATTERN = /[^\s<]*\d[^\s<]*\d[^\s<]*/g;
-const CERTAIN_VALUE_PROBABILITY = 0.9;
-const CERTAIN_LINE_PROBABILITY = 0.88;
-// Widening gives narrow print more CTC frames per character.
-const RETRY_HORIZONTAL_SCALE = 1.35;
+const CERTAIN_VALUE_PROBABILITY = 0.93;
+const CERTAIN_LINE_PROBABILITY = 0.9;
+// A tighter crop gives each character more CTC frames, without which narrow print loses characters.
+const FIRST_HEIGHT_SCALE = 0.86;
+const RETRY_HEIGHT_SCALE = 0.75;
 // Recognition time is proportional to the aspect ratio; retries get this share of the page's total.
 const RETRY_BUDGET_SHARE = 0.18;
-// Ink suppression also erases text that is printed in colour, which shortens the result.
-const MIN_RETRY_LENGTH_RATIO = 0.8;
 
-export async function recognizeCrop(models: OcrModels, crop: RgbImage): Promise<RecognizedText> {
-  return decodeCtc(await models.runRecognition(crop), models.alphabet);
+function cropTightly(image: RgbImage, region: TextRegion, heightScale: number): RgbImage {
+  return cropRegion(image, { ...region, height: region.height * heightScale });
 }
 
 export async function recognizeRegions(
@@ -32,12 +32,15 @@ export async function recognizeRegions(
 ): Promise<RecognizedRegion[]> {
   const results: RecognizedRegion[] = [];
   for (const region of regions) {
-    results.push({ ...(await recognizeCrop(models, cropRegion(image, region))), region });
+    const crop = cropTightly(image, region, FIRST_HEIGHT_SCALE);
+    results.push({ ...(await recognizeCrop(models, crop)), region });
   }
   return results;
 }
 
 function hasUncertainValue({ text, characters }: RecognizedText): boolean {
+  if (/\d/.test(text) && getMeanProbability({ characters }) < CERTAIN_VALUE_PROBABILITY)
+    return true;
   return [...text.matchAll(VALUE_WORD_PATTERN)].some(({ 0: word, index }) =>
     characters
       .slice(index, index + word.length)
@@ -52,7 +55,7 @@ function getAspectRatio({ region }: RecognizedRegion): number {
 /** Selects lines with an uncertain number or date, then other uncertain lines, shortest first. */
 function selectRetries(results: RecognizedRegion[]): RecognizedRegion[] {
   const lines = results
-    .filter((result) => getAspectRatio(result) > 2 && !result.text.includes('<'))
+    .filter((result) => getAspectRatio(result) > 2 && !/^\D*<\D*$/.test(result.text))
     .sort((first, second) => getAspectRatio(first) - getAspectRatio(second));
   const uncertainLines = new Set([
     ...lines.filter(hasUncertainValue),
@@ -68,7 +71,7 @@ function selectRetries(results: RecognizedRegion[]): RecognizedRegion[] {
   return retries;
 }
 
-/** Recognizes uncertain lines again, widened and without coloured ink, and keeps the better result. */
+/** Recognizes uncertain lines again, enlarged and without coloured ink, and keeps the better result. */
 export async function retryUncertainRegions(
   models: OcrModels,
   image: RgbImage,
@@ -76,11 +79,9 @@ export async function retryUncertainRegions(
 ): Promise<RecognizedRegion[]> {
   const improvedResults = new Map<RecognizedRegion, RecognizedText>();
   for (const result of selectRetries(results)) {
-    const crop = suppressColoredInk(cropRegion(image, result.region, RETRY_HORIZONTAL_SCALE));
+    const crop = suppressColoredInk(cropTightly(image, result.region, RETRY_HEIGHT_SCALE));
     const retry = await recognizeCrop(models, crop);
-    const isComplete = retry.text.length >= MIN_RETRY_LENGTH_RATIO * result.text.length;
-    if (isComplete && getMeanProbability(retry) > getMeanProbability(result))
-      improvedResults.set(result, retry);
+    if (scoreRecognition(retry) > scoreRecognition(result)) improvedResults.set(result, retry);
   }
   return results.map((result) => ({ ...result, ...improvedResults.get(result) }));
 }

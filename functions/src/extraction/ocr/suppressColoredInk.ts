@@ -1,7 +1,7 @@
 import { CHANNEL_COUNT, type RgbImage } from './rgbImage';
 
 const BLACK_POINT_QUANTILE = 0.02;
-const WHITE_POINT_QUANTILE = 0.45;
+const WHITE_POINT_QUANTILE = 0.55;
 
 /**
  * Converts `image` to grayscale by its brightest channel and stretches the contrast. A red or blue

@@ -1,3 +1,7 @@
+import { calculateMedian } from '../collections';
+
+const MAX_LINE_HEIGHT_RATIO = 2;
+
 export interface Point {
   x: number;
   y: number;
@@ -22,4 +26,10 @@ export function rotatePoint({ x, y }: Point, angle: number): Point {
 export function getAxisDifference(angle: number, referenceAngle: number): number {
   const difference = angle - referenceAngle;
   return difference - Math.PI * Math.round(difference / Math.PI);
+}
+
+/** Excludes the regions in which a stamp has merged with text, since their angle is arbitrary. */
+export function filterSingleLines(regions: TextRegion[]): TextRegion[] {
+  const maxHeight = MAX_LINE_HEIGHT_RATIO * calculateMedian(regions.map(({ height }) => height));
+  return regions.filter(({ height }) => height <= maxHeight);
 }

@@ -11,6 +11,8 @@ export interface PageImage {
   textLayer: string;
 }
 
+const MAX_TRAILER_LENGTH = 8192;
+
 async function renderPage(page: PDFiumPage): Promise<PageImage> {
   // `render` closes the page, so the text is read first.
   const textLayer = page.getText();
@@ -37,6 +39,10 @@ function toUploadError(error: unknown): UploadError {
 
 /** Renders the first `maxPageCount` pages of a PDF. */
 export async function renderPdf(content: Buffer, maxPageCount: number): Promise<PageImage[]> {
+  // PDFium repairs a truncated file, and would render what remains of it.
+  if (!content.includes('%%EOF', -MAX_TRAILER_LENGTH)) {
+    throw new UploadError('pdfDamaged', 'The PDF has no end-of-file marker');
+  }
   // Each file gets its own WebAssembly instance, whose memory is released with it.
   const library = await PDFiumLibrary.init();
   try {

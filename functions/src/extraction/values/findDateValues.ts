@@ -4,6 +4,7 @@ import {
   createSpan,
   getLinePrefix,
   getLineSuffix,
+  getMinimumProbability,
   removeOverlaps,
   type Span,
 } from '../layout/span';
@@ -12,24 +13,37 @@ import { repairDateText } from './repairDateText';
 export interface DateValue extends Span {
   kind: 'date';
   match: DateMatch;
+  /** The lowest OCR probability among the digits. */
+  probability: number;
 }
 
 /** Searches the characters of `text` at `indexes` as one string. */
 function findDatesAt(block: TextBlock, text: string, indexes: number[]): DateValue[] {
-  return findDates(indexes.map((index) => text[index]).join('')).map((match) => ({
-    ...createSpan(block, indexes[match.startIndex] ?? 0, (indexes[match.endIndex - 1] ?? 0) + 1),
-    kind: 'date',
-    match,
-  }));
+  return findDates(indexes.map((index) => text[index]).join('')).map((match) => {
+    const span = createSpan(
+      block,
+      indexes[match.startIndex] ?? 0,
+      (indexes[match.endIndex - 1] ?? 0) + 1,
+    );
+    const repairedSpan = { ...span, text: text.slice(span.startIndex, span.endIndex) };
+    return {
+      ...span,
+      kind: 'date',
+      match,
+      probability: getMinimumProbability(repairedSpan, /\d/g),
+    };
+  });
 }
 
 /** Detects the date-like part of a number such as "TR/12/05/2023". */
 function isInsideIdentifier(date: DateValue, dates: DateValue[]): boolean {
   const isRangeEnd = dates.some(({ endIndex }) => endIndex === date.startIndex - 1);
   const isRangeStart = dates.some(({ startIndex }) => startIndex === date.endIndex + 1);
+  const separator = /^\w+([/-])\w+\1\w+$/.exec(date.text)?.[1];
+  if (separator === undefined) return false;
   return (
-    (!isRangeEnd && /[A-Z\d][/-]$/.test(getLinePrefix(date)) && !date.text.includes(' ')) ||
-    (!isRangeStart && /^[/-][A-Z\d]/.test(getLineSuffix(date)) && !date.text.includes(' '))
+    (!isRangeEnd && /[A-Z\d](.)$/.exec(getLinePrefix(date))?.[1] === separator) ||
+    (!isRangeStart && /^(.)[A-Z\d]/.exec(getLineSuffix(date))?.[1] === separator)
   );
 }
 

@@ -1,6 +1,6 @@
 import { MAX_NUMBER_LENGTH } from '../../../../src/lib/documents/documentFields';
 import type { TextBlock } from '../layout/buildTextBlocks';
-import { countAlphanumerics, createSpan, type Span } from '../layout/span';
+import { countAlphanumerics, createSpan, getMinimumProbability, type Span } from '../layout/span';
 import { restoreDigits } from './repairDateText';
 
 export interface IdentifierValue extends Span {
@@ -10,7 +10,8 @@ export interface IdentifierValue extends Span {
 
 const MIN_CHARACTER_COUNT = 3;
 
-const CONNECTOR = '(?: ?[/-] ?|[._]|\\. (?=\\d)| ?\\((?=\\w{1,5}\\))|(?<=\\(\\w{1,5})\\)[ /-]?)';
+const CONNECTOR =
+  '(?: ?[/-] ?|_|\\.(?!\\w?[a-z])| \\. ?|\\. (?=\\d)| ?\\((?=\\w{1,5}\\))|(?<=\\(\\w{1,5})\\)[ /-]?)';
 // A space continues a number after a short upper-case prefix and before a group that has a digit.
 const INNER_SPACE = '(?<=\\b(?:[A-Z]{1,4}|Co[CP])|\\d) (?=(?:[A-Z]{1,4}[ ./-]{0,3}){0,2}\\d)';
 const IDENTIFIER_PATTERN = new RegExp(
@@ -18,11 +19,25 @@ const IDENTIFIER_PATTERN = new RegExp(
   'g',
 );
 
-function normalizeIdentifier(text: string): string {
+/** Resolves O against 0 and l against 1 by the neighbouring characters. */
+function repairLookalikes(text: string): string {
   return text
-    .replace(/ ?([/.-]) ?/g, '$1')
     .replace(/(?<=\d)[Ool]+(?=\d)|(?<=\d{3})o\b|\bo(?=\d{3})/g, restoreDigits)
-    .toUpperCase();
+    .replace(
+      /(?<=^|[/.-])0(?=[A-Z])|(?<=[A-Z])0(?=[A-Z]+(?:$|[/. -]))|(?<=[A-Z]{2})0(?=[/-])/g,
+      'O',
+    );
+}
+
+function createIdentifierValue(span: Span): IdentifierValue {
+  const text = span.text.replace(/ ?([/.-]) ?/g, '$1');
+  // Only a PDF's text layer gives every character a probability of 1.
+  const isExact = getMinimumProbability(span, /\w/g) === 1;
+  return {
+    ...span,
+    kind: 'identifier',
+    identifier: (isExact ? text : repairLookalikes(text)).toUpperCase(),
+  };
 }
 
 /** Finds the words that could be a document number, outside `excludedSpans`. */
@@ -38,9 +53,7 @@ export function findIdentifiers(block: TextBlock, excludedSpans: Span[]): Identi
         countAlphanumerics(text) >= MIN_CHARACTER_COUNT &&
         text.length <= MAX_NUMBER_LENGTH,
     )
-    .map(({ 0: text, index }) => ({
-      ...createSpan(block, index, index + text.length),
-      kind: 'identifier',
-      identifier: normalizeIdentifier(text),
-    }));
+    .map(({ 0: text, index }) =>
+      createIdentifierValue(createSpan(block, index, index + text.length)),
+    );
 }

@@ -16,14 +16,19 @@ export interface ValidityPeriod {
   startsAtEvent: boolean;
 }
 
-const CONTEXT_LENGTH = 60;
+const CONTEXT_LENGTH = 90;
 
-// Matches "valid for 5 years", "validity: five (5) years" and "expires 24 (twenty-four) months".
-const PERIOD_PATTERN = new RegExp(
-  `(?:${VALIDITY_STEMS})[^.\\d]{0,45}?(\\d{1,3}|(?<=\\b|for|of)(?:${NUMBER_WORDS.join('|')}))\\)?\\s?(?:\\([\\w -]+\\))?[\\s-]?` +
-    `(?:calendar )?(?:(${YEAR_UNITS})|(${MONTH_UNITS})|(${DAY_UNITS}))`,
+const COUNT = `(\\d{1,3}|(?<=\\b|for|of)(?:${NUMBER_WORDS.join('|')}))`;
+const UNIT = `(?:calendar )?(?:(${YEAR_UNITS})|(${MONTH_UNITS})|(${DAY_UNITS}))`;
+// Matches "5 years", "five-year", "five (5) years" and "24 (twenty-four) months".
+const DURATION_PATTERN = new RegExp(
+  `(?<!\\d)${COUNT}\\s?\\)?\\s?(?:\\([\\w -]+\\))?[\\s-]?${UNIT}`,
   'g',
 );
+const LEADING_CUE_PATTERN = new RegExp(`(?:${VALIDITY_STEMS})[^.\\d]{0,55}$`);
+const TRAILING_CUE_PATTERN = /^ ?(?:of )?valid/;
+const OTHER_DURATION_PATTERN =
+  /^'? ?(?:of )?(?:age|old|sea|service|approved|experience|before|prior)/;
 const CONDITION_PATTERN =
   /maximum|up to|exceed|more than|at least|unless|under (?:the age|18)|vision|passport|\bstay|within|approval|accredit|begin/;
 
@@ -34,21 +39,23 @@ function parseCount(text: string): number {
 /** Finds a statement such as "valid for five years from the date of issue". */
 export function findValidityPeriod(documentText: string): ValidityPeriod | null {
   const text = normalizeForSearch(documentText);
-  const periods = [...text.matchAll(PERIOD_PATTERN)].map((match) => {
-    const [statement, countText = '', yearUnit, , dayUnit] = match;
+  const periods = [...text.matchAll(DURATION_PATTERN)].flatMap((match) => {
+    const [duration, countText = '', yearUnit, , dayUnit] = match;
+    const precedingText = text.slice(0, match.index).slice(-CONTEXT_LENGTH).split('.').at(-1) ?? '';
+    const followingText =
+      text
+        .slice(match.index + duration.length)
+        .slice(0, CONTEXT_LENGTH)
+        .split(/[.\n]/)[0] ?? '';
+    const hasCue =
+      LEADING_CUE_PATTERN.test(precedingText) || TRAILING_CUE_PATTERN.test(followingText);
+    if (!hasCue || OTHER_DURATION_PATTERN.test(followingText)) return [];
     const count = parseCount(countText);
-    const precedingText = text.slice(0, match.index).slice(-CONTEXT_LENGTH).split(/[.\n]/).at(-1);
-    const followingText = text
-      .slice(match.index + statement.length)
-      .slice(0, CONTEXT_LENGTH)
-      .split(/[.\n]/)[0];
     return {
       monthCount: dayUnit ? 0 : count * (yearUnit ? 12 : 1),
       dayCount: dayUnit ? count : 0,
-      isConditional: CONDITION_PATTERN.test(`${precedingText}${statement}${followingText}`),
-      startsAtEvent: /exam|complet|assess|test|course|training|vaccin|collect/.test(
-        followingText ?? '',
-      ),
+      isConditional: CONDITION_PATTERN.test(`${precedingText.split('\n').at(-1)} ${followingText}`),
+      startsAtEvent: /exam|complet|assess|test|course|training|vaccin|collect/.test(followingText),
     };
   });
   const period = periods.find(({ isConditional }) => !isConditional) ?? periods[0];

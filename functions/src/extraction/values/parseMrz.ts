@@ -13,14 +13,14 @@ export interface Mrz {
 }
 
 const CHECK_WEIGHTS = [7, 3, 1];
-const MIN_LINE_LENGTH = 18;
+const MIN_LINE_LENGTH = 26;
 
 // OCR miscounts runs of "<", so fields are located relative to the two dates and not by column.
-const DATA_LINE_PATTERN = /^(.*?)([\dOI]{7})[MFX<]([\dOI]{7})/;
+const DATA_LINE_PATTERN = /^(.*?)([\dOI]{7})[MFX<]([\dOI]{4,7})/;
 const NAME_LINE_PATTERN = /^([PVIACS])[A-Z<]([A-Z0]{3}|D<<)[A-Z0<]*<[A-Z0]/;
 const CARD_HEADER_PATTERN = /^([IACS])?[A-Z<]([A-Z]{3}|D<<)([A-Z\d<]{9}\d)/;
 
-export function calculateCheckDigit(field: string): number {
+function calculateCheckDigit(field: string): number {
   const products = [...field].map(
     (character, index) =>
       (character === '<' ? 0 : parseInt(character, 36)) * (CHECK_WEIGHTS[index % 3] ?? 0),
@@ -34,7 +34,7 @@ function hasValidCheckDigit(field: string): boolean {
 
 function parseDateField(rawField: string): IsoDate | null {
   const field = restoreDigits(rawField);
-  return hasValidCheckDigit(field)
+  return field.length === 7 && hasValidCheckDigit(field)
     ? buildIsoDate(field.slice(0, 2), field.slice(2, 4), field.slice(4, 6))
     : null;
 }
@@ -49,30 +49,29 @@ function parseNumberField(rawField: string): string | null {
   return readings.find(hasValidCheckDigit)?.slice(0, -1).replaceAll('<', '') ?? null;
 }
 
+function parseDataLine(line: string) {
+  const [, prefix = '', birthField = '', expiryField = ''] = DATA_LINE_PATTERN.exec(line) ?? [];
+  return { prefix, birthDate: parseDateField(birthField), expiryDate: parseDateField(expiryField) };
+}
+
 /** Parses the two-line zone of a passport or visa, or the three-line zone of a card. */
 export function parseMrz(lineTexts: string[]): Mrz | null {
   const lines = lineTexts
     .map((text) => text.toUpperCase().replaceAll(' ', ''))
     .filter((text) => text.length >= MIN_LINE_LENGTH || text.includes('<<'));
-  for (const [index, line] of lines.entries()) {
-    const [, prefix = '', birthField = '', expiryField = ''] = DATA_LINE_PATTERN.exec(line) ?? [];
-    const birthDate = parseDateField(birthField);
-    const expiryDate = parseDateField(expiryField);
-    if (birthDate === null && expiryDate === null) continue;
-
-    const headerPattern = prefix === '' ? CARD_HEADER_PATTERN : NAME_LINE_PATTERN;
-    const header = lines
-      .slice(0, index)
-      .map((text) => headerPattern.exec(text))
-      .findLast((match) => match !== null);
-    return {
-      documentCode: header?.[1] ?? null,
-      issuingState: header?.[2]?.replaceAll('<', '').replaceAll('0', 'O') ?? null,
-      // In a two-line zone, the number and the three-letter nationality precede the birth date.
-      number: parseNumberField(header?.[3] ?? prefix.slice(-13, -3)),
-      birthDate,
-      expiryDate,
-    };
-  }
-  return null;
+  const data = lines
+    .map(parseDataLine)
+    .find(({ birthDate, expiryDate }) => birthDate ?? expiryDate);
+  // On a card, the dates start their line and the number is in the header.
+  const headerPattern = data?.prefix === '' ? CARD_HEADER_PATTERN : NAME_LINE_PATTERN;
+  const header = lines.map((line) => headerPattern.exec(line)).find((match) => match !== null);
+  if (!data && !header) return null;
+  return {
+    documentCode: header?.[1] ?? null,
+    issuingState: header?.[2]?.replaceAll('<', '').replaceAll('0', 'O') ?? null,
+    // In a two-line zone, the number and the three-letter nationality precede the birth date.
+    number: parseNumberField(header?.[3] ?? data?.prefix.slice(-13, -3) ?? ''),
+    birthDate: data?.birthDate ?? null,
+    expiryDate: data?.expiryDate ?? null,
+  };
 }

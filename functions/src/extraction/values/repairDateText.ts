@@ -1,6 +1,7 @@
 import { distance } from 'fastest-levenshtein';
 
 import { parseMonthName } from '../../../../src/lib/dates/monthNames';
+import { ORDINAL_DAYS, TENS } from '../vocabulary/ordinalDays';
 
 const MONTH_NAMES =
   'january february march april may june july august september october november december'.split(
@@ -27,12 +28,17 @@ const MISREAD_ABBREVIATION_PATTERN = new RegExp(
 const DIGIT_LOOKALIKE_PATTERN = /(?<![A-Za-z])[\dOoIl]+(?![A-Za-z])|\b[OIl]\d/g;
 // The other language of a bilingual month, such as "БЕР/MAR", is often misread.
 const LEADING_TRANSLATION_PATTERN = new RegExp(
-  `(?<=\\b\\d\\d ?)\\S{0,2}[^\\d\\s/]\\S{0,2} ?[/I7] ?(?=${ABBREVIATION} ?\\d\\d)`,
+  `(?<=\\b\\d\\d ?)\\S{0,2}[^\\d\\s/]\\S{0,2}(?: ?[/I7] ?|(?<=[A-Z]{2}) ?)(?=${ABBREVIATION} ?\\d\\d)`,
   'g',
 );
 const TRAILING_TRANSLATION_PATTERN = new RegExp(
-  `(?<=\\d ?${ABBREVIATION}) ?[/I] ?[A-Z][A-Z0]{1,3}[A-Z](?= ?\\d\\d)`,
+  `(?<=\\d ?${ABBREVIATION}) ?[/I]? ?[A-Z][A-Z0]{1,3}[A-Z](?= ?\\d\\d)`,
   'g',
+);
+
+const ORDINAL_DAY_PATTERN = new RegExp(
+  `\\b(?:(twenty|thirty)[ -]?)?(${Object.keys(ORDINAL_DAYS).join('|')})(?= ?(?:day ?)?of)`,
+  'gi',
 );
 
 function repairMonthName(word: string): string {
@@ -42,6 +48,12 @@ function repairMonthName(word: string): string {
       candidate.length >= MIN_FUZZY_NAME_LENGTH && distance(candidate, word.toLowerCase()) === 1,
   );
   return name?.slice(0, 3).padEnd(word.length) ?? word;
+}
+
+function replaceOrdinalDay(text: string, tens: string | undefined, ordinal: string): string {
+  const day = ORDINAL_DAYS[ordinal.toLowerCase()] ?? 0;
+  const tensValue = tens === undefined ? 0 : (TENS[tens.toLowerCase()] ?? 0);
+  return String(tensValue + day).padStart(text.length);
 }
 
 function replaceWithSpaces(text: string): string {
@@ -63,6 +75,8 @@ export function repairDateText(text: string): string {
       /(?<=\b\d\d)[,:·](?= ?\d\d[.,:·] ?\d{4})|(?<=\b\d\d[.,:·] ?\d\d)[,:·](?= ?\d{4})/g,
       '.',
     )
+    .replace(ORDINAL_DAY_PATTERN, replaceOrdinalDay)
+    .replace(/(?<=^|: ?)(\d\d) (\d\d) (\d\d)$/gm, '$1.$2.$3')
     .replace(/[—一](?=\w)/g, '-')
     .replace(/[_"”*]/g, ' ');
 }

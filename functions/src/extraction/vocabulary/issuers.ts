@@ -1,22 +1,30 @@
 /** Words that occur in the names of issuers. */
 export const ORGANIZATION_WORDS = {
   administration: `
-    authority | administration | agency | directorate | coast guard | secretariat | registry | bureau | commission | administrator
-    inspectorate | maritime office | shipping office | marine department | mercantile marine | department of shipping | department of marine
-    deputy ministry | transport malta | transport canada | home affairs | home office | immigration | embassy | consulate | high commission
-    marina | amsa | autoridad | autoritatea | autorité | dirección general | direktorat | sjøfartsdirektoratet | urząd morski | bundesamt | müdürlüğü | 海事局`,
+    authority | administration | agency | directorate | coast guard | secretariat | registry
+    bureau | commission | administrator | inspectorate | maritime office | shipping office
+    marine department | mercantile marine | department of shipping | department of marine
+    deputy ministry | transport malta | transport canada | home affairs | home office
+    immigration | embassy | consulate | high commission | marina | amsa | autoridad
+    autoritatea | autorité | dirección general | direktorat | sjøfartsdirektoratet
+    urząd morski | bundesamt | müdürlüğü | 海事局`,
   government:
     'ministry | department | government | ministerio | ministère | kementerian | bakanlığı',
   provider: `
-    institute | institution | academy | college | university | school | polytechnic | centre | center | foundation | association | society | federation
-    clinic | clinics | polyclinic | hospital | laboratory | laboratories | diagnostic | diagnostics | surgery | medical practice | health services | medical services
-    occupational health | port health | maritime training | marine training | offshore training | training services | safety services
-    instituto | institut | academia | akademi | akademia | centro | centrul | centrum | escuela | politeknik | clínica | klinik | rumah sakit`,
-  company:
-    'ltd | limited | inc | llc | pte | pvt | gmbh | b.v | a/s | s.a | srl | sdn bhd | corp | corporation | company | services | group',
+    institute | institution | academy | college | university | school | polytechnic | centre
+    center | foundation | association | society | federation | clinic | clinics | polyclinic
+    hospital | laboratory | laboratories | diagnostic | diagnostics | surgery | medical practice
+    health services | medical services | occupational health | port health | maritime training
+    marine training | offshore training | training services | safety services | instituto
+    institut | academia | akademi | akademia | centro | centrul | centrum | escuela | politeknik
+    clínica | klinik | rumah sakit`,
+  company: `
+    ltd | limited | inc | llc | pte | pvt | gmbh | b.v | a/s | s.a | srl | sdn bhd | corp
+    corporation | company | services | group`,
 };
 
 /** Precedes the name of an organization that oversees the issuer. */
 export const OVERSIGHT_CUES = `
-  approved by | accredited by | recognized by | authorized by | licensed by | certified by | on behalf of
-  under the authority of | by authority of | affiliated to | member of | approved | accreditation | signature | employer`;
+  approved by | accredited by | recognized by | authorized by | licensed by | certified by
+  on behalf of | under the authority of | affiliated to | member of | approved | accreditation
+  signature | employer`;

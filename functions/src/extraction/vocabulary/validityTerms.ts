@@ -1,17 +1,21 @@
 export const UNLIMITED_TERMS = {
   /** Needs no label. */
   statement: `
-    does not expire | do not expire | will not expire | shall not expire | never expires | no expiry
-    no expiration | no date of expiry | without expiry | without expiration | non-expiring | not subject to expiry
-    not have an expiry | valid for life | valid for lifetime | valid for the life | life of person vaccinated
-    life of the person vaccinated | lifetime validity | lifelong validity | valid indefinitely | indefinite validity | indefinite period
-    unlimited validity | unlimited period | unlimited duration | unlimited time | permanently valid
-    valid permanently | without time limit | without limit of time | no time limit | not limited in time | not time limited | 长期有效 | 终身有效`,
+    does not expire | do not expire | will not expire | shall not expire | never expires
+    no expiry | no expiration | no date of expiry | without expiry | without expiration
+    non-expiring | not subject to expiry | not have an expiry | valid for life
+    valid for lifetime | valid for the life | life of person vaccinated
+    life of the person vaccinated | lifetime validity | lifelong validity | valid indefinitely
+    indefinite validity | indefinite period | unlimited validity | validity unlimited
+    unlimited period | unlimited duration | unlimited time | permanently valid
+    valid permanently | without time limit | without limit of time | no time limit
+    not limited in time | not time limited | 长期有效 | 终身有效`,
   /** Means "no expiry" only as the value of an expiry label. */
   term: `
-    unlimited | indefinite | indefinitely | permanent | perpetual | lifetime | lifelong | life | for life | never | no limit
-    not limited | further notice | illimitée | à vie | indefinido | ilimitado | permanente | unbefristet | onbeperkt | ubegrenset
-    bezterminowo | nelimitat | süresiz | seumur hidup | không thời hạn | vô thời hạn | 长期 | 终身`,
+    unlimited | indefinite | indefinitely | permanent | perpetual | lifetime | lifelong | life
+    for life | never | no limit | not limited | further notice | illimitée | à vie | indefinido
+    ilimitado | permanente | unbefristet | onbeperkt | ubegrenset | bezterminowo | nelimitat
+    süresiz | seumur hidup | không thời hạn | vô thời hạn | 长期 | 终身`,
   /** May also mean that the field was left empty. */
   placeholder: 'n/a | not applicable | none | nil',
 };

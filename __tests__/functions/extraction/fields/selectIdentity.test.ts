@@ -1,0 +1,79 @@
+import { extractFromText } from '../../../support/extraction/textPages';
+
+function extractUnderHeading(heading) {
+  return extractFromText(`${heading}\n\n\nDate of issue: 14 Mar 2024`).fields;
+}
+
+describe('name and category', () => {
+  it.each([
+    ['CERTIFICATE OF PROFICIENCY\nMedical Care', 'Medical Care', 'stcw'],
+    [
+      'Proficiency in Survival Craft and Rescue Boats\nother than Fast Rescue Boats',
+      'Survival Craft and Rescue Boats',
+      'stcw',
+    ],
+    [
+      'Basic Training for Liquefied Gas Tanker Cargo Operations',
+      'Basic Liquefied Gas Tanker Training',
+      'stcw',
+    ],
+    [
+      'Basic Training in Oil & Chemical Tanker Operations',
+      'Basic Oil and Chemical Tanker Training',
+      'stcw',
+    ],
+    [
+      'Personal Survival Techniques\nElementary First Aid\nFire Prevention and Fire Fighting',
+      'Basic Training',
+      'stcw',
+    ],
+    [
+      'CERTIFICATEOF COMPETENCV\nCapacity: Chief Mate\nNot valid on ships with ECDIS',
+      'Certificate of Competency - Chief Mate',
+      'coc',
+    ],
+    [
+      'CERTIFICATE OF COMPETENCY\nGMDSS General Operator',
+      'Certificate of Competency - GMDSS General Operator',
+      'coc',
+    ],
+    ['ENDORSEMENT ATTESTING THE ISSUE OF A CERTIFICATE', 'Certificate of Competency', 'coc'],
+    [
+      'Republic of Liberia\nCertificate of Competency\nis duly recognised and endorsed',
+      'Liberia Flag Endorsement',
+      'flagEndorsement',
+    ],
+    [
+      'Belize\nENDORSEMENT\nunder Regulation I/10 of a\nCertificate of Competency',
+      'Belize Flag Endorsement',
+      'flagEndorsement',
+    ],
+    ["SEAMAN'S PASSPORT", "Seaman's Book", 'seamansBook'],
+    [
+      'Passport No. P4471882\nMedical Fitness Certificate',
+      'Seafarer Medical Certificate',
+      'medical',
+    ],
+    ['VISA\nVisa Type/Class\nR C1/D', 'US C1/D Visa', 'visa'],
+    ['VISA     UNITED STATES\nVisa Type/Class\nR B1/B2', 'US B1/B2 Visa', 'visa'],
+  ])('classifies %j', (heading, name, category) => {
+    expect(extractUnderHeading(heading)).toMatchObject({ name, category });
+  });
+
+  it.each([
+    'CERTIFICATE\nThis is to certify that\nJOHN SMITH\nhas successfully completed\nSAFE MOORING OPERATIONS',
+    'Certificate\nJohn Smith has completed the course Safe Mooring Operations at our premises',
+    'Certificate\nPassport\nP4471882\nCourse title:     Safe Mooring Operations',
+  ])('reads a title outside the catalogue from %j', (heading) => {
+    expect(extractUnderHeading(heading)).toMatchObject({
+      name: 'Safe Mooring Operations',
+      category: 'other',
+    });
+  });
+
+  it('files an uncatalogued course that cites the convention under stcw', () => {
+    expect(
+      extractUnderHeading('has completed\nShip Handling\nunder STCW section B-V/a').category,
+    ).toBe('stcw');
+  });
+});

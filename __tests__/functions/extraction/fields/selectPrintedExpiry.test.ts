@@ -1,0 +1,79 @@
+import { extractFields } from '../../../../functions/src/extraction/extractFields';
+import { CONFIDENCE_THRESHOLD } from '../../../../src/lib/callables/extractDocument';
+import {
+  buildTextPage,
+  extractFromCertificate,
+  extractFromText,
+} from '../../../support/extraction/textPages';
+
+function extractFromPassport(bodyText) {
+  return extractFromText(`
+    ${bodyText}
+
+    P<UTOERIKSSON<<ANNA<MARIA<<<<<<<<<<<<<<<<<<<
+    L898902C36UTO7408122F1204159ZE184226B<<<<<10`);
+}
+
+describe('expiry confidence', () => {
+  it.each([
+    ['precedes the issue date', 'Issued on 14 Mar 2024\nValid until 13 Mar 2020'],
+    ['is implausibly far from the issue date', 'Issued on 14 Mar 2024\nValid until 13 Mar 2039'],
+    ['is one digit from the usual period', 'Issued on 14 Mar 2024\nValid until 18 Mar 2029'],
+    ['has no issue date to check it against', 'Valid until 13 Mar 2029'],
+    ['has no known label', 'Issued on 14 Mar 2024\nDeireadh: 13 Mar 2029'],
+    ['competes with another', 'Issued on 14 Mar 2024\nExpiry: 13 Mar 2029\nExpiry: 20 May 2028'],
+    [
+      'is followed by a later date',
+      'Issued on 14 Mar 2024\nExpiry: 13 Mar 2029\nStamp 13 Mar 2034',
+    ],
+    [
+      'contradicts a printed period',
+      'Issued on 14 Mar 2024\nExpiry: 13 Mar 2029\nValid for 2 years',
+    ],
+    [
+      'contradicts "does not expire"',
+      'Issued on 14 Mar 2024\nExpiry: 13 Mar 2029\nDoes not expire',
+    ],
+    ['comes from a maximum period', 'Issued on 14 Mar 2024\nValid for a maximum of two years'],
+    [
+      'is one of several in a table',
+      `
+      Module       Issue date      Expiry date
+      Theory       14 Mar 2024     13 Mar 2029
+      Practice     20 Jan 2024     19 Jan 2029`,
+    ],
+  ])('is low if the expiry %s', (_, bodyText) => {
+    expect(extractFromCertificate(bodyText).fieldConfidence.expiryDate).toBeLessThan(
+      CONFIDENCE_THRESHOLD,
+    );
+  });
+
+  it('is low if OCR is unsure of digits that nothing corroborates', () => {
+    const page = buildTextPage(
+      'Basic Training\nIssued on 14 Mar 2024\nValid until 27 Aug 2028',
+      0.7,
+    );
+
+    expect(extractFields([page]).fieldConfidence.expiryDate).toBeLessThan(CONFIDENCE_THRESHOLD);
+  });
+
+  it('is low for "no expiry" that rests on N/A', () => {
+    const { fieldConfidence } = extractFromCertificate('Issued on 14 Mar 2024\nExpiry date: N/A');
+
+    expect(fieldConfidence.noExpiry).toBeLessThan(CONFIDENCE_THRESHOLD);
+  });
+
+  it('is higher if the print agrees with the MRZ than for the MRZ alone', () => {
+    const mrzConfidence = extractFromPassport('').fieldConfidence.expiryDate;
+
+    expect(
+      extractFromPassport('Date of expiry 15 APR 2012').fieldConfidence.expiryDate,
+    ).toBeGreaterThan(mrzConfidence);
+  });
+
+  it('is low if the print contradicts the MRZ', () => {
+    expect(
+      extractFromPassport('Date of expiry 15 APR 2013').fieldConfidence.expiryDate,
+    ).toBeLessThan(CONFIDENCE_THRESHOLD);
+  });
+});

@@ -1,0 +1,20 @@
+import { applyTextLayer } from '../../../../functions/src/extraction/pages/applyTextLayer';
+import { buildTextPage } from '../../../support/extraction/textPages';
+
+function correctText(recognizedText, probability, textLayer) {
+  return applyTextLayer(buildTextPage(recognizedText, probability), textLayer)[0].text;
+}
+
+describe('applyTextLayer', () => {
+  it('replaces a look-alike character', () => {
+    expect(correctText('No. A417.0W1', 0.99, 'No. A417.OW1')).toBe('No. A417.OW1');
+  });
+
+  it('replaces an uncertain digit', () => {
+    expect(correctText('18.03.2029', 0.6, '13.03.2029')).toBe('13.03.2029');
+  });
+
+  it('keeps a certain digit that the layer contradicts', () => {
+    expect(correctText('13.03.2029', 0.99, '18.03.2029')).toBe('13.03.2029');
+  });
+});

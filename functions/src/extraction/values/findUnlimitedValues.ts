@@ -1,0 +1,38 @@
+import type { TextBlock } from '../layout/buildTextBlocks';
+import {
+  createVocabulary,
+  findPhrases,
+  toPhraseKey,
+  type PhraseMatch,
+} from '../layout/findPhrases';
+import { getLinePrefix, type Span } from '../layout/span';
+import { UNLIMITED_TERMS } from '../vocabulary/validityTerms';
+
+export interface UnlimitedValue extends PhraseMatch<keyof typeof UNLIMITED_TERMS> {
+  kind: 'unlimited';
+}
+
+const PHRASES = createVocabulary(UNLIMITED_TERMS);
+
+/** Detects "No Expiry" in the adjacent column headers "Certificate No" and "Expiry Date". */
+function startsWithNumberMarker(span: Span): boolean {
+  return (
+    /^no[.:\n]/i.test(span.text) ||
+    (/^N[oO]\b/.test(span.text) &&
+      /(?<!has|date|expiry|validity|until)(?<=[a-z.]) +$/i.test(getLinePrefix(span)))
+  );
+}
+
+/** Finds the phrases that may declare a document valid without limit. */
+export function findUnlimitedValues(blocks: TextBlock[]): UnlimitedValue[] {
+  return (
+    findPhrases(blocks, PHRASES)
+      // The first letters carry the negation, as in "unlimited", so they must match exactly.
+      .filter(
+        (match) =>
+          !startsWithNumberMarker(match) &&
+          toPhraseKey(match.text).startsWith(match.key.slice(0, 2)),
+      )
+      .map((match) => ({ ...match, kind: 'unlimited' }))
+  );
+}
