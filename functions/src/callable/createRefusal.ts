@@ -17,6 +17,7 @@ const ERROR_CODES: Record<RefusalReason, FunctionsErrorCode> = {
   rateLimited: 'resource-exhausted',
   tooManyAttempts: 'resource-exhausted',
   mailFailed: 'unavailable',
+  modelUnavailable: 'unavailable',
 };
 
 /** The app selects its message by `details.reason`. `message` must not quote request content. */

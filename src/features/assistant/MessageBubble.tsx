@@ -5,6 +5,7 @@ import { useTranslator } from '../../i18n/TranslatorContext';
 import { usePalette } from '../../theme/PaletteContext';
 import { RADII, SPACING } from '../../theme/tokens';
 import { AppText } from '../../ui/AppText';
+import { ReplyParagraph } from './ReplyParagraph';
 
 interface MessageBubbleProps {
   text: string;
@@ -26,7 +27,9 @@ export const MessageBubble = memo(function MessageBubble({ text, isQuestion }: M
   }
   return (
     <View style={[styles.bubble, styles.reply, { backgroundColor: surface, borderColor: border }]}>
-      <AppText selectable>{text}</AppText>
+      {text.split(/\n{2,}/).map((paragraph, index) => (
+        <ReplyParagraph key={index} text={paragraph} />
+      ))}
     </View>
   );
 });
@@ -35,8 +38,8 @@ const styles = StyleSheet.create({
   bubble: { padding: SPACING.md, borderRadius: RADII.card },
   question: { alignSelf: 'flex-end', maxWidth: '85%', borderBottomRightRadius: SPACING.xs },
   reply: {
-    alignSelf: 'flex-start',
-    maxWidth: '95%',
+    gap: SPACING.md,
+    marginRight: SPACING.lg,
     borderWidth: 1,
     borderBottomLeftRadius: SPACING.xs,
   },

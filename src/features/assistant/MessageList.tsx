@@ -1,5 +1,11 @@
 import { useEffect, useMemo, useRef } from 'react';
-import { FlatList, StyleSheet, type ListRenderItemInfo } from 'react-native';
+import {
+  FlatList,
+  StyleSheet,
+  View,
+  type LayoutChangeEvent,
+  type ListRenderItemInfo,
+} from 'react-native';
 
 import type { ChatMessage } from '../../lib/assistant/chatMessage';
 import { SPACING } from '../../theme/tokens';
@@ -13,12 +19,9 @@ interface MessageListProps {
   onRetry: () => void;
 }
 
-function renderMessage({ item }: ListRenderItemInfo<ChatMessage>) {
-  return <MessageBubble text={item.text} isQuestion={item.role === 'user'} />;
-}
-
 export function MessageList({ messages, onRetry }: MessageListProps) {
   const listRef = useRef<FlatList<ChatMessage>>(null);
+  const listHeightRef = useRef(0);
   const reversedMessages = useMemo(() => [...messages].reverse(), [messages]);
   const lastMessage = messages.at(-1);
 
@@ -26,11 +29,27 @@ export function MessageList({ messages, onRetry }: MessageListProps) {
     if (lastMessage?.role === 'user') listRef.current?.scrollToOffset({ offset: 0 });
   }, [lastMessage]);
 
+  // A reply starts with its verdict, so one that is taller than the list is shown from its top.
+  function scrollToReplyStart({ nativeEvent }: LayoutChangeEvent) {
+    const offset = nativeEvent.layout.height + 2 * SPACING.lg - listHeightRef.current;
+    if (listHeightRef.current > 0 && offset > 0) listRef.current?.scrollToOffset({ offset });
+  }
+
+  function renderMessage({ item, index }: ListRenderItemInfo<ChatMessage>) {
+    const isQuestion = item.role === 'user';
+    return (
+      <View onLayout={index === 0 && !isQuestion ? scrollToReplyStart : undefined}>
+        <MessageBubble text={item.text} isQuestion={isQuestion} />
+      </View>
+    );
+  }
+
   // An inverted list keeps its end in view while a reply grows or the keyboard opens.
   return (
     <FlatList
       ref={listRef}
       inverted
+      onLayout={({ nativeEvent }) => (listHeightRef.current = nativeEvent.layout.height)}
       data={reversedMessages}
       renderItem={renderMessage}
       ListHeaderComponent={lastMessage?.role === 'user' ? <PendingReply onRetry={onRetry} /> : null}

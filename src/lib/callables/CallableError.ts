@@ -11,7 +11,8 @@ export type RefusalReason =
   | 'wrongCode'
   | 'codeExpired'
   | 'tooManyAttempts'
-  | 'mailFailed';
+  | 'mailFailed'
+  | 'modelUnavailable';
 
 export type CallableErrorReason = RefusalReason | 'unreachable' | 'timeout' | 'serverError';
 

@@ -1,0 +1,65 @@
+import type { AskAssistantRequest } from '../../../src/lib/callables/askAssistant';
+import { createTranslator } from '../../../src/lib/localization/createTranslator';
+import { answerContract } from './answers/answerContract';
+import { answerDocument } from './answers/answerDocument';
+import {
+  answerDocumentList,
+  answerExpired,
+  answerExpiryBeforeSignOff,
+  answerExpiryInPeriod,
+  answerNextExpiry,
+  answerRenewalOrder,
+} from './answers/answerDocumentLists';
+import { answerHelp, declineQuestion } from './answers/answerHelp';
+import { answerPromotion, answerRevalidation } from './answers/answerQualification';
+import { answerReadiness } from './answers/answerReadiness';
+import { answerSeaTime } from './answers/answerSeaTime';
+import { answerOverlaps, answerVoyages } from './answers/answerVoyages';
+import { formatReply, type AnswerContext, type Reply } from './answers/reply';
+import { classifyIntent, type Intent } from './intents/classifyIntent';
+import { interpretQuestion } from './intents/interpretQuestion';
+
+export interface Answer {
+  intent: Intent;
+  text: string;
+}
+
+const REPLY_BUILDERS: Record<Intent, (context: AnswerContext) => Reply> = {
+  readiness: answerReadiness,
+  document: answerDocument,
+  documentList: answerDocumentList,
+  expired: answerExpired,
+  nextExpiry: answerNextExpiry,
+  expiryInPeriod: answerExpiryInPeriod,
+  expiryBeforeSignOff: answerExpiryBeforeSignOff,
+  renewalOrder: answerRenewalOrder,
+  seaTime: answerSeaTime,
+  contract: answerContract,
+  promotion: answerPromotion,
+  revalidation: answerRevalidation,
+  voyages: answerVoyages,
+  overlaps: answerOverlaps,
+  help: answerHelp,
+  thanks: ({ t }) => [t('answers.help.thanks')],
+  unknownDocument: ({ t }) => [t('answers.help.unknownDocument')],
+  unsupported: declineQuestion,
+};
+
+function describeDateReadings({ question, t, formatDate }: AnswerContext): Reply {
+  return question.periods.map(
+    ({ ambiguousText, startDate }) =>
+      ambiguousText !== undefined &&
+      t('answers.dateReading', { text: ambiguousText, date: formatDate(startDate) }),
+  );
+}
+
+/** The built-in engine. Every fact in the answer is computed from `request.vaultSummary`. */
+export function answerQuestion(request: AskAssistantRequest): Answer {
+  const translator = createTranslator(request.language);
+  const question = interpretQuestion(request, translator.t);
+  const intent = classifyIntent(question);
+  const { vaultSummary: vault, currentDate } = request;
+  const context = { ...translator, question, vault, currentDate };
+  const reply = [...describeDateReadings(context), ...REPLY_BUILDERS[intent](context)];
+  return { intent, text: formatReply(reply, translator.t) };
+}

@@ -1,0 +1,116 @@
+import { addDaysToDate } from '../../../../src/lib/dates/dateArithmetic';
+import {
+  MAX_ALERT_WINDOW_DAYS,
+  type DocumentFields,
+} from '../../../../src/lib/documents/documentFields';
+import { expiresBeforeSignOff } from '../../../../src/lib/documents/documentLists';
+import { getDocumentStatus } from '../../../../src/lib/documents/documentStatus';
+import { classifyDocuments } from '../../../../src/lib/readiness/classifyDocuments';
+import { listAdditionalItems } from '../../../../src/lib/readiness/listAdditionalItems';
+import { hasAny } from '../parsing/parseQuestion';
+import { declineUnclearDate } from './answerHelp';
+import { createListAnswer, listDocuments } from './createListAnswer';
+import type { AnswerContext } from './reply';
+import { findSignOffDate } from './resolveContract';
+import { resolveFuturePeriod, resolvePastPeriod } from './resolvePeriod';
+
+const MIN_NEXT_DOCUMENT_COUNT = 3;
+
+/** Omits employment records, and documents of which the vault holds a later issue. */
+function selectRenewable(documents: readonly DocumentFields[], { currentDate }: AnswerContext) {
+  const signOff = addDaysToDate(currentDate, MAX_ALERT_WINDOW_DAYS + 1);
+  const contract = { signOn: currentDate, signOff, rank: null, vesselType: null, flag: null };
+  const input = {
+    classifiedDocuments: classifyDocuments(documents),
+    contract,
+    linkedDocumentIds: {},
+  };
+  return new Set(listAdditionalItems(input, []).map(({ document }) => document));
+}
+
+export const answerExpired = createListAnswer(({ expired }, context) => [
+  expired.length === 0 && context.t('answers.documents.none.expired'),
+  listDocuments('expired', expired, context),
+]);
+
+export const answerDocumentList = createListAnswer(({ expired, upcoming, undated }, context) => {
+  const { question, t } = context;
+  const validDocuments = [...upcoming, ...undated];
+  if (hasAny(question, 'noExpiry')) {
+    return [
+      undated.length === 0 && t('answers.documents.none.noExpiry'),
+      listDocuments('noExpiry', undated, context),
+    ];
+  }
+  if (!hasAny(question, 'valid'))
+    return [listDocuments('all', [...expired, ...validDocuments], context)];
+  return [
+    validDocuments.length === 0 && t('answers.documents.none.valid'),
+    listDocuments('valid', validDocuments, context),
+    listDocuments('expired', expired, context),
+  ];
+});
+
+export const answerNextExpiry = createListAnswer(({ expired, upcoming }, context) => {
+  const lastExpiringIndex = upcoming.findLastIndex(
+    (document) => getDocumentStatus(document, context.currentDate) === 'expiring',
+  );
+  const nextDocuments = upcoming.slice(0, Math.max(MIN_NEXT_DOCUMENT_COUNT, lastExpiringIndex + 1));
+  return [
+    upcoming.length === 0 && context.t('answers.documents.noneUpcoming'),
+    listDocuments('next', nextDocuments, context),
+    listDocuments('expired', expired, context),
+  ];
+});
+
+export const answerRenewalOrder = createListAnswer(({ expired, upcoming, undated }, context) => {
+  const renewableDocuments = selectRenewable([...expired, ...upcoming, ...undated], context);
+  const dueDocuments = [...expired, ...upcoming].filter(
+    (document) =>
+      renewableDocuments.has(document) &&
+      getDocumentStatus(document, context.currentDate) !== 'valid',
+  );
+  if (dueDocuments.length > 0) return [listDocuments('renewalOrder', dueDocuments, context)];
+  return [
+    context.t('answers.documents.noneDue'),
+    listDocuments('next', upcoming.slice(0, 1), context),
+  ];
+});
+
+export const answerExpiryInPeriod = createListAnswer(({ expired, upcoming }, context) => {
+  const { question, currentDate, t, formatDate } = context;
+  const isPastTense = hasAny(question, 'expired', 'already');
+  const period =
+    isPastTense && hasAny(question, 'last')
+      ? resolvePastPeriod(context)
+      : resolveFuturePeriod(context);
+  if (!period) return declineUnclearDate(context);
+
+  const { endDate } = period;
+  const includesPast = period.startDate < currentDate && (isPastTense || endDate < currentDate);
+  const startDate = includesPast || period.startDate > currentDate ? period.startDate : currentDate;
+  const documents = [...expired, ...upcoming].filter(
+    ({ expiryDate }) => startDate <= expiryDate && expiryDate <= endDate,
+  );
+  const range = { start: formatDate(startDate), end: formatDate(endDate) };
+  return [
+    documents.length === 0 && t('answers.documents.noneInPeriod', range),
+    listDocuments('inPeriod', documents, context, range),
+    !includesPast && listDocuments('expired', expired, context),
+  ];
+});
+
+export const answerExpiryBeforeSignOff = createListAnswer(({ expired, upcoming }, context) => {
+  const { currentDate, t, formatDate } = context;
+  const signOff = findSignOffDate(context);
+  if (!signOff) return [t('answers.documents.noSignOff')];
+  const date = formatDate(signOff);
+  const documents = upcoming.filter(({ expiryDate }) =>
+    expiresBeforeSignOff(expiryDate, signOff, currentDate),
+  );
+  return [
+    documents.length === 0 && t('answers.documents.noneBeforeSignOff', { date }),
+    listDocuments('beforeSignOff', documents, context, { date }),
+    listDocuments('expired', expired, context),
+  ];
+});

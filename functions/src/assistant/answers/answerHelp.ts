@@ -1,0 +1,16 @@
+import type { AnswerContext, Reply } from './reply';
+
+const HELP_TOPICS = ['readiness', 'expiry', 'document', 'seaTime', 'voyages'] as const;
+
+export function answerHelp({ t }: AnswerContext): Reply {
+  const items = HELP_TOPICS.map((topic) => t(`answers.help.${topic}`));
+  return [{ heading: t('answers.help.heading'), items }];
+}
+
+export function declineQuestion(context: AnswerContext): Reply {
+  return [context.t('answers.help.unsupported'), ...answerHelp(context)];
+}
+
+export function declineUnclearDate({ t }: AnswerContext): Reply {
+  return [t('answers.help.unclearDate')];
+}

@@ -1,0 +1,55 @@
+import { getRankName } from '../../../../src/lib/localization/displayNames';
+import { calculatePromotionProgress } from '../../../../src/lib/seaService/promotion';
+import { isTargetRank } from '../../../../src/lib/seaService/rankRequirements';
+import type { Rank } from '../../../../src/lib/seaService/ranks';
+import { selectCurrentRank, selectTargetRank } from '../../../../src/lib/seaService/rankSelection';
+import { calculateRevalidationStanding } from '../../../../src/lib/seaService/revalidation';
+import { joinSentences, type AnswerContext, type Reply } from './reply';
+
+/** In "from 2/O to C/O", the rank that the user already holds is not the target. */
+function resolveTargetRank({ question, vault, currentDate }: AnswerContext): Rank | null {
+  const currentRank = selectCurrentRank(vault, vault.voyages, currentDate);
+  const defaultRank = selectTargetRank(vault, vault.voyages, currentDate);
+  const namedRanks = question.voyageFilter.ranks.filter((rank) => rank !== currentRank);
+  return namedRanks.find((rank) => rank === defaultRank) ?? namedRanks.at(-1) ?? defaultRank;
+}
+
+export function answerPromotion(context: AnswerContext): Reply {
+  const { vault, currentDate, t, formatDate } = context;
+  const targetRank = resolveTargetRank(context);
+  if (targetRank === null) return [t('answers.promotion.noTarget')];
+  const rank = getRankName(targetRank, t);
+  if (!isTargetRank(targetRank)) return [t('answers.promotion.noRequirement', { rank })];
+
+  const { regulation, nearestRoute } = calculatePromotionProgress(
+    targetRank,
+    vault.voyages,
+    currentDate,
+  );
+  const { countedDays, requiredDays, remainingDays, projectedDays, completionDate } = nearestRoute;
+  const completion = projectedDays === requiredDays ? 'reachedOnContract' : 'reachedIfExtended';
+  return [
+    joinSentences(
+      t('answers.promotion.progress', { rank, days: countedDays, required: requiredDays }),
+      remainingDays === 0
+        ? t('promotion.complete')
+        : t('answers.promotion.remaining', { count: remainingDays }),
+      completionDate && t(`promotion.${completion}`, { date: formatDate(completionDate) }),
+    ),
+    regulation ? t('promotion.regulationNote', { regulation }) : t('promotion.companyNote'),
+  ];
+}
+
+export function answerRevalidation({ vault, currentDate, t }: AnswerContext): Reply {
+  const standing = calculateRevalidationStanding(vault.voyages, currentDate);
+  const items = (['lastFiveYears', 'lastSixMonths'] as const).map((periodName) => {
+    const { servedDays, requiredDays } = standing[periodName];
+    const detail = t('answers.revalidation.progress', {
+      served: servedDays,
+      required: requiredDays,
+    });
+    return t('answers.listItem', { name: t(`revalidation.${periodName}`), detail });
+  });
+  const heading = t(standing.isMet ? 'answers.revalidation.met' : 'answers.revalidation.notMet');
+  return [{ heading, items }, t('revalidation.note')];
+}

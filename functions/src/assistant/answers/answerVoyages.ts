@@ -1,0 +1,87 @@
+import { findOverlappingVoyages } from '../../../../src/lib/seaService/overlaps';
+import type { VoyageSummary } from '../../../../src/lib/seaService/voyage';
+import {
+  findActiveVoyage,
+  sortVoyagesNewestFirst,
+} from '../../../../src/lib/seaService/voyageDates';
+import { toLookupKey } from '../../../../src/lib/text/lookupKey';
+import { hasAny, hasTime } from '../parsing/parseQuestion';
+import { declineQuestion, declineUnclearDate } from './answerHelp';
+import { describePosition, describeVoyageDates } from './describeVoyage';
+import { filterVoyages } from './filterVoyages';
+import type { AnswerContext, Reply } from './reply';
+import { resolvePastPeriod } from './resolvePeriod';
+
+function listVoyages(
+  listName: 'list' | 'overlaps',
+  voyages: readonly VoyageSummary[],
+  context: AnswerContext,
+) {
+  const { t } = context;
+  return {
+    heading: t(`answers.voyages.${listName}`, { count: voyages.length }),
+    items: sortVoyagesNewestFirst(voyages).map((voyage) =>
+      t('answers.listItem', {
+        name: voyage.vesselName,
+        detail: describeVoyageDates(voyage, context),
+      }),
+    ),
+  };
+}
+
+/** Describes the first, last or current voyage. Returns no paragraph when the question asks for a list. */
+function describeSingleVoyages(
+  voyages: readonly VoyageSummary[],
+  context: AnswerContext,
+): string[] {
+  const { question, currentDate, t } = context;
+
+  function describeVoyage(role: 'current' | 'last' | 'first', voyage?: VoyageSummary | null) {
+    if (!voyage) return [];
+    const sentence = t(`answers.voyages.${role}`, { vessel: voyage.vesselName });
+    return [
+      [sentence, describePosition(voyage, t), describeVoyageDates(voyage, context)].join('\n'),
+    ];
+  }
+
+  if (hasTime(question) || !hasAny(question, 'first', 'last', 'current')) return [];
+  const begunVoyages = sortVoyagesNewestFirst(voyages).filter(
+    ({ signOn }) => signOn <= currentDate,
+  );
+  if (!hasAny(question, 'last', 'current')) return describeVoyage('first', begunVoyages.at(-1));
+  // On board, "my last vessel" can mean this one or the one before it.
+  const activeVoyage = findActiveVoyage(voyages, currentDate);
+  const completedVoyage = begunVoyages.find(({ signOff }) => signOff !== null);
+  return [
+    ...describeVoyage('current', activeVoyage),
+    ...(hasAny(question, 'last') || !activeVoyage ? describeVoyage('last', completedVoyage) : []),
+  ];
+}
+
+export function answerVoyages(context: AnswerContext): Reply {
+  const { question, vault, t } = context;
+  if (question.hasUnknownFilter) return declineQuestion(context);
+  if (vault.voyages.length === 0) return [t('answers.voyages.empty')];
+  const period = resolvePastPeriod(context);
+  if (hasTime(question) && !period) return declineUnclearDate(context);
+
+  const { voyages, filterCaption } = filterVoyages(period, context);
+  if (voyages.length === 0) return [t('answers.seaTime.noMatch', { filter: filterCaption })];
+  const scope = filterCaption && t('answers.readiness.position', { details: filterCaption });
+  const paragraphs = describeSingleVoyages(voyages, context);
+  if (paragraphs.length > 0) return [scope, ...paragraphs];
+
+  const vesselCount = new Set(voyages.map(({ vesselName }) => toLookupKey(vesselName))).size;
+  return [
+    scope,
+    listVoyages('list', voyages, context),
+    hasAny(question, 'howMany') && t('answers.voyages.vesselCount', { value: vesselCount }),
+  ];
+}
+
+export function answerOverlaps(context: AnswerContext): Reply {
+  const { vault, currentDate, t } = context;
+  const voyages = [...findOverlappingVoyages(vault.voyages, currentDate)];
+  if (voyages.length === 0) return [t('answers.voyages.noOverlaps')];
+  return [listVoyages('overlaps', voyages, context), t('answers.voyages.overlapNote')];
+}

@@ -1,0 +1,98 @@
+import { addDaysToDate, countDaysBetween } from '../../../../src/lib/dates/dateArithmetic';
+import type { IsoDate } from '../../../../src/lib/dates/isoDate';
+import {
+  createDefaultContract,
+  getUpcomingContract,
+  toReadinessContract,
+} from '../../../../src/lib/readiness/plannedContract';
+import type { ReadinessContract } from '../../../../src/lib/readiness/readiness';
+import { findActiveVoyage } from '../../../../src/lib/seaService/voyageDates';
+import { hasAny } from '../parsing/parseQuestion';
+import { addDuration, type Period } from '../parsing/timeExpression';
+import { joinSentences, type AnswerContext } from './reply';
+
+interface ResolvedContract {
+  contract: ReadinessContract;
+  /** Sentences that state the dates which the question did not give. */
+  assumptions: string;
+}
+
+function selectDay(
+  { startDate, endDate }: Period,
+  { question, currentDate }: AnswerContext,
+): IsoDate {
+  if (hasAny(question, 'periodEnd') && question.periods.length === 1) return endDate;
+  const dayOffset = hasAny(question, 'periodMiddle')
+    ? Math.floor((countDaysBetween(startDate, endDate) - 1) / 2)
+    : 0;
+  const date = addDaysToDate(startDate, Math.max(0, dayOffset));
+  return date < currentDate && currentDate <= endDate ? currentDate : date;
+}
+
+/** Returns the stated sign-on, sign-off and length, or `null` if the question's dates conflict. */
+function readContractDates(context: AnswerContext) {
+  const { question, currentDate } = context;
+  const { periods, durations, hasUnparsedTime } = question;
+  const givesOnlyEnd =
+    periods.length === 1 &&
+    durations.length === 0 &&
+    hasAny(question, 'until') &&
+    !hasAny(question, 'join');
+  const [signOnPeriod, signOffPeriod] = givesOnlyEnd ? [undefined, ...periods] : periods;
+  const offset = signOnPeriod ? undefined : durations.find(({ isOffset }) => isOffset);
+  const lengths = durations.filter((duration) => duration !== offset);
+  if (hasUnparsedTime || periods.length > 2 || lengths.length > 1) return null;
+
+  const statedSignOn = signOnPeriod
+    ? selectDay(signOnPeriod, context)
+    : offset && addDuration(currentDate, offset);
+  return {
+    signOn: statedSignOn ?? (hasAny(question, 'today') ? currentDate : undefined),
+    isSignOnExact: signOnPeriod ? signOnPeriod.startDate === signOnPeriod.endDate : !offset,
+    signOff: signOffPeriod?.endDate,
+    length: lengths[0],
+  };
+}
+
+/** Completes the contract in the question from the one on the Readiness screen. */
+export function resolveContract(context: AnswerContext): ResolvedContract | null {
+  const { question, vault, currentDate, t, formatDate } = context;
+  const dates = readContractDates(context);
+  if (!dates) return null;
+
+  const savedContract = getUpcomingContract(vault, currentDate);
+  const defaults = savedContract ?? createDefaultContract(vault, vault.voyages, currentDate);
+  const signOn = dates.signOn ?? defaults.signOn;
+  const length = dates.length ?? { count: defaults.contractMonths, unit: 'month' };
+  const signOff = dates.signOff ?? addDuration(signOn, length);
+  if (signOff < signOn || signOff < currentDate) return null;
+
+  const { ranks, vesselTypes, flags } = question.voyageFilter;
+  const isSignOnAssumed = dates.signOn ? !dates.isSignOnExact : !savedContract;
+  return {
+    contract: {
+      signOn,
+      signOff,
+      rank: ranks.find((rank) => rank === defaults.rank) ?? ranks[0] ?? defaults.rank,
+      vesselType: vesselTypes[0] ?? defaults.vesselType,
+      flag: flags[0] ?? defaults.flag,
+    },
+    assumptions: joinSentences(
+      !dates.signOn && savedContract && t('answers.readiness.savedSignOn'),
+      isSignOnAssumed && t('answers.readiness.assumedSignOn', { date: formatDate(signOn) }),
+      !dates.signOff &&
+        !dates.length &&
+        t('answers.readiness.assumedLength', { count: length.count }),
+    ),
+  };
+}
+
+/** Returns the planned sign-off of the current voyage or, ashore, of the saved next contract. */
+export function findSignOffDate({ vault, currentDate }: AnswerContext): IsoDate | null {
+  const activeVoyage = findActiveVoyage(vault.voyages, currentDate);
+  const savedContract = getUpcomingContract(vault, currentDate);
+  const signOff = activeVoyage
+    ? activeVoyage.plannedSignOff
+    : savedContract && toReadinessContract(savedContract).signOff;
+  return signOff !== null && signOff >= currentDate ? signOff : null;
+}

@@ -1,0 +1,70 @@
+import { hasAny, type ParsedQuestion } from '../parsing/parseQuestion';
+import { asksValidity, isUnsupported } from './commonRules';
+import {
+  asksDocumentList,
+  asksExpired,
+  asksExpiryBeforeSignOff,
+  asksExpiryInPeriod,
+  asksNamedDocument,
+  asksPriority,
+  asksWhetherRequired,
+  namesUnknownDocument,
+} from './documentRules';
+import { asksReadiness } from './readinessRules';
+import {
+  asksContract,
+  asksPromotion,
+  asksRevalidation,
+  asksSeaTime,
+  asksSingleVoyage,
+  asksVoyages,
+} from './seaServiceRules';
+
+export type Intent =
+  | 'readiness'
+  | 'document'
+  | 'documentList'
+  | 'expired'
+  | 'nextExpiry'
+  | 'expiryInPeriod'
+  | 'expiryBeforeSignOff'
+  | 'renewalOrder'
+  | 'seaTime'
+  | 'contract'
+  | 'promotion'
+  | 'revalidation'
+  | 'voyages'
+  | 'overlaps'
+  | 'help'
+  | 'thanks'
+  | 'unknownDocument'
+  | 'unsupported';
+
+/** The first rule that matches applies. */
+const INTENT_RULES: readonly [Intent, (question: ParsedQuestion) => boolean][] = [
+  ['unsupported', isUnsupported],
+  ['overlaps', (question) => hasAny(question, 'overlap') && !asksValidity(question)],
+  ['revalidation', asksRevalidation],
+  ['promotion', asksPromotion],
+  ['unsupported', asksWhetherRequired],
+  ['document', asksNamedDocument],
+  ['readiness', asksReadiness],
+  ['expiryBeforeSignOff', asksExpiryBeforeSignOff],
+  ['contract', asksContract],
+  ['voyages', asksSingleVoyage],
+  ['seaTime', asksSeaTime],
+  ['voyages', asksVoyages],
+  ['unknownDocument', namesUnknownDocument],
+  ['expiryInPeriod', asksExpiryInPeriod],
+  ['renewalOrder', (question) => hasAny(question, 'renew', 'revalidation')],
+  ['documentList', asksDocumentList],
+  ['expired', asksExpired],
+  ['nextExpiry', asksValidity],
+  ['renewalOrder', asksPriority],
+  ['thanks', (question) => hasAny(question, 'thanks')],
+  ['help', (question) => hasAny(question, 'help')],
+];
+
+export function classifyIntent(question: ParsedQuestion): Intent {
+  return INTENT_RULES.find(([, matchesRule]) => matchesRule(question))?.[0] ?? 'unsupported';
+}

@@ -1,0 +1,78 @@
+import { hasAny, hasTime, type ParsedQuestion } from '../parsing/parseQuestion';
+import { asksDocumentField, asksDuration, asksValidity } from './commonRules';
+
+/** "Do I need a visa for Brazil?" asks about a rule, not about the vault. */
+export function asksWhetherRequired(question: ParsedQuestion): boolean {
+  return (
+    question.mentions.length > 0 &&
+    hasAny(question, 'need') &&
+    !asksDocumentField(question) &&
+    !hasAny(question, 'revalidation', 'when', 'next')
+  );
+}
+
+export function asksNamedDocument(question: ParsedQuestion): boolean {
+  const { mentions } = question;
+  if (mentions.length === 0 || (hasAny(question, 'seaTime') && !hasAny(question, 'document')))
+    return false;
+  // "Which courses expire this year?" filters a list.
+  const filtersList =
+    mentions.length === 1 &&
+    mentions[0]?.category === 'stcw' &&
+    mentions[0].nameTokens.length === 0 &&
+    (hasTime(question) ||
+      question.unknownTokenCount > 0 ||
+      hasAny(question, 'expired', 'renew', 'soon', 'next', 'first', 'signOff'));
+  return !filtersList;
+}
+
+export function asksExpiryBeforeSignOff(question: ParsedQuestion): boolean {
+  if (!hasAny(question, 'signOff', 'contract', 'onBoard') || hasTime(question)) return false;
+  if (hasAny(question, 'document')) return true;
+  const asksList =
+    hasAny(question, 'before') ||
+    (hasAny(question, 'which', 'all', 'possess') &&
+      !hasAny(question, 'when') &&
+      !asksDuration(question));
+  return asksList && asksValidity(question) && !asksDuration(question);
+}
+
+/** Beside a document field, an unknown word is probably the name of a document. */
+export function namesUnknownDocument(question: ParsedQuestion): boolean {
+  if (hasAny(question, 'number', 'issuer', 'issue') && !hasAny(question, 'document', 'which'))
+    return true;
+  const asksList =
+    hasAny(question, 'next', 'first') ||
+    (hasAny(question, 'which', 'all') && !hasAny(question, 'when', 'number', 'issuer'));
+  const concernsDocument = asksDocumentField(question) || hasAny(question, 'document');
+  return question.hasUnknownName && concernsDocument && !asksList;
+}
+
+export function asksExpiryInPeriod(question: ParsedQuestion): boolean {
+  const asksRemainingTime = hasAny(question, 'document') && hasAny(question, 'remaining', 'end');
+  return hasTime(question) && (asksValidity(question) || asksRemainingTime);
+}
+
+export function asksDocumentList(question: ParsedQuestion): boolean {
+  if (hasAny(question, 'noExpiry')) return true;
+  if (hasAny(question, 'expired', 'renew', 'soon', 'end', 'next', 'first')) return false;
+  if (hasAny(question, 'expiry')) return hasAny(question, 'all') && hasAny(question, 'when');
+  return hasAny(question, 'valid')
+    ? hasAny(question, 'which', 'howMany')
+    : hasAny(question, 'document');
+}
+
+export function asksExpired(question: ParsedQuestion): boolean {
+  if (hasAny(question, 'soon', 'next', 'first')) return false;
+  return hasAny(question, 'expiry')
+    ? hasAny(question, 'already')
+    : hasAny(question, 'expired', 'valid');
+}
+
+export function asksPriority(question: ParsedQuestion): boolean {
+  return (
+    question.unknownTokenCount === 0 &&
+    hasAny(question, 'which', 'document') &&
+    hasAny(question, 'first', 'soon')
+  );
+}

@@ -1,0 +1,124 @@
+import type { CatalogueId } from '../../../../src/lib/catalogue/documentCatalogue';
+import type { DocumentCategory } from '../../../../src/lib/documents/documentFields';
+import type { CountryCode } from '../../../../src/lib/localization/countries';
+import type { RankCode } from '../../../../src/lib/seaService/ranks';
+import type { VesselType } from '../../../../src/lib/seaService/voyage';
+
+/** The subjects of a question. A question that has none of them can be a follow-up. */
+export const TOPIC_CONCEPTS = [
+  'expiry',
+  'expired',
+  'valid',
+  'noExpiry',
+  'renew',
+  'number',
+  'issuer',
+  'issue',
+  'missing',
+  'ready',
+  'signOff',
+  'onBoard',
+  'seaTime',
+  'promotion',
+  'revalidation',
+  'overlap',
+  'outOfScope',
+] as const;
+
+type ContextConcept =
+  | 'document'
+  // A document that the catalogue lacks, such as a driving licence.
+  | 'otherDocument'
+  | 'possess'
+  | 'join'
+  | 'sail'
+  | 'time'
+  | 'contract'
+  | 'vessel'
+  | 'rank'
+  | 'currentRank'
+  | 'type'
+  | 'flag'
+  | 'help'
+  | 'thanks';
+
+type ModifierConcept =
+  | 'which'
+  | 'all'
+  | 'when'
+  | 'howMany'
+  | 'howLong'
+  | 'can'
+  | 'need'
+  | 'enough'
+  | 'acceptable'
+  | 'remaining'
+  | 'distance'
+  | 'total'
+  | 'first'
+  | 'next'
+  | 'last'
+  | 'current'
+  | 'soon'
+  | 'already'
+  | 'end'
+  // A preposition that introduces a filter: "as bosun", "on tankers".
+  | 'filterPrefix';
+
+type TimeConcept =
+  | 'before'
+  | 'until'
+  | 'after'
+  // These make the adjacent duration an offset from today: "in 2 weeks", "2 weeks later".
+  | 'offsetPrefix'
+  | 'offsetSuffix'
+  | 'day'
+  | 'week'
+  | 'month'
+  | 'year'
+  // Marks the adjacent number as a day of the month: "1st", "1日".
+  | 'dayOfMonth'
+  // Is skipped inside a date or a duration: "1 of July", "6 个 月".
+  | 'particle'
+  | 'oneWeek'
+  | 'oneMonth'
+  | 'halfYear'
+  | 'oneYear'
+  | 'today'
+  | 'tomorrow'
+  | 'nextWeek'
+  | 'lastMonth'
+  | 'thisMonth'
+  | 'nextMonth'
+  | 'lastYear'
+  | 'thisYear'
+  | 'nextYear'
+  | 'periodMiddle'
+  | 'periodEnd'
+  // A time that the engine does not convert to a date, such as a season or a holiday.
+  | 'unsupportedTime';
+
+export type Concept =
+  (typeof TOPIC_CONCEPTS)[number] | ContextConcept | ModifierConcept | TimeConcept | 'stopWord';
+
+/**
+ * Maps a code to its phrases, which `|` or a line break separates. A word that ends in `*` matches
+ * any suffix. Matching ignores case, accents, punctuation and a final "s". A phrase that is listed
+ * under several codes has all of them.
+ */
+export type PhraseTable<Code extends string> = Partial<Record<Code, string>>;
+
+export interface Vocabulary {
+  concepts?: PhraseTable<Concept>;
+  documents?: PhraseTable<CatalogueId>;
+  categories?: PhraseTable<DocumentCategory>;
+  ranks?: PhraseTable<RankCode>;
+  vesselTypes?: PhraseTable<VesselType>;
+  countries?: PhraseTable<CountryCode>;
+  /** The numbers from 1 upward, in order; `/` separates the spellings of one number. */
+  numbers?: string;
+  /** January to December in the format of `numbers`, for the forms that `MONTH_NUMBERS` lacks. */
+  months?: string;
+  /** Words that do not affect the answer, separated by white space. */
+  stopWords?: string;
+}
