@@ -1,5 +1,4 @@
-import type { ReactNode } from 'react';
-
+import { useAssistantEngine } from '../../hooks/useAssistantEngine';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useVaultStore } from '../../hooks/useVaultStore';
 import { useTranslator } from '../../i18n/TranslatorContext';
@@ -11,8 +10,6 @@ import { RowGroup } from '../../ui/RowGroup';
 interface AiConsentContentProps {
   /** Called after the decision has been stored. */
   onDecided?: (aiConsent: 'granted' | 'declined') => void;
-  /** Further `ListRow` statements. */
-  children?: ReactNode;
 }
 
 const STATEMENTS = [
@@ -22,8 +19,9 @@ const STATEMENTS = [
 ] as const;
 
 /** The consent text and its two buttons, for the content of a `ScreenLayout`. */
-export function AiConsentContent({ onDecided, children }: AiConsentContentProps) {
+export function AiConsentContent({ onDecided }: AiConsentContentProps) {
   const { t } = useTranslator();
+  const engine = useAssistantEngine();
   const setAiConsent = useVaultStore('consent', (state) => state.setAiConsent);
   const [saveDecision] = useAsyncAction(async (aiConsent: 'granted' | 'declined') => {
     await setAiConsent(aiConsent);
@@ -45,7 +43,11 @@ export function AiConsentContent({ onDecided, children }: AiConsentContentProps)
             subtitle={t(`aiConsent.${name}.message`)}
           />
         ))}
-        {children}
+        <ListRow
+          icon="chat"
+          title={t(`assistant.engines.${engine}.title`)}
+          subtitle={t(`assistant.engines.${engine}.message`)}
+        />
       </RowGroup>
       <AppText color="muted">{t('aiConsent.declineOutcome')}</AppText>
       <Button label={t('aiConsent.allow')} onPress={() => saveDecision('granted')} />
