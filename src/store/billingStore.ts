@@ -67,9 +67,7 @@ export function createBillingStore(
       restorePurchases: () =>
         runRequest(async (adapter) => {
           const subscription = await adapter.restore();
-          if (extendsSubscription(subscription, getSubscription())) {
-            set({ isAwaitingConfirmation: true });
-          }
+          set({ isAwaitingConfirmation: extendsSubscription(subscription, getSubscription()) });
           return subscription !== null;
         }),
 

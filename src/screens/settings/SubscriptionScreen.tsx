@@ -42,7 +42,7 @@ export function SubscriptionScreen() {
         <Button
           label={t(activeProductId ? 'subscription.changePlan' : 'locked.subscribe')}
           isBusy={isPurchasing}
-          isDisabled={!isOnline || isRequestRunning}
+          isDisabled={!isOnline || isRequestRunning || isAwaitingConfirmation}
           onPress={() => startPurchase(PRODUCT_IDS[plan])}
         />
       )}
