@@ -30,14 +30,22 @@ describe('removeRemoteImages', () => {
     await deviceA.deleteDocument(id);
     await syncInOrder(deviceA, newDevice);
 
-    await newDevice.images.removeRemoteImages();
+    await newDevice.images.removeRemoteImages(async () => {});
+
+    expect(server.mediaFiles.size).toBe(0);
+  });
+
+  it('uploads nothing while the account is being deleted', async () => {
+    const { server, deviceA } = await createSyncedDevices();
+
+    await deviceA.images.removeRemoteImages(deviceA.syncVault);
 
     expect(server.mediaFiles.size).toBe(0);
   });
 
   it('is reverted by the next sync if the account remains', async () => {
     const { server, deviceA, imageId } = await createSyncedDevices();
-    await deviceA.images.removeRemoteImages();
+    await deviceA.images.removeRemoteImages(async () => {});
 
     await deviceA.syncVault();
 

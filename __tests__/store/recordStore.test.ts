@@ -178,8 +178,8 @@ describe('deleting', () => {
 });
 
 describe('importing', () => {
-  function importDocument(device, id) {
-    const documents = [{ ...buildDocumentContent({ name: 'Imported' }), id }];
+  function importDocument(device, id, updatedAt = undefined) {
+    const documents = [{ ...buildDocumentContent({ name: 'Imported' }), id, updatedAt }];
     return device.records.importRecords({ documents, voyages: [], profile: null });
   }
 
@@ -190,6 +190,14 @@ describe('importing', () => {
     await importDocument(device, id);
 
     expect(device.listDocumentNames()).toEqual(['Imported']);
+  });
+
+  it('keeps the edit time of the imported record', async () => {
+    const device = await createMemoryDevice();
+
+    await importDocument(device, 'a', '2025-03-01T00:00:00.000Z');
+
+    expect(device.findDocument('a').updatedAt).toBe('2025-03-01T00:00:00.000Z');
   });
 
   it('refuses an id that is not one path segment', async () => {

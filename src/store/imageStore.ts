@@ -25,8 +25,8 @@ export interface ImageState extends ImageQueue, ImageQueueCounts {
   listImageSizes: () => Promise<ReadonlyMap<string, number>>;
   /** Deletes images that `saveImage` wrote for a record whose save then failed. */
   discardImages: (imageIds: readonly string[]) => Promise<void>;
-  /** Removes every image of this account from the `MediaStore`, for account deletion. */
-  removeRemoteImages: () => Promise<void>;
+  /** Removes every image of this account from the `MediaStore`, then runs `deleteAccount`. */
+  removeRemoteImages: (deleteAccount: () => Promise<unknown>) => Promise<void>;
 }
 
 export function createImageStore(
@@ -74,8 +74,8 @@ export function createImageStore(
       await Promise.all(imageIds.map(imageVault.deleteImage));
     },
 
-    removeRemoteImages: async () => {
-      if (!mediaStore) return;
+    removeRemoteImages: async (deleteAccount) => {
+      // Until the account is deleted, a sync would upload the removed images again.
       isTransferSuspended = true;
       try {
         // An upload in progress must end before its image is removed.
@@ -84,7 +84,8 @@ export function createImageStore(
           localVault.listCopies(),
           await imageVault.getInventory(),
         );
-        await removeUploadedImages({ imageVault, mediaStore }, imageIds);
+        if (mediaStore) await removeUploadedImages({ imageVault, mediaStore }, imageIds);
+        await deleteAccount();
       } finally {
         isTransferSuspended = false;
       }

@@ -1,5 +1,6 @@
 import { MILLISECONDS_PER_DAY } from '../../../src/lib/dates/isoDate';
 import { splitPath } from '../../../src/lib/records/vaultPaths';
+import { RequestFailedError } from '../../../src/services/interfaces/RemoteVault';
 
 function createMemoryMediaStore(files) {
   return {
@@ -44,8 +45,8 @@ export function createMemoryServer() {
     const recordsAtRead = readRecords(paths);
     const writes = await planWrites(recordsAtRead);
     const isUnchanged = JSON.stringify(readRecords(paths)) === JSON.stringify(recordsAtRead);
-    if (isUnchanged) commitWrites(writes);
-    else await runTransaction(paths, planWrites);
+    if (!isUnchanged) throw new RequestFailedError();
+    commitWrites(writes);
   }
 
   const server = {

@@ -88,16 +88,17 @@ export function defineRemoteVaultContract(createSubject) {
     expect(await listDocuments({ updatedAfter })).toHaveLength(count);
   });
 
-  it('plans a transaction again when a record that it read has changed', async () => {
+  it('commits nothing when a record that the transaction read has changed', async () => {
     const path = getPath('a');
     await writeRecords([path], 'first');
 
-    await remoteVault.runTransaction([path], async ([{ ciphertext }]) => {
-      if (ciphertext === 'first') await writeRecords([path], 'second');
-      return [buildWrite(path, `after ${ciphertext}`)];
+    const transaction = remoteVault.runTransaction([path], async () => {
+      await writeRecords([path], 'second');
+      return [buildWrite(path, 'third')];
     });
 
-    expect(await listDocuments()).toMatchObject([{ ciphertext: 'after second' }]);
+    await expect(transaction).rejects.toMatchObject({ name: 'RequestFailedError' });
+    expect(await listDocuments()).toMatchObject([{ ciphertext: 'second' }]);
   });
 
   it('rejects a transaction with the error of planWrites', async () => {

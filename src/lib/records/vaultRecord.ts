@@ -1,5 +1,8 @@
 import type { IsoInstant } from '../dates/isoDate';
 
+/** An id is one segment of a Firestore path. */
+export const RECORD_ID_PATTERN = /^[A-Za-z0-9-]{1,64}$/;
+
 /** The fields that every record has inside its ciphertext. */
 export interface RecordMetadata {
   id: string;

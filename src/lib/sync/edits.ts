@@ -1,16 +1,19 @@
 // Sync rule 1: edits. See docs/sync.md.
+import type { IsoInstant } from '../dates/isoDate';
 import { UserFacingError } from '../localization/getErrorMessageKey';
 import { getContent, pickChangedFields } from '../records/recordContent';
 import type { AnyRecord, RecordType } from '../records/recordTypes';
 import type { ServerVersion } from './remoteRecord';
 
-/** A save or a delete, before it receives its `editId` and edit time. */
+/** A save or a delete, before it receives its `editId`. */
 export interface Edit {
   type: RecordType;
   id: string;
   content: object;
   deleted: boolean;
   baseUpdatedAt: ServerVersion | null;
+  /** The edit time of an imported record. Defaults to the current time. */
+  updatedAt?: IsoInstant;
 }
 
 export interface EditTarget {

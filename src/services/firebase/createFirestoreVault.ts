@@ -107,16 +107,21 @@ export function createFirestoreVault(firestore: Firestore): RemoteVault {
       queryRecords(recordQuery.collectionPath, createPageConstraints(recordQuery)),
 
     runTransaction: (paths, planWrites) =>
-      runTransaction(firestore, async (transaction) => {
-        const snapshots = await Promise.all(
-          paths.map((path) => transaction.get(doc(firestore, path))),
-        );
-        const records = snapshots.filter((snapshot) => snapshot.exists()).map(toRemoteRecord);
-        for (const { path, ciphertext, deleted } of await planWrites(records)) {
-          const { id } = splitPath(path);
-          const updatedAt = serverTimestamp();
-          transaction.set(doc(firestore, path), { id, ciphertext, updatedAt, deleted });
-        }
-      }).catch(throwVaultError),
+      runTransaction(
+        firestore,
+        async (transaction) => {
+          const snapshots = await Promise.all(
+            paths.map((path) => transaction.get(doc(firestore, path))),
+          );
+          const records = snapshots.filter((snapshot) => snapshot.exists()).map(toRemoteRecord);
+          for (const { path, ciphertext, deleted } of await planWrites(records)) {
+            const { id } = splitPath(path);
+            const updatedAt = serverTimestamp();
+            transaction.set(doc(firestore, path), { id, ciphertext, updatedAt, deleted });
+          }
+        },
+        // Sync has its own backoff, and the SDK's retries cannot be cancelled.
+        { maxAttempts: 1 },
+      ).catch(throwVaultError),
   };
 }

@@ -36,7 +36,7 @@ export interface RemoteVault {
   listRecords: (query: RecordQuery) => Promise<RemoteRecord[]>;
   /**
    * Reads `paths` and commits the result of `planWrites` atomically, provided that none of `paths`
-   * changed in between. `planWrites` is called again after such a change.
+   * changed in between. Otherwise rejects with `RequestFailedError`.
    */
   runTransaction: (
     paths: readonly string[],

@@ -3,6 +3,7 @@ import { MAX_DOCUMENT_COUNT } from '../../lib/documents/vaultDocument';
 import { UserFacingError } from '../../lib/localization/getErrorMessageKey';
 import type { RecordCopy } from '../../lib/records/recordCodec';
 import { DEFAULT_CONTENT, type AnyRecord } from '../../lib/records/recordTypes';
+import { RECORD_ID_PATTERN } from '../../lib/records/vaultRecord';
 import type { VaultSession } from '../../lib/records/VaultSession';
 import { MAX_VOYAGE_COUNT } from '../../lib/seaService/voyage';
 import type { Edit } from '../../lib/sync/edits';
@@ -11,7 +12,6 @@ import type { LocalVault } from './createLocalVault';
 
 // firestore.rules refuses a longer ciphertext.
 const MAX_CIPHERTEXT_LENGTH = 65_536;
-const RECORD_ID_PATTERN = /^[A-Za-z0-9-]{1,64}$/;
 const RECORD_LIMITS = [
   { type: 'document', maxCount: MAX_DOCUMENT_COUNT, messageKey: 'records.tooManyDocuments' },
   { type: 'voyage', maxCount: MAX_VOYAGE_COUNT, messageKey: 'records.tooManyVoyages' },
@@ -39,7 +39,7 @@ export function createEditWriter(
     }
   }
 
-  function encryptEdit({ type, id, content, deleted, baseUpdatedAt }: Edit): RecordCopy {
+  function encryptEdit({ type, id, content, deleted, baseUpdatedAt, updatedAt }: Edit): RecordCopy {
     if (!RECORD_ID_PATTERN.test(id)) {
       throw new Error(`Record id ${JSON.stringify(id)} does not match ${RECORD_ID_PATTERN}`);
     }
@@ -48,7 +48,7 @@ export function createEditWriter(
       ...content,
       id,
       userId: uid,
-      updatedAt: clock.getCurrentTime().toISOString(),
+      updatedAt: updatedAt ?? clock.getCurrentTime().toISOString(),
       deleted,
       deviceId,
       editId: createUuid(random),

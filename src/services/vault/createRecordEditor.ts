@@ -1,4 +1,5 @@
 import { createUuid } from '../../lib/crypto/createUuid';
+import type { IsoInstant } from '../../lib/dates/isoDate';
 import type { DocumentContent, VaultDocument } from '../../lib/documents/vaultDocument';
 import type { ProfileContent } from '../../lib/profile/profile';
 import { getContent } from '../../lib/records/recordContent';
@@ -17,6 +18,12 @@ import { planCreation, planDeletion, planReplacement, planUpdate } from '../../l
 import type { AppServices } from '../AppServices';
 import { createEditWriter } from './createEditWriter';
 import type { LocalVault } from './createLocalVault';
+
+/** An imported record keeps `updatedAt` as its edit time. */
+interface ImportMetadata {
+  id: string;
+  updatedAt?: IsoInstant;
+}
 
 export interface RecordEditor {
   /** Saves all of `contents` in one storage write. Rejects with `UserFacingError` past the limit. */
@@ -47,9 +54,9 @@ export interface RecordEditor {
   updateProfile: (changes: Partial<ProfileContent>) => Promise<void>;
   /** Saves records under the given ids in one storage write, for the import of an export. */
   importRecords: (records: {
-    documents: readonly (DocumentContent & { id: string })[];
-    voyages: readonly (VoyageContent & { id: string })[];
-    profile: ProfileContent | null;
+    documents: readonly (DocumentContent & ImportMetadata)[];
+    voyages: readonly (VoyageContent & ImportMetadata)[];
+    profile: (ProfileContent & Omit<ImportMetadata, 'id'>) | null;
   }) => Promise<void>;
   resolveConflict: (conflict: Conflict, keptCopy: 'current' | 'losing') => Promise<void>;
 }
@@ -68,11 +75,12 @@ export function createRecordEditor(
     return { type, openedRecord, currentRecord, deviceId };
   }
 
-  function planImport(type: RecordType, { id, ...content }: { id: string }) {
+  function planImport(type: RecordType, { id, updatedAt, ...content }: ImportMetadata) {
     const record = localVault.findRecord(type, id);
-    return record
+    const edit = record
       ? planReplacement(getTarget(type, record), { ...getContent(record), ...content })
       : planCreation(type, id, content);
+    return { ...edit, updatedAt };
   }
 
   function planLosingCopyRestore({ type, recordId, currentRecord, losingRecord }: Conflict) {
