@@ -61,8 +61,22 @@ function namesType({ nameTerms }: IndexedDocument, { catalogueIds }: DocumentMen
   return listValues(nameTerms, 'catalogueId').some((id) => catalogueIds.includes(id));
 }
 
+/** The catalogue has few names outside English, so other names are read with the vocabulary. */
+function hasEquivalentName(entry: IndexedDocument, mention: DocumentMention): boolean {
+  const { document, nameTerms } = entry;
+  if (
+    !namesType(entry, mention) ||
+    nameTerms.some((term) => hasConcept(term, 'otherDocument', 'outOfScope'))
+  )
+    return false;
+  const hasSameCategory = mention.catalogueIds.some(
+    (id) => getCatalogueEntry(id).category === document.category,
+  );
+  return hasSameCategory || !nameTerms.some(isUnknownTerm);
+}
+
 function isExactMatch(entry: IndexedDocument, mention: DocumentMention): boolean {
-  const { document, catalogueId, nameTerms } = entry;
+  const { document, catalogueId } = entry;
   if (mention.nameTokens.length > 0) return containsTokens(entry, mention.nameTokens);
   // "And the Australian one?" can follow a question about another country's visa.
   const isVisaByCountry =
@@ -74,13 +88,7 @@ function isExactMatch(entry: IndexedDocument, mention: DocumentMention): boolean
     const catalogueCategory = catalogueId && getCatalogueEntry(catalogueId).category;
     return [document.category, catalogueCategory].includes(category);
   }
-  if (catalogueId === null || catalogueId === 'otherVisa') {
-    // The catalogue has few names outside English, so the name is read with the vocabulary.
-    const hasOtherWords = nameTerms.some(
-      (term) => isUnknownTerm(term) || hasConcept(term, 'otherDocument', 'outOfScope'),
-    );
-    return !hasOtherWords && namesType(entry, mention);
-  }
+  if (catalogueId === null || catalogueId === 'otherVisa') return hasEquivalentName(entry, mention);
   return mention.catalogueIds.some(
     (id) =>
       id === catalogueId ||

@@ -6,8 +6,8 @@ import {
   asksExpiryBeforeSignOff,
   asksExpiryInPeriod,
   asksNamedDocument,
+  asksOutsideVault,
   asksPriority,
-  asksWhetherRequired,
   namesUnknownDocument,
 } from './documentRules';
 import { asksReadiness } from './readinessRules';
@@ -46,7 +46,7 @@ const INTENT_RULES: readonly [Intent, (question: ParsedQuestion) => boolean][] =
   ['overlaps', (question) => hasAny(question, 'overlap') && !asksValidity(question)],
   ['revalidation', asksRevalidation],
   ['promotion', asksPromotion],
-  ['unsupported', asksWhetherRequired],
+  ['unsupported', asksOutsideVault],
   ['document', asksNamedDocument],
   ['readiness', asksReadiness],
   ['expiryBeforeSignOff', asksExpiryBeforeSignOff],

@@ -1,13 +1,30 @@
 import { hasAny, hasTime, type ParsedQuestion } from '../parsing/parseQuestion';
 import { asksDocumentField, asksDuration, asksValidity } from './commonRules';
 
-/** "Do I need a visa for Brazil?" asks about a rule, not about the vault. */
-export function asksWhetherRequired(question: ParsedQuestion): boolean {
+/** "Do I need a visa?" and "How much is an ENG1?" name a document but ask for nothing in the vault. */
+export function asksOutsideVault(question: ParsedQuestion): boolean {
+  const { mentions, unknownTokenCount } = question;
+  const asksTiming =
+    asksDuration(question) ||
+    hasAny(question, 'when', 'remaining', 'end', 'next', 'first', 'soon', 'revalidation');
+  if (
+    mentions.length === 0 ||
+    asksDocumentField(question) ||
+    asksTiming ||
+    hasAny(question, 'seaTime')
+  )
+    return false;
+  if (hasAny(question, 'need')) return true;
+
+  const asksCoverage =
+    hasTime(question) ||
+    hasAny(question, 'acceptable', 'ready', 'enough', 'join', 'signOff', 'contract');
+  if (asksCoverage || hasAny(question, 'possess', 'missing')) return false;
+  const namesCategory = mentions.some(({ category }) => category !== null);
   return (
-    question.mentions.length > 0 &&
-    hasAny(question, 'need') &&
-    !asksDocumentField(question) &&
-    !hasAny(question, 'revalidation', 'when', 'next')
+    unknownTokenCount > 0 ||
+    hasAny(question, 'can') ||
+    (!namesCategory && hasAny(question, 'which', 'howMany'))
   );
 }
 
@@ -28,6 +45,7 @@ export function asksNamedDocument(question: ParsedQuestion): boolean {
 
 export function asksExpiryBeforeSignOff(question: ParsedQuestion): boolean {
   if (!hasAny(question, 'signOff', 'contract', 'onBoard') || hasTime(question)) return false;
+  if (hasAny(question, 'first') && !hasAny(question, 'before')) return false;
   if (hasAny(question, 'document')) return true;
   const asksList =
     hasAny(question, 'before') ||
@@ -59,7 +77,7 @@ export function asksDocumentList(question: ParsedQuestion): boolean {
   if (hasAny(question, 'expiry')) return hasAny(question, 'all') && hasAny(question, 'when');
   return hasAny(question, 'valid')
     ? hasAny(question, 'which', 'howMany')
-    : hasAny(question, 'document');
+    : hasAny(question, 'document') && !hasAny(question, 'need') && question.unknownTokenCount === 0;
 }
 
 export function asksExpired(question: ParsedQuestion): boolean {

@@ -3,7 +3,7 @@ import { hasAny, hasTime, type ParsedQuestion } from '../parsing/parseQuestion';
 import { asksDuration, asksValidity } from './commonRules';
 
 /** "1 May, 6 months" and "a 9-month contract" describe a contract that has not begun. */
-function statesContract(question: ParsedQuestion): boolean {
+export function statesContract(question: ParsedQuestion): boolean {
   if (
     question.durations.length === 0 ||
     hasAny(question, 'seaTime', 'last', 'remaining', 'current', 'howMany')
@@ -23,16 +23,18 @@ export function asksReadiness(question: ParsedQuestion): boolean {
     return false;
   }
   if (hasAny(question, 'ready', 'missing')) return true;
-  if (
-    hasAny(question, 'need', 'enough', 'acceptable') &&
-    hasAny(question, 'document', 'which', 'all')
-  )
-    return true;
+
   if (!mentionsJoining) {
     const mentionsVoyage =
       hasAny(question, 'sail', 'contract', 'vessel', 'onBoard') ||
       !isFilterEmpty(question.voyageFilter);
-    return mentionsVoyage && hasAny(question, 'can');
+    const asksSufficiency =
+      hasAny(question, 'need', 'enough', 'acceptable') &&
+      hasAny(question, 'document', 'which', 'all');
+    return (
+      question.unknownTokenCount === 0 &&
+      (asksSufficiency || (mentionsVoyage && hasAny(question, 'can')))
+    );
   }
   if (asksValidity(question) || hasAny(question, 'document', 'need', 'acceptable', 'enough'))
     return true;

@@ -1,6 +1,7 @@
 import { isFilterEmpty } from '../parsing/findVoyageFilter';
 import { hasAny, hasTime, type ParsedQuestion } from '../parsing/parseQuestion';
 import { asksDuration, asksValidity } from './commonRules';
+import { statesContract } from './readinessRules';
 
 export function asksRevalidation(question: ParsedQuestion): boolean {
   const mentionsService = hasAny(question, 'seaTime', 'sail', 'enough');
@@ -16,7 +17,14 @@ export function asksRevalidation(question: ParsedQuestion): boolean {
 }
 
 export function asksPromotion(question: ParsedQuestion): boolean {
-  if (hasAny(question, 'promotion')) return true;
+  if (statesContract(question) || hasAny(question, 'join')) return false;
+  if (hasAny(question, 'promotion')) {
+    return (
+      question.unknownTokenCount <= 1 ||
+      asksDuration(question) ||
+      hasAny(question, 'seaTime', 'enough')
+    );
+  }
   const asksShortfall = hasAny(question, 'need', 'enough', 'remaining', 'missing');
   if (hasAny(question, 'seaTime')) return asksShortfall && !hasAny(question, 'contract', 'total');
   const namesOnlyRank =

@@ -18,7 +18,10 @@ function isTransposition(token: string, word: string): boolean {
 function measureWordDistance(token: string, word: string): number {
   if (isTransposition(token, word)) return 1;
   if (word.length < MIN_LENGTH_FOR_ONE_EDIT) return Infinity;
-  const maxDistance = Math.min(token.length, word.length) < MIN_LENGTH_FOR_TWO_EDITS ? 1 : 2;
+  const allowsTwoEdits =
+    Math.min(token.length, word.length) >= MIN_LENGTH_FOR_TWO_EDITS &&
+    word.startsWith(token.slice(0, 3));
+  const maxDistance = allowsTwoEdits ? 2 : 1;
   const editDistance = distance(token, word);
   return editDistance <= maxDistance ? editDistance : Infinity;
 }

@@ -2,36 +2,49 @@ import type { Lexicon, TrieNode } from './lexicon';
 import type { Meaning, Term } from './term';
 import { STEM_MARKER } from './tokenizeText';
 
+interface TrieKey {
+  key: string;
+  /** The number of matched characters, plus one for a whole word. */
+  specificity: number;
+}
+
 interface PhraseMatch {
-  startIndex: number;
   tokenCount: number;
-  /** The number of matched characters, plus one for each whole word. */
   specificity: number;
   meanings: readonly Meaning[];
 }
 
 const MAX_STEM_LENGTH = 20;
+const UNKNOWN_TOKEN_MATCH: PhraseMatch = { tokenCount: 1, specificity: 0, meanings: [] };
 
 /** Returns the trie keys that match `token`: the token itself and each prefix as a stem. */
-function listKeys(token: string): { key: string; specificity: number }[] {
+function listKeys(token: string): TrieKey[] {
   const stemCount = Math.min(token.length, MAX_STEM_LENGTH);
   const stemKeys = Array.from({ length: stemCount }, (_value, index) => ({
     key: token.slice(0, index + 1) + STEM_MARKER,
     specificity: index + 1,
   }));
-  return [{ key: token, specificity: token.length + 1 }, ...stemKeys];
+  return [
+    { key: token, specificity: token.length + 1 },
+    // The tokenizer removes a final "s", which can be the last letter of a stem.
+    { key: `${token}s${STEM_MARKER}`, specificity: token.length },
+    ...stemKeys,
+  ];
 }
 
-function findMatches(tokens: readonly string[], lexicons: readonly Lexicon[]): PhraseMatch[] {
-  const keysByIndex = tokens.map(listKeys);
+/** Returns the phrases that start at `startIndex`: longest first, then the most specific. */
+function findMatches(
+  keysByIndex: readonly TrieKey[][],
+  startIndex: number,
+  lexicons: readonly Lexicon[],
+): PhraseMatch[] {
   const matches: PhraseMatch[] = [];
 
   function extendMatch(match: PhraseMatch, node: TrieNode, isFallback: boolean) {
-    for (const { key, specificity } of keysByIndex[match.startIndex + match.tokenCount] ?? []) {
+    for (const { key, specificity } of keysByIndex[startIndex + match.tokenCount] ?? []) {
       const child = node.children.get(key);
       if (!child) continue;
       const longerMatch = {
-        startIndex: match.startIndex,
         tokenCount: match.tokenCount + 1,
         specificity: isFallback ? 0 : match.specificity + specificity,
         meanings: child.meanings,
@@ -41,32 +54,37 @@ function findMatches(tokens: readonly string[], lexicons: readonly Lexicon[]): P
     }
   }
 
-  for (const startIndex of tokens.keys()) {
-    for (const { root, isFallback } of lexicons) {
-      extendMatch({ startIndex, tokenCount: 0, specificity: 0, meanings: [] }, root, isFallback);
-    }
+  for (const { root, isFallback } of lexicons) {
+    extendMatch({ tokenCount: 0, specificity: 0, meanings: [] }, root, isFallback);
   }
-  return matches;
-}
-
-/**
- * Partitions `tokens` into terms. Of two overlapping phrases the longer applies, then the more
- * specific, then the one that starts first, then the one from the earlier of `lexicons`.
- */
-export function findTerms(tokens: readonly string[], lexicons: readonly Lexicon[]): Term[] {
-  const matches = findMatches(tokens, lexicons).sort(
+  return matches.sort(
     (first, second) =>
       second.tokenCount - first.tokenCount || second.specificity - first.specificity,
   );
-  const matchesByIndex = tokens.map((): PhraseMatch | null => null);
-  for (const match of matches) {
-    const endIndex = match.startIndex + match.tokenCount;
-    if (matchesByIndex.slice(match.startIndex, endIndex).some(Boolean)) continue;
-    matchesByIndex.fill(match, match.startIndex, endIndex);
+}
+
+/**
+ * Partitions `tokens` into the terms with the greatest sum of squared lengths, which favours long
+ * phrases and few unknown tokens. Between equal phrases, the earlier of `lexicons` applies.
+ */
+export function findTerms(tokens: readonly string[], lexicons: readonly Lexicon[]): Term[] {
+  const keysByIndex = tokens.map(listKeys);
+  // The score and the first phrase of the best partition of each suffix of `tokens`.
+  const partitions = tokens.map(() => ({ score: -1, firstMatch: UNKNOWN_TOKEN_MATCH }));
+  for (const [index, partition] of [...partitions.entries()].reverse()) {
+    for (const match of [...findMatches(keysByIndex, index, lexicons), UNKNOWN_TOKEN_MATCH]) {
+      const matchScore = match === UNKNOWN_TOKEN_MATCH ? 0 : match.tokenCount ** 2;
+      const score = matchScore + (partitions[index + match.tokenCount]?.score ?? 0);
+      if (score > partition.score) Object.assign(partition, { score, firstMatch: match });
+    }
   }
-  return matchesByIndex.flatMap((match, index) => {
-    if (match && match.startIndex !== index) return [];
-    const endIndex = index + (match?.tokenCount ?? 1);
-    return { tokens: tokens.slice(index, endIndex), meanings: match?.meanings ?? [] };
-  });
+
+  const terms: Term[] = [];
+  let index = 0;
+  while (index < tokens.length) {
+    const { tokenCount, meanings } = partitions[index]?.firstMatch ?? UNKNOWN_TOKEN_MATCH;
+    terms.push({ tokens: tokens.slice(index, index + tokenCount), meanings });
+    index += tokenCount;
+  }
+  return terms;
 }

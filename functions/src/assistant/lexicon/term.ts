@@ -48,7 +48,9 @@ export function hasKind(term: Term | undefined, ...kinds: MeaningKind[]): boolea
 }
 
 export function hasConcept(term: Term | undefined, ...concepts: Concept[]): boolean {
-  return listValues([term], 'concept').some((concept) => concepts.includes(concept));
+  return concepts.some((concept) =>
+    term?.meanings.some(({ kind, value }) => kind === 'concept' && value === concept),
+  );
 }
 
 export function getTermText(term: Term | undefined): string {

@@ -54,7 +54,7 @@ export function matchDuration([first, second, third]: readonly Term[]): TimeMatc
   const fixedDuration = findDuration(first, FIXED_DURATIONS);
   if (fixedDuration) return { value: fixedDuration, termCount: 1 };
   const startsOtherExpression =
-    isUnitTerm(third) || hasKind(third, 'month') || hasConcept(first, 'dayOfMonth');
+    isUnitTerm(third) || hasKind(third, 'month') || hasConcept(first, 'dayOfMonthPrefix');
   return (
     multiplyUnit(first, second) ?? (startsOtherExpression ? null : multiplyUnit(second, first))
   );

@@ -30,11 +30,11 @@ const matchYear: NumberMatcher = ([first, second], { currentDate }) => {
 
 /** Matches "1", "1st" or "ngày 1", but not the count of a duration. */
 const matchDay: NumberMatcher = (terms) => {
-  const prefixCount = hasConcept(terms[0], 'dayOfMonth') ? 1 : 0;
+  const prefixCount = hasConcept(terms[0], 'dayOfMonthPrefix') ? 1 : 0;
   const [numberTerm, ...followingTerms] = terms.slice(prefixCount);
   const day = parseCount(numberTerm);
   if (day === undefined || /[.+-]/.test(getTermText(numberTerm))) return null;
-  if (hasConcept(followingTerms[0], 'dayOfMonth'))
+  if (hasConcept(followingTerms[0], 'dayOfMonthSuffix'))
     return { value: day, termCount: prefixCount + 2 };
   const isCount = startsWithUncountedUnit(followingTerms);
   return isNumericTerm(numberTerm) && !isCount ? { value: day, termCount: prefixCount + 1 } : null;

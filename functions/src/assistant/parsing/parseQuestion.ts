@@ -1,6 +1,13 @@
 import type { IsoDate } from '../../../../src/lib/dates/isoDate';
 import type { Language } from '../../../../src/lib/localization/languages';
-import { hasConcept, isUnknownTerm, listValues, type Term } from '../lexicon/term';
+import {
+  hasConcept,
+  hasKind,
+  isNumericTerm,
+  isUnknownTerm,
+  listValues,
+  type Term,
+} from '../lexicon/term';
 import type { Concept } from '../vocabulary/vocabulary';
 import { findDocumentMentions, type DocumentMention } from './findDocumentMentions';
 import { findVoyageFilter, type VoyageFilter } from './findVoyageFilter';
@@ -33,8 +40,42 @@ export function hasTime({ periods, durations, hasUnparsedTime }: TimeExpressions
   return periods.length > 0 || durations.length > 0 || hasUnparsedTime;
 }
 
+/** Adds the concepts that a general word has only in context. */
+function listConcepts(terms: readonly Term[]): Concept[] {
+  const concepts = listValues(terms, 'concept');
+  const hasDate =
+    hasAny({ concepts }, 'tomorrow', 'nextWeek', 'nextMonth') ||
+    terms.some((term) => isNumericTerm(term) || hasKind(term, 'month'));
+  const hasVoyageContext =
+    hasAny({ concepts }, 'contract', 'vessel', 'can', 'before') ||
+    (hasDate && !hasAny({ concepts }, 'expiry'));
+  if (hasAny({ concepts }, 'start') && hasVoyageContext) concepts.push('join');
+  if (hasAny({ concepts }, 'become') && terms.some((term) => hasKind(term, 'rank'))) {
+    concepts.push('promotion');
+  }
+  // Hindi, Bengali and Vietnamese use one word for "before" and "first".
+  const hasReference =
+    hasDate || hasAny({ concepts }, 'signOff', 'join', 'contract', 'vessel', 'sail');
+  if (hasAny({ concepts }, 'before') && !hasReference) concepts.push('first');
+  return concepts;
+}
+
 function refersToPast(question: Pick<ParsedQuestion, 'concepts'>): boolean {
-  if (hasAny(question, 'ready', 'join', 'can', 'expiry', 'valid', 'before', 'until')) return false;
+  if (
+    hasAny(
+      question,
+      'ready',
+      'acceptable',
+      'document',
+      'join',
+      'can',
+      'expiry',
+      'valid',
+      'before',
+      'until',
+    )
+  )
+    return false;
   return hasAny(question, 'seaTime', 'sail', 'vessel');
 }
 
@@ -53,14 +94,18 @@ export function parseQuestion(
   language: Language,
   currentDate: IsoDate,
 ): ParsedQuestion {
-  const concepts = listValues(terms, 'concept');
+  const concepts = listConcepts(terms);
   const contentTerms = terms.filter((term) => !hasConcept(term, 'stopWord'));
+  const timeContext = {
+    currentDate,
+    isPast: false,
+    isMonthFirst: MONTH_FIRST_LANGUAGES.includes(language),
+  };
+  const futureTime = parseTimeExpressions(terms, timeContext);
+  // A date with a duration is the start of a planned contract.
+  const isPast = refersToPast({ concepts }) && futureTime.durations.length === 0;
   return {
-    ...parseTimeExpressions(terms, {
-      currentDate,
-      isPast: refersToPast({ concepts }),
-      isMonthFirst: MONTH_FIRST_LANGUAGES.includes(language),
-    }),
+    ...(isPast ? parseTimeExpressions(terms, { ...timeContext, isPast }) : futureTime),
     concepts,
     mentions: findDocumentMentions(terms),
     voyageFilter: findVoyageFilter(terms),

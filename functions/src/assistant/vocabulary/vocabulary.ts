@@ -31,6 +31,10 @@ type ContextConcept =
   | 'otherDocument'
   | 'possess'
   | 'join'
+  // A general verb, such as "start" or "go", that means `join` only in the context of a voyage.
+  | 'start'
+  // A general verb that means `promotion` only before a rank.
+  | 'become'
   | 'sail'
   | 'time'
   | 'contract'
@@ -76,8 +80,9 @@ type TimeConcept =
   | 'week'
   | 'month'
   | 'year'
-  // Marks the adjacent number as a day of the month: "1st", "1日".
-  | 'dayOfMonth'
+  // These make the adjacent number a day of the month: "ngày 1", "1st".
+  | 'dayOfMonthPrefix'
+  | 'dayOfMonthSuffix'
   // Is skipped inside a date or a duration: "1 of July", "6 个 月".
   | 'particle'
   | 'oneWeek'

@@ -35,9 +35,7 @@ export const BENGALI_QUESTION_WORDS: Vocabulary = {
       সি টাইম* | সী টাইম* | সিটাইম* | সি সার্ভিস* | সী সার্ভিস* | সমুদ্র* সেবা* | সমুদ্রসেবা*
       সমুদ্র* সময়* | সামুদ্রিক | অভিজ্ঞতা* | সমুদ্র* চাকরি* | oviggota
     `,
-    promotion: `
-      পদোন্নতি* | প্রমোশন* | প্রোমোশন* | হতে | হওয়ার জন্য | পরবর্তী পদ* | পরের র‍্যাঙ্ক* | hote
-    `,
+    promotion: 'পদোন্নতি* | প্রমোশন* | প্রোমোশন* | পরবর্তী পদ* | পরের র‍্যাঙ্ক*',
     revalidation: 'রিভ্যালিড* | রিভেলিড* | পুনর্বৈধ* | পুনঃবৈধ* | পুনর্নবীকরণ*',
     overlap: 'ওভারল্যাপ* | একই সময়* | একই তারিখ* | সংঘর্ষ* | সাংঘর্ষিক | মিলে | দুইবার',
     outOfScope: `
@@ -52,8 +50,7 @@ export const BENGALI_QUESTION_WORDS: Vocabulary = {
     otherDocument: 'ড্রাইভিং | বীমা* | বিমা | এনআইডি* | nid',
     possess: 'কাছে | কি আছে | আছে কি | আছে | ache | ase | kache',
     join: `
-      জয়েন* | যোগ* | সাইন অন* | উঠ* | ওঠ* | যেতে | যাব | যাবো | যাচ্ছি | যাওয়ার | শুরু | uth*
-      jabo | jete | jog
+      জয়েন* | যোগ* | সাইন অন* | উঠ* | ওঠ* | যাব | যাবো | যাচ্ছি | uth* | jabo | jog
     `,
     sail: `
       কাজ | সমুদ্র* | সাগর* | চাকরি | সেইল* | ছিলাম | কাটি* | সার্ভিস* | kaj | chilam | silam
@@ -84,7 +81,7 @@ export const BENGALI_QUESTION_WORDS: Vocabulary = {
     `,
     howLong: 'কতদিন* | কতোদিন* | কত সময় | কয়দিন | কতক্ষণ | কতদূর | kotodin | koydin',
     can: 'পারব* | পারি | parbo | pari',
-    need: 'দরকার* | প্রয়োজন* | লাগবে | dorkar | lagbe | proyojon',
+    need: 'দরকার* | প্রয়োজন* | লাগবে | dorkar | lagbe | proyojon | লাগে | lage',
     enough: 'যথেষ্ট | পর্যাপ্ত | যোগ্য | jothesto',
     remaining: 'বাকি | বাকী | অবশিষ্ট | আর কত* | baki | ar koto* | r koto*',
     total: 'মোট | সর্বমোট | টোটাল | সব মিলিয়ে | এ পর্যন্ত | এখন পর্যন্ত | mot',
@@ -103,6 +100,8 @@ export const BENGALI_QUESTION_WORDS: Vocabulary = {
     time: 'সময় | somoy',
     acceptable: 'ঠিক | সমস্যা* | thik | somossa',
     currentRank: 'বর্তমান পদ* | বর্তমান র‍্যাঙ্ক*',
+    start: 'যেতে | যাওয়ার | শুরু | jete',
+    become: 'হতে | হওয়ার জন্য | hote',
   },
   stopWords: `
     আমি আমার আমাকে আমাদের কি কী কিনা না নাকি আর ও এবং বা যদি তাহলে তো যে এর এ র তে টা টি টার টির
@@ -117,10 +116,10 @@ export const BENGALI_QUESTION_WORDS: Vocabulary = {
     aro আপনি তুমি আমায় আমারটা এগুলো এগুলোর ওগুলো সেগুলো এটাতে তা সেই ওই যা যেগুলো যেটা যখন তখন
     কিন্তু অথবা তবে তাই শুধু খুব বেশি অন্তত প্রায় আচ্ছা হ্যাঁ কিংবা কেমন ব্যাপারে বিষয়ে সম্পর্কে
     হব হবো হই হয়নি হওয়া হয়েছি যায় যাওয়া থাকে থাকা থাকব থাকবো রয়েছে রয়ে করেছিল করেছিলাম
-    করানো করাতে করলাম নিতে নেওয়া পেতে পাব পাবো পেয়েছি লাগে বল বলবেন বলতে জানাও জানি দেওয়া দিয়ে
+    করানো করাতে করলাম নিতে নেওয়া পেতে পাব পাবো পেয়েছি বল বলবেন বলতে জানাও জানি দেওয়া দিয়ে
     নিয়ে ধরে চলছে চলা কোম্পানি এজেন্ট অফিস বিস্তারিত স্ট্যাটাস হিসাব রেকর্ড* ভল্ট* একে অপরের
     একটার একটা একটি আরেকটার apni tumi egulo ja jokhon kintu tahole tobe shudhu khub beshi accha
-    kemon hobo hoyni hoyse jay thake thakbo royeche korlam nite pabo lage bol janao jante chai dao
-    diye niye ektu ekta kii
+    kemon hobo hoyni hoyse jay thake thakbo royeche korlam nite pabo bol janao jante chai dao diye
+    niye ektu ekta kii ফির* দুইটা দুটি দুটো
   `,
 };

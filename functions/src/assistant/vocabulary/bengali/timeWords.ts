@@ -10,7 +10,7 @@ export const BENGALI_TIME_WORDS: Vocabulary = {
     week: 'সপ্তাহ* | soptah*',
     month: 'মাস* | mas | mash | mase | mashe | maser | masher',
     year: 'বছর* | সাল* | bochor* | bosor* | sal | sale',
-    dayOfMonth: 'তারিখ* | লা | রা | ঠা | ই | শে | tarikh*',
+    dayOfMonthSuffix: 'তারিখ* | লা | রা | ঠা | ই | শে | tarikh*',
     today: 'আজ | আজকে | এখন | aj | ajke | ekhon',
     tomorrow: 'আগামীকাল | কাল | kal',
     nextWeek: 'আগামী সপ্তাহ* | পরের সপ্তাহ* | সামনের সপ্তাহ*',

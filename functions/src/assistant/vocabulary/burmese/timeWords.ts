@@ -10,7 +10,7 @@ export const BURMESE_TIME_WORDS: Vocabulary = {
     week: 'ပတ် | အပတ်',
     month: 'လ',
     year: 'နှစ် | ခုနှစ်',
-    dayOfMonth: 'ရက် | ရက်နေ့',
+    dayOfMonthSuffix: 'ရက် | ရက်နေ့',
     halfYear: 'နှစ်ဝက်',
     today: 'ဒီနေ့ | ယနေ့ | အခု',
     tomorrow: 'မနက်ဖြန်',

@@ -11,7 +11,7 @@ export const CHINESE_TIME_WORDS: Vocabulary = {
     week: '周 | 星期 | 礼拜',
     month: '月 | 个月',
     year: '年',
-    dayOfMonth: '日 | 号',
+    dayOfMonthSuffix: '日 | 号',
     particle: '个 | 份',
     oneWeek: '这周 | 本周',
     halfYear: '半年',

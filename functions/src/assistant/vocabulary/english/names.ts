@@ -20,7 +20,7 @@ export const ENGLISH_NAMES: Vocabulary = {
     firePreventionAndFireFighting: 'fire fighting | firefighting | fire',
     advancedFireFighting: `
       fire fighting | firefighting | fire | advanced fire | adv fire | adv ff | advanced ff
-      advance firefighting
+      advance firefighting | adv firefighting
     `,
     elementaryFirstAid: 'first aid',
     medicalFirstAid: 'first aid | medical course | medical training',

@@ -5,7 +5,7 @@ export const ENGLISH_QUESTION_WORDS: Vocabulary = {
     expiry: `
       expir* | exp | expy | validity | valid until | valid till | valid upto | valid up to
       good until | good till | run out | running out | lapse | lapsing | due | deadline
-      nearest expir*
+      nearest expir* | die | dying | go out of date | going out of date
     `,
     expired: `
       expired | lapsed | overdue | out of date | outdated | invalid | not valid | no longer valid
@@ -14,7 +14,7 @@ export const ENGLISH_QUESTION_WORDS: Vocabulary = {
     `,
     valid: `
       valid | in date | up to date | not expired | unexpired | still good | still ok | in force
-      active | cover | covered | updated
+      active | cover | covered | updated | usable
     `,
     noExpiry: `
       no expir* | never expir* | not expire | dont expire | doesnt expire | without expir*
@@ -53,9 +53,9 @@ export const ENGLISH_QUESTION_WORDS: Vocabulary = {
       sea exp | sailing day | tanker time
     `,
     promotion: `
-      promot* | next rank | higher rank | upgrad* | become | becoming | qualif* | eligib*
-      move up | step up | next ticket | next licence | next license | next coc | higher licence
-      higher license | toward | advancement | rank up | sit for | next level | progress to
+      promot* | next rank | higher rank | upgrad* | qualif* | eligib* | move up | step up
+      next ticket | next licence | next license | next coc | higher licence | higher license
+      advancement | rank up | next level
     `,
     revalidation: `
       revalid* | re valid* | reval | i 11 | stcw i 11 | regulation i 11
@@ -64,7 +64,7 @@ export const ENGLISH_QUESTION_WORDS: Vocabulary = {
     overlap: `
       overlap* | over lap* | clash* | conflict* | double count* | counted twice | count twice
       same time | same date | intersect* | duplicate* | double book* | coincide | collide
-      at once | two ship at
+      at once | two ship at | twice | double entr*
     `,
     outOfScope: `
       weather | forecast | storm | price | cost | fee | charge for | expensive | cheap* | salary
@@ -76,8 +76,8 @@ export const ENGLISH_QUESTION_WORDS: Vocabulary = {
       joke | recipe | football | translate | delete | export | password | phone | birthday | birth
       address | meaning | stand for | explain | define | difference | why | best | recommend*
       maximum | minimum | what happen | imo | tonnage | subscription | cv | resume | appointment
-      penalty | overtime | rest hour | write | send | leave day | eta | speed | location
-      normally | usually | generally | typically | in general | who is | what is a | what is an
+      penalty | overtime | rest hour | write | leave day | eta | speed | location | normally
+      usually | generally | typically | in general | who is | what is a | what is an
       what is stcw | crew member | how many crew | apply online | can i get | which countr*
       latest news | reminder | set a remind* | book me | book a | book an | how long does a
       how long is a | how long are | how long to get | with an expired | with expired | without a
@@ -85,7 +85,7 @@ export const ENGLISH_QUESTION_WORDS: Vocabulary = {
       cook a | score | bitcoin | exchange rate | capital of | song | poem | movie | pain | sick
       headache | tide | distance | nautical mile | fuel | ballast | arrive | arrival | how often
       how old | pension | loan | bonus | where i can | how i can | how do you | how does | step to
-      should i accept | will i pass
+      should i accept | will i pass | send to | email
     `,
     document: `
       document | doc | cert | certificate | certification | paper | paperwork | credential | card
@@ -104,8 +104,8 @@ export const ENGLISH_QUESTION_WORDS: Vocabulary = {
     join: `
       join | joining | sign on | signing on | signon | embark* | board | boarding | deploy*
       depart* | go to sea | back to sea | going to sea | go on board | going on board | go onboard
-      going onboard | ship out | lineup | line up | lined up | start | starting | begin | leaving
-      fly | flying | offer | offered | rejoin* | me back | go back | going back | return
+      going onboard | ship out | lineup | line up | lined up | leaving | rejoin* | me back
+      go back | going back
     `,
     sail: `
       sail* | serve | served | service | work | worked | working | at sea | spent | spend | logged
@@ -173,7 +173,7 @@ export const ENGLISH_QUESTION_WORDS: Vocabulary = {
       what about | how about | what is the | what the | what is my | what my | what if
       where do i stand | can you | could you | need to know | tell me | let me know | as of
       a lot | do i have left | at least | at all | by the way | in case | first of all | on hand
-      to date
+      to date | what does | what do you have on | what do you know
     `,
     acceptable: `
       ok | okay | good | fine | alright | problem | any issue | sorted | trouble | stopping
@@ -182,6 +182,8 @@ export const ENGLISH_QUESTION_WORDS: Vocabulary = {
     time: 'time',
     currentRank: 'current rank | present rank | this rank | my rank | in rank',
     distance: 'how far | how close',
+    start: 'start | starting | begin | return | offer | offered | fly | flying',
+    become: 'become | becoming | toward | sit for | progress to',
   },
   stopWords: `
     i im ive id ill me my mine myself we our you your u it its that these those they them their
@@ -204,6 +206,8 @@ export const ENGLISH_QUESTION_WORDS: Vocabulary = {
     build built gain gained clocked racked earned covering lasting app keelbook system account
     file scanned scan listed recorded registered available existing original copy physical
     official personal professional relevant important hmm oh well dear boss buddy man guys ur r n
-    b4 abt tnx because although though otherwise anyway
+    b4 abt tnx because although though otherwise anyway gimme add adds enter profile mistake error
+    accidentally sit hw sleep fetch pull display share provide read send without thatd budget
+    suppose supposing assuming assume imagine ran
   `,
 };

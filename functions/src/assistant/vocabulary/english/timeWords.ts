@@ -14,7 +14,7 @@ export const ENGLISH_TIME_WORDS: Vocabulary = {
     week: 'week | wk | wks',
     month: 'month | mth | mo | mos | mnth | mon',
     year: 'year | yr | yrs',
-    dayOfMonth: 'st | nd | rd | th',
+    dayOfMonthSuffix: 'st | nd | rd | th',
     particle: 'of | the | , | more',
     oneWeek: 'this week | coming week',
     halfYear: 'half a year | half year',

@@ -13,7 +13,7 @@ export const FILIPINO_QUESTION_WORDS: Vocabulary = {
       paso | pasong | napaso | expired* | nagexpire | naexpire | nag expire | na expire
       expire na | wala* bisa | wala nang bisa | hindi na valid | di na valid | lipas
     `,
-    valid: 'bisa | balido | valid pa | aabot | abot | tatagal',
+    valid: 'bisa | balido | valid pa | aabot | abot | tatagal | buhay',
     noExpiry: 'walang expir* | hindi nag e expire | hindi nageexpire | panghabambuhay',
     renew: `
       irenew | irerenew | magrenew | magrerenew | marenew | rerenew* | iparenew | ipaparenew
@@ -41,21 +41,22 @@ export const FILIPINO_QUESTION_WORDS: Vocabulary = {
       karanasan | serbisyo | oras sa dagat | panahon sa dagat | araw sa dagat | serbisyo sa dagat
     `,
     promotion: `
-      mapromote | mapopromote | mapropromote | popromote | maging | promosyon | umangat
-      makaangat | aangat | susunod na ranggo | tumaas | pagtaas
+      mapromote | mapopromote | mapropromote | popromote | promosyon | umangat | makaangat
+      aangat | susunod na ranggo | tumaas | pagtaas
     `,
     revalidation: 'marevalidate | irevalidate | magrevalidate',
     overlap: `
       nagoverlap | nagooverlap | ooverlap | magkasabay | nagsabay | sabay | nagkakasabay
       magkapatong | nagkapatong | nagpapatong | patong | nagsasapawan | sapaw | nagkakapatong
-      nagbabanggaan
+      nagbabanggaan | nagkasabay | sabay sabay | nagkasapaw | nagbanggaan | nagtutugma | doble
+      nadoble
     `,
     outOfScope: `
       magkano | presyo | bayad | sahod | sweldo | suweldo | pera | bagyo | ulan | uulan
       lagay ng panahon | ang panahon | paano | pano | saan pwede | saan puwede | saan ako pwede
       saan ako puwede | saan mag* | saan ako mag* | saan kumuha | saan makaka* | batas | patakaran
       nawala | nawawala ang | asawa | misis | anak | bakit | ibig sabihin | ulam | eroplano
-      karaniwan | kadalasan | sino ang kapitan
+      karaniwan | kadalasan | sino ang kapitan | saan
     `,
     document: `
       dokumento* | papel* | sertipiko* | sertipikasyon | lisensya* | lisensiya* | kurso*
@@ -64,7 +65,7 @@ export const FILIPINO_QUESTION_WORDS: Vocabulary = {
     join: `
       sampa | sasampa | sumampa | pagsampa | makasampa | makakasampa | sakay | sasakay | sumakay
       pagsakay | makasakay | makakasakay | alis | aalis | umalis | makaalis | makakaalis | magjoin
-      magjojoin | jojoin | simula | magsisimula | babalik
+      magjojoin | jojoin
     `,
     sail: `
       naglayag | paglalayag | nagbarko | nagbabarko | nagtrabaho | dagat | laot | nasakyan
@@ -83,7 +84,7 @@ export const FILIPINO_QUESTION_WORDS: Vocabulary = {
     `,
     all: 'lahat | bawat | kada | ipakita | pakita',
     howMany: 'ilan | ilang | gaano | gano | ilan pa',
-    howLong: 'katagal | tagal | kahaba | katagal pa',
+    howLong: 'katagal | tagal | kahaba | katagal pa | matagal',
     can: `
       pwede* | puwede* | pede* | maaari* | kaya ko | makakasampa | makakasakay | makakaalis
     `,
@@ -99,16 +100,18 @@ export const FILIPINO_QUESTION_WORDS: Vocabulary = {
     `,
     next: 'susunod | sunod | kasunod | darating | paparating | bagong',
     last: 'huli | huling | nakaraan* | dati* | pinakahuli*',
-    current: 'ngayon* | kasalukuyan* | ito | itong | dito',
+    current: 'ngayon* | kasalukuyan* | ito | itong | dito | ngayon',
     soon: 'malapit | lapit | paexpire',
     end: 'matapos | matatapos | tapos | katapusan | pagtatapos | magtatapos',
     filterPrefix: 'bilang | sa',
     stopWord: `
       paano naman | pano naman | paano kung | pano kung | kumusta ang | kamusta ang | ano naman
     `,
-    acceptable: 'problema | aberya',
+    acceptable: 'problema | aberya | pasado | maayos | ayos',
     currentRank: 'kasalukuyang ranggo',
     time: 'oras',
+    start: 'simula | magsisimula | babalik',
+    become: 'maging',
   },
   stopWords: `
     ako akong ko kong akin aking ang yung yong iyong ung mga ba bang po ho pa pang naman nga lang
@@ -123,5 +126,6 @@ export const FILIPINO_QUESTION_WORDS: Vocabulary = {
     gagawin ginawa kunin kukunin kumuha tignan titingnan makita sabi sinabi tanong itanong alam
     nai ipinasa ilagay nilagay mangyari nangyari magiging naging nagkaroon kumpanya kompanya
     opisina ahente marino seaman iba ibang isat bagay mismong eksakto eksaktong bandang bako koba
+    pahingi pakibigay ibigay bigay patingin pakilista
   `,
 };

@@ -11,9 +11,12 @@ export const HINDI_QUESTION_WORDS: Vocabulary = {
     expired: 'एक्सपायर्ड | अमान्य | अवैध',
     valid: `
       वैध | मान्य | वैलिड | चलेगा | चलेगी | चालू | chalega | chalegi | chalenge | vaidh | manya
+      chal jay* | चल जाए* | चल जाय*
     `,
     noExpiry: 'आजीवन | स्थायी | कभी एक्सपायर नहीं | kabhi expire nahi*',
-    renew: 'रिन्यू* | रीन्यू* | नवीनी* | नवीकर* | नवीनकर* | बदल* | अपडेट | badal*',
+    renew: `
+      रिन्यू* | रीन्यू* | नवीनी* | नवीकर* | नवीनकर* | बदल* | अपडेट | badal* | रिफ्रेशर*
+    `,
     number: 'नंबर | नम्बर | संख्या | क्रमांक | nambar',
     issuer: `
       किसने | किस ने | जारीकर्ता | कहाँ से | प्राधिकरण | संस्था* | kisne | kis ne | kaha se
@@ -33,8 +36,7 @@ export const HINDI_QUESTION_WORDS: Vocabulary = {
       समुद्री अनुभव | anubhav | samudri seva
     `,
     promotion: `
-      प्रमोशन | प्रोमोशन | पदोन्नति | तरक्की | बनने | बन | बनूंगा | अगल* रैंक | अगल* पद | banne
-      ban | banunga | tarakki | agl* rank
+      प्रमोशन | प्रोमोशन | पदोन्नति | तरक्की | अगल* रैंक | अगल* पद | tarakki | agl* rank
     `,
     revalidation: 'रीवैलिड* | रिवैलिड* | पुनर्वैध* | पुनर्मान्य* | पुनः सत्यापन | पुनः वैध*',
     overlap: 'ओवरलैप* | टकरा* | दो बार | takra*',
@@ -50,10 +52,7 @@ export const HINDI_QUESTION_WORDS: Vocabulary = {
     `,
     otherDocument: 'ड्राइविंग | बीमा | आधार | पैन | aadhar | pan card | bima',
     possess: 'पास | paas | pas | mere pass',
-    join: `
-      ज्वाइन* | जॉइन* | जोइन* | ज्वॉइन* | साइन ऑन | चढ़* | जाना | जाने | जा | जाऊं* | शुरू
-      chadh* | jana | jaana | jane | jaane | ja | jaa | shuru
-    `,
+    join: 'ज्वाइन* | जॉइन* | जोइन* | ज्वॉइन* | साइन ऑन | चढ़* | जाऊं* | chadh*',
     sail: `
       सेलिंग | सेल | काम | सेवा | समुद्र* | बिता* | kaam | samundar | samudra | bitay*
     `,
@@ -80,7 +79,9 @@ export const HINDI_QUESTION_WORDS: Vocabulary = {
       चाहिए | जरूर* | आवश्यक* | chahiye | chaiye | zarur* | jarur* | zaroor* | jaroor*
     `,
     enough: 'पर्याप्त | काफी | योग्य | पात्र | kafi | kaafi',
-    remaining: 'बाकी | बच* | शेष | और कितन* | baki | baaki | bach* | aur kitn*',
+    remaining: `
+      बाकी | बच* | शेष | और कितन* | baki | baaki | bach* | aur kitn* | reh ga* | रह ग*
+    `,
     total: 'कुल | टोटल | अब तक | मिलाकर | kul | ab tak | abhi tak',
     first: `
       सबसे पहले | पहला | पहली | सबसे जल्दी | sabse pehle | sabse pahle | pehla | pehli | pahla
@@ -102,6 +103,8 @@ export const HINDI_QUESTION_WORDS: Vocabulary = {
     time: 'समय | टाइम | samay',
     acceptable: 'ठीक | सही | दिक्कत | समस्या | परेशानी | theek | thik | sahi | dikkat',
     currentRank: 'मौजूदा रैंक | वर्तमान रैंक | वर्तमान पद',
+    start: 'जाना | जाने | जा | शुरू | jana | jaana | jane | jaane | ja | jaa | shuru',
+    become: 'बनने | बन | बनूंगा | banne | ban | banunga',
   },
   stopWords: `
     मैं मैंने मेरा मेरी मेरे मुझे हम अपना अपने अपनी का की के को से पर पे ने लिए लिये है हैं हूँ था
@@ -124,6 +127,7 @@ export const HINDI_QUESTION_WORDS: Vocabulary = {
     isme usme iske uske jo jab tab lekin magar phir fir bas sirf bahut zyada jyada thoda lagbhag
     accha acha haan han hy hei hoge hongi hote jata jati jaega jaegi rahunga rehna dekho dekh
     dekhna pata batana bataye bolo de dena liya mila milega lagega lagenge padenge kr krna krne
-    krni kru karwa karwane karaun karein baare bare hisab hisaab waqt nhi nai mene k
+    krni kru karwa karwane karaun karein baare bare hisab hisaab waqt nhi nai mene k bhej* भेज*
+    chal reh
   `,
 };

@@ -10,7 +10,7 @@ export const HINDI_TIME_WORDS: Vocabulary = {
     week: 'हफ्त* | सप्ताह | haft*',
     month: 'महीन* | महिन* | माह | mahin* | maheen*',
     year: 'साल | वर्ष* | सालों | saal | sal',
-    dayOfMonth: 'तारीख | tarikh | tareekh',
+    dayOfMonthSuffix: 'तारीख | tarikh | tareekh',
     halfYear: 'आधे साल | आधा साल',
     today: 'आज | अभी | aaj | abhi',
     tomorrow: 'कल | kal',

@@ -37,8 +37,8 @@ export const ROMANIAN_QUESTION_WORDS: Vocabulary = {
       zile de ambarcare | luni de ambarcare | stagiu* de ambarcare | stagiu* de imbarcare
     `,
     promotion: `
-      promov* | avans* | ajung | devin | deveni | urmator* grad* | grad* urmator*
-      urmatoarea functie | functia urmatoare | grad* superior | brevet* urmator*
+      promov* | avans* | urmator* grad* | grad* urmator* | urmatoarea functie | functia urmatoare
+      grad* superior | brevet* urmator*
     `,
     revalidation: 'revalid* | reconfirm*',
     overlap: 'suprapu* | intersect* | conflict* | de doua ori | incalec*',
@@ -47,7 +47,7 @@ export const ROMANIAN_QUESTION_WORDS: Vocabulary = {
       unde pot | unde se | unde fac | unde gasesc | unde imi | cum pot | cum se | cum obtin
       cum fac | cum imi | procedur* | reguli* | lege* | zbor* | avion* | pierdut* | soti* | gluma
       banc | meci* | angaj* | inseamna | telefon* | de ce e | euro | valutar | de obicei
-      in general | cine este | cine e | ce este
+      in general | ce este | unde
     `,
     document: `
       document* | act | acte* | actul | certificat* | hartii* | brevet* | curs* | atestat*
@@ -55,7 +55,7 @@ export const ROMANIAN_QUESTION_WORDS: Vocabulary = {
     `,
     otherDocument: 'permis* | conducere | asigurar* | buletin* | cazier*',
     possess: 'am | detin* | exista | posed',
-    join: 'imbarc* | ambarc* | plec* | urc | urca | urcare* | incep* | merg*',
+    join: 'imbarc* | ambarc* | plec* | urc | urca | urcare*',
     sail: `
       navig* | lucrat | pe mare | stat | petrecut | servit | facut | acumulat | strans
     `,
@@ -73,7 +73,7 @@ export const ROMANIAN_QUESTION_WORDS: Vocabulary = {
     howLong: 'cat timp | cata vreme | de cand | cat mai | durata',
     can: 'pot | putea | voie',
     need: 'nevoie | trebui* | necesar* | obligatori*',
-    enough: 'suficient* | destul* | ajunge | indeplinesc',
+    enough: 'suficient* | destul* | ajunge | indeplinesc | imi ajung | imi ajunge',
     remaining: 'ramas* | raman* | mai am | cat mai | mai sunt | mai stau',
     total: 'total* | pana acum | cumulat*',
     first: `
@@ -90,6 +90,8 @@ export const ROMANIAN_QUESTION_WORDS: Vocabulary = {
     time: 'timp | timpul',
     acceptable: 'problema | probleme | in regula',
     currentRank: 'functia actuala | functia curenta | gradul actual',
+    start: 'incep* | merg*',
+    become: 'ajung | devin | deveni',
   },
   stopWords: `
     eu mie imi mi ma m meu mea mei mele meau este e sunt era fost fi fie va vor voi o un una unui
@@ -104,6 +106,6 @@ export const ROMANIAN_QUESTION_WORDS: Vocabulary = {
     vechi veche lung intreg intreaga intregul toata fiind avand aveam eram fii facute inregistrat
     inregistrate salvat salvate seif aplicatie compania firma agentia agentul propus oferit chemat
     posibil calitate dintre printre privind legat referitor cazul caz intr dintr lor sale ei el ea
-    ele acela aceea
+    ele acela aceea trimit* oara ori scrie indica mentioneaza
   `,
 };

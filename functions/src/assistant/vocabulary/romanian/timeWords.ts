@@ -21,7 +21,7 @@ export const ROMANIAN_TIME_WORDS: Vocabulary = {
     nextMonth: 'luna viitoare | luna urmatoare',
     lastYear: 'anul trecut',
     thisYear: 'anul asta | anul acesta | acest an | sfarsitul anului | finalul anului',
-    nextYear: 'anul viitor | la anul | anul urmator',
+    nextYear: 'anul viitor | la anul | anul urmator | la anu',
     periodMiddle: 'mijloc* | jumatatea',
     periodEnd: `
       sfarsit* | final* | sfarsitul lunii | finalul lunii | sfarsitul anului | finalul anului

@@ -40,8 +40,8 @@ export const VIETNAMESE_QUESTION_WORDS: Vocabulary = {
       thời gian đi tàu | thời gian trên biển | tuổi nghề | thời gian đảm nhiệm
     `,
     promotion: `
-      thăng chức | thăng cấp | thăng hạng | thăng tiến | lên chức | nâng hạng | nâng bằng
-      trở thành | lên | đề bạt | chức danh tiếp theo
+      thăng chức | thăng cấp | thăng hạng | thăng tiến | lên chức | nâng hạng | nâng bằng | đề bạt
+      chức danh tiếp theo
     `,
     revalidation: 'tái xác nhận | tái cấp | xác nhận lại | tái chứng nhận | tái công nhận',
     overlap: 'trùng | trùng lặp | chồng | chồng chéo | chồng lấn | trùng nhau | xung đột',
@@ -57,9 +57,7 @@ export const VIETNAMESE_QUESTION_WORDS: Vocabulary = {
     `,
     otherDocument: 'lái xe | bằng lái | bảo hiểm | căn cước | cccd',
     possess: 'tôi có | em có | mình có | đã có | tui có',
-    join: `
-      lên tàu | nhập tàu | xuống tàu | đi tàu | khởi hành | bắt đầu | đi | ra khơi | nhận tàu
-    `,
+    join: 'lên tàu | nhập tàu | xuống tàu | đi tàu | khởi hành | ra khơi | nhận tàu',
     sail: `
       đi biển | đã đi | làm việc | đã làm | phục vụ | trên biển | từng đi | đi được
     `,
@@ -110,12 +108,14 @@ export const VIETNAMESE_QUESTION_WORDS: Vocabulary = {
     time: 'thời gian',
     acceptable: 'vấn đề | ổn',
     currentRank: 'chức danh hiện tại',
+    start: 'bắt đầu | đi',
+    become: 'lên | trở thành',
   },
   stopWords: `
     tôi em mình tui anh tớ bạn của là có không ko k chưa và hay hoặc nhưng nếu thì mà sẽ được bị
     cho để ở tại trong vào về theo do bởi các những cái nó đó ấy kia vậy ạ à nhỉ nhé nha ơi hả xem
     hỏi biết muốn giúp hãy nên khoảng khi lúc tên mới thêm nhau nhất ra đầu suốt cả tính hiện vẫn
     chỉ lại còn thế cháu chị ông nhờ coi nói báo giùm dùm hộ dạ vâng ừ ờ chứ thôi luôn đây đâu đều
-    cũng rất hơn dưới ngoài mỗi việc điều thứ dài định ký hông hok dc đc j r vs
+    cũng rất hơn dưới ngoài mỗi việc điều thứ dài định ký hông hok dc đc j r vs xếp xin gửi đọc
   `,
 };

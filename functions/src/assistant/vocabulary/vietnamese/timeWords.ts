@@ -11,7 +11,7 @@ export const VIETNAMESE_TIME_WORDS: Vocabulary = {
     week: 'tuần | tuần tới | tuần sau',
     month: 'tháng | tháng tới | tháng sau | số tháng | tháng tư',
     year: 'năm | năm tới',
-    dayOfMonth: 'ngày | mùng',
+    dayOfMonthPrefix: 'ngày | mùng',
     oneWeek: 'tuần này',
     halfYear: 'nửa năm',
     today: 'hôm nay | bây giờ',
