@@ -54,3 +54,11 @@ it('returns the nearest 60 alerts', () => {
     documents.slice(0, 15).flatMap(({ id }) => [id, id, id, id]),
   );
 });
+
+it('selects the same alerts within the limit for any order of documents', () => {
+  const documents = Array.from({ length: 25 }, () => buildDocument());
+
+  expect(planAlerts([...documents].reverse(), CURRENT_TIME)).toEqual(
+    planAlerts(documents, CURRENT_TIME),
+  );
+});

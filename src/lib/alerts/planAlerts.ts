@@ -20,6 +20,11 @@ export interface Alert {
   fireAt: Date;
 }
 
+// Without this tie-break, the alerts within the limit would depend on the storage order.
+function compareIds(first: VaultDocument, second: VaultDocument): number {
+  return first.id < second.id ? -1 : 1;
+}
+
 /** Returns the nearest alerts after `currentTime`, earliest first. Coinciding alerts merge. */
 export function planAlerts(documents: readonly VaultDocument[], currentTime: Date): Alert[] {
   const currentEpochDay = toEpochDay(toLocalIsoDate(currentTime));
@@ -38,7 +43,10 @@ export function planAlerts(documents: readonly VaultDocument[], currentTime: Dat
       }));
     })
     .filter(({ epochDay }) => epochDay >= firstEpochDay)
-    .sort((first, second) => first.epochDay - second.epochDay)
+    .sort(
+      (first, second) =>
+        first.epochDay - second.epochDay || compareIds(first.document, second.document),
+    )
     .slice(0, MAX_SCHEDULED_ALERT_COUNT)
     .map(({ document, daysBeforeExpiry, epochDay }) => ({
       documentId: document.id,
