@@ -1,7 +1,8 @@
-import { base64 } from '@scure/base';
 import { Image } from 'expo-image';
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
+
+import { encodePageBase64 } from '../../lib/images/encodePageBase64';
 
 export interface JpegImageProps {
   bytes: Uint8Array;
@@ -12,7 +13,7 @@ export interface JpegImageProps {
 /** Fills its parent. The image is decoded from memory and is never written to a cache. */
 export function JpegImage({ bytes, contentFit }: JpegImageProps) {
   const source = useMemo(
-    () => ({ uri: `data:image/jpeg;base64,${base64.encode(bytes)}` }),
+    () => ({ uri: `data:image/jpeg;base64,${encodePageBase64(bytes)}` }),
     [bytes],
   );
   return (

@@ -1,11 +1,10 @@
-import { base64 } from '@scure/base';
-
 import { CallableError } from '../../lib/callables/CallableError';
 import {
   findPermanentFailureReason,
   type TransientFailureReason,
 } from '../../lib/documents/extractionQueue';
 import type { DocumentContent, VaultDocument } from '../../lib/documents/vaultDocument';
+import { encodePageBase64 } from '../../lib/images/encodePageBase64';
 import type { AppServices } from '../../services/AppServices';
 import type { VaultStores } from '../createVaultStores';
 
@@ -16,7 +15,7 @@ async function requestExtraction(
   mimeType: string,
   files: readonly Uint8Array[],
 ): Promise<ExtractionOutcome> {
-  const pages = files.map((bytes) => ({ mimeType, contentBase64: base64.encode(bytes) }));
+  const pages = files.map((bytes) => ({ mimeType, contentBase64: encodePageBase64(bytes) }));
   try {
     const result = await cloudFunctions.callFunction('extractDocument', {
       hasConsent: true,
