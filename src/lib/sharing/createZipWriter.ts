@@ -2,6 +2,10 @@ import { Zip, ZipDeflate } from 'fflate';
 
 export const ZIP_MIME_TYPE = 'application/zip';
 
+// Info-ZIP's unzip ignores the UTF-8 flag of an entry whose origin is MS-DOS, the default.
+const UNIX_ORIGIN = 3;
+const UNIX_FILE_ATTRIBUTES = 0o100644 << 16;
+
 export interface ByteSink {
   appendBytes: (bytes: Uint8Array) => Promise<void>;
 }
@@ -31,6 +35,8 @@ export function createZipWriter(sink: ByteSink): ZipWriter {
       // JPEG and PDF data is already compressed. Level 0 is used instead of the stored method,
       // because java.util.zip.ZipInputStream rejects a stored entry that has a data descriptor.
       const entry = new ZipDeflate(path, { level: 0 });
+      entry.os = UNIX_ORIGIN;
+      entry.attrs = UNIX_FILE_ATTRIBUTES;
       zip.add(entry);
       entry.push(bytes, true);
       await flushChunks();
