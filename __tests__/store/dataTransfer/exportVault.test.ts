@@ -34,6 +34,12 @@ describe('exportVault', () => {
     ]);
   });
 
+  it('declares a Unix origin, so that Info-ZIP decodes entry names as UTF-8', async () => {
+    const bytes = Buffer.from(await exportToBytes(vault));
+
+    expect(bytes[bytes.indexOf('PK\x01\x02') + 5]).toBe(3);
+  });
+
   it('lists the fields and scan files of each document in documents.csv', async () => {
     await vault.createDocument({ name: 'ENG1', pages: [PAGE] });
 
