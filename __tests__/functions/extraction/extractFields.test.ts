@@ -1,21 +1,7 @@
 import fc from 'fast-check';
 
+import { buildExtractionResult } from '../../support/buildExtractionResult';
 import { extractFromCertificate, extractFromText } from '../../support/extraction/textPages';
-
-const BLANK_RESULT = {
-  fields: {
-    name: null,
-    category: null,
-    number: null,
-    issuer: null,
-    issueDate: null,
-    expiryDate: null,
-    noExpiry: null,
-  },
-  fieldConfidence: {},
-  ambiguousFields: [],
-  confidence: 0,
-};
 
 describe('extractFields', () => {
   it.each([
@@ -35,7 +21,7 @@ describe('extractFields', () => {
       Form No. 4104 Rev. 12/08/2020`,
     ],
   ])('returns blank fields for %s', (_, pageText) => {
-    expect(extractFromText(pageText)).toEqual(BLANK_RESULT);
+    expect(extractFromText(pageText)).toEqual(buildExtractionResult());
   });
 
   it('reports a confidence for exactly the fields that were read', () => {

@@ -52,7 +52,7 @@ export function extractFields(pages: TextPage[]): ExtractionResult {
 
   const category = identity.category.value;
   const number = selectNumber(document, category, identity.name?.value ?? '');
-  const validity = selectValidity(addNumberSubjects(document, number), category);
+  const validity = selectValidity(addNumberSubjects(document, number), identity.category);
   // A blank form has a title and an issuer, and may have a form number and a revision date.
   const isFilledIn =
     (number?.confidence ?? 0) > CONFIDENCE.doubtful ||

@@ -34,6 +34,12 @@ describe('expiry confidence', () => {
       'contradicts "does not expire"',
       'Issued on 14 Mar 2024\nExpiry: 13 Mar 2029\nDoes not expire',
     ],
+    [
+      'matches another document’s issue date',
+      `
+      CDC No. C044187           Issued: 20 Jun 2022     Expires: 19 Jun 2027
+      Certificate No. 447120    Issued: 14 Mar 2024`,
+    ],
     ['comes from a maximum period', 'Issued on 14 Mar 2024\nValid for a maximum of two years'],
     [
       'is one of several in a table',

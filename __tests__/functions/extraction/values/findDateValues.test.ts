@@ -21,6 +21,8 @@ describe('findDateValues', () => {
     '21 October\n2027',
     '__21-Oct-2027__',
     'until21Oct2027',
+    '21 102027',
+    '21.10 2027.',
     '21 OCTOCT 2027',
     'the twenty-first day of October 2027',
     '21 0ctober 2027',

@@ -68,7 +68,7 @@ const STATEMENTS = createVocabulary(IDENTIFYING_STATEMENTS);
 function isReference(span: Span, { labels, links, identifiers, lines }: ParsedDocument): boolean {
   const isLarge = getRelativeHeight(span, lines) > LARGE_RELATIVE_HEIGHT;
   const fieldLabels = [
-    ...labels.filter(({ role }) => role === 'numberMarker'),
+    ...labels.filter(({ role, text }) => role === 'numberMarker' && !/(?:code|id)$/i.test(text)),
     ...[...links.values()].map(({ label }) => label),
   ];
   const isLabel =

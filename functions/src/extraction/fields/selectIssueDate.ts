@@ -39,6 +39,12 @@ export function selectIssueDate(
       role === 'issue' || expiryDate === null || isPossibleIssueDate(date, expiryDate),
   );
 
+  // An endorsement expires with the certificate that it recognizes, whose period is the typical one.
+  const startsTypicalPeriod = (date: IsoDate) =>
+    expiryDate !== null &&
+    category !== 'flagEndorsement' &&
+    isTypicalPeriod(date, expiryDate, category);
+
   function scoreCandidate({ date, score, role }: DateCandidate): number {
     // A visa is issued before it becomes valid; other documents after the dates that they quote.
     const isPreferred = rankedDates.every(
@@ -47,9 +53,9 @@ export function selectIssueDate(
     );
     const orderBonus = isPreferred ? 0.06 : 0;
     if (expiryDate === null) return score + orderBonus;
-    // An endorsement expires with the certificate that it recognizes, whose period is the typical one.
-    const isTypical = category !== 'flagEndorsement' && isTypicalPeriod(date, expiryDate, category);
-    return score * (date < expiryDate ? 1 : 0.4) + orderBonus + (isTypical ? 0.05 : 0);
+    return (
+      score * (date < expiryDate ? 1 : 0.4) + orderBonus + (startsTypicalPeriod(date) ? 0.05 : 0)
+    );
   }
 
   const best = findMaximum(rankedDates, scoreCandidate);
@@ -60,8 +66,7 @@ export function selectIssueDate(
   );
   const isConsistent = expiryDate === null || isPlausiblePeriod(best.date, expiryDate, category);
   if (isContested || !isConsistent) return toDateReading(best, CONFIDENCE.doubtful);
-  if (expiryDate !== null && isTypicalPeriod(best.date, expiryDate, category))
-    return toDateReading(best, CONFIDENCE.corroborated);
+  if (startsTypicalPeriod(best.date)) return toDateReading(best, CONFIDENCE.corroborated);
   if (best.role === 'unlabelled') return toDateReading(best, CONFIDENCE.guessed);
   const isClear = best.score >= CLEAR_SCORE && best.source.probability >= CLEAR_PROBABILITY;
   return toDateReading(best, isClear ? CONFIDENCE.clear : CONFIDENCE.doubtful);

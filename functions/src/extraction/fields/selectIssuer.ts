@@ -43,7 +43,7 @@ const MAX_CUE_DISTANCE = 40;
 const LETTERHEAD_LINE_COUNT = 3;
 
 // A name is a run of capitalized words. It continues on the next line only at a connecting word.
-const CONNECTOR = '(?:of|and|for|the|de|del|la|für|und|OF|AND|FOR|&)';
+const CONNECTOR = '(?:of|and|for|the|de|del|do|da|di|la|y|für|und|OF|AND|FOR|&)';
 const WORD = `["“]?[A-Z\\u4e00-\\u9fff][\\p{L}'."”-]*`;
 const JOINT = `(?: |(?:\\s${CONNECTOR})+\\s)`;
 const NAME_START_PATTERN = new RegExp(`(?:${WORD}${JOINT}){0,7}\\p{L}*$`, 'u');

@@ -87,7 +87,7 @@ function isNamedByLabel(value: IdentifierValue, { links }: ParsedDocument, name:
 function removeNumberSign(value: IdentifierValue, { links }: ParsedDocument): string {
   return links.get(value)?.label.role === 'numberMarker'
     ? value.identifier
-    : value.identifier.replace(/^N /, '');
+    : value.identifier.replace(/^N[ .]/, '');
 }
 
 export function selectNumber(

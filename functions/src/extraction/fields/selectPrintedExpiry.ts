@@ -4,26 +4,14 @@ import type { DocumentCategory } from '../../../../src/lib/documents/documentFie
 import { findMaximum } from '../collections';
 import { CONFIDENCE } from './fieldReading';
 import type { DateCandidate } from './listDateCandidates';
-import { rankDates, toDateReading, type DateReading, type RoleWeights } from './rankDates';
-import { isNearlyTypicalPeriod, isPlausiblePeriod, isTypicalPeriod } from './validityPeriods';
-
-const ROLE_WEIGHTS: RoleWeights = {
-  extension: 1,
-  expiry: 1,
-  validity: 0.85,
-  renewal: 0.78,
-  rangeEnd: 0.76,
-};
+import { rankDates, toDateReading, type DateReading } from './rankDates';
+import { EXPIRY_ROLE_WEIGHTS, rateExpiry } from './rateExpiry';
+import { isPlausiblePeriod, isTypicalPeriod } from './validityPeriods';
 
 const GUESSABLE_ROLES: DateCandidate['role'][] = ['unlabelled', 'unspecified', 'rangeStart'];
 
-const CLEAR_SCORE = 0.7;
-const CORROBORATED_SCORE = 0.55;
-const CLEAR_PROBABILITY = 0.95;
-const CORROBORATED_PROBABILITY = 0.6;
 const ATYPICAL_WEIGHT = 0.7;
 const TIED_SCORE_RATIO = 0.92;
-const CONTESTED_SCORE_RATIO = 0.72;
 const MIN_GUESSED_DAY_COUNT = 80;
 
 /** Ranks the labelled expiries. One that fits no issue date is probably another document's. */
@@ -36,7 +24,7 @@ function rankExpiries(candidates: DateCandidate[], category: DocumentCategory): 
   // A bare "to" or "until" also ends a course, so it marks the expiry only on the latest date.
   const expiries = candidates.filter(
     ({ role, date }) =>
-      role in ROLE_WEIGHTS &&
+      role in EXPIRY_ROLE_WEIGHTS &&
       (role !== 'rangeEnd' ||
         candidates.every((other) => other.date < date || other.role === role)),
   );
@@ -48,7 +36,7 @@ function rankExpiries(candidates: DateCandidate[], category: DocumentCategory): 
         ? { ...expiry, score: expiry.score * ATYPICAL_WEIGHT }
         : expiry,
     ),
-    ROLE_WEIGHTS,
+    EXPIRY_ROLE_WEIGHTS,
   );
 }
 
@@ -62,45 +50,6 @@ function selectBestCandidate(rankedDates: DateCandidate[]): DateCandidate | null
     findMaximum(extensions, ({ date }) => toEpochDay(date)) ??
     findMaximum(tiedDates, ({ date }) => -toEpochDay(date))
   );
-}
-
-function rateExpiry(
-  expiry: DateCandidate,
-  candidates: DateCandidate[],
-  category: DocumentCategory,
-): number {
-  const otherDates = candidates.filter(({ source }) => source !== expiry.source);
-  const startDates = otherDates.filter(({ role }) => !(role in ROLE_WEIGHTS));
-  const labelledStartDates = startDates.filter(({ role }) => role !== 'unlabelled');
-  const isPlausible = startDates.some(({ date }) => isPlausiblePeriod(date, expiry.date, category));
-  const precedesIssue = startDates.some(
-    ({ role, date }) => role === 'issue' && date >= expiry.date,
-  );
-  if (precedesIssue || (labelledStartDates.length > 0 && !isPlausible)) return CONFIDENCE.guessed;
-
-  const isContested = rankDates(otherDates, ROLE_WEIGHTS).some(
-    ({ date, score }) => date !== expiry.date && score > CONTESTED_SCORE_RATIO * expiry.score,
-  );
-  // A later date without a known label may be an extension or the actual expiry.
-  const hasLaterDate = startDates.some(({ date }) => date > expiry.date);
-  if (isContested || hasLaterDate) return CONFIDENCE.doubtful;
-
-  const isTypical = startDates.some(({ date }) => isTypicalPeriod(date, expiry.date, category));
-  if (
-    isTypical &&
-    expiry.score >= CORROBORATED_SCORE &&
-    expiry.source.probability >= CORROBORATED_PROBABILITY
-  )
-    return CONFIDENCE.corroborated;
-  const mayBeMisread = startDates.some(({ date }) =>
-    isNearlyTypicalPeriod(date, expiry.date, category),
-  );
-  const isClear =
-    !mayBeMisread &&
-    isPlausible &&
-    expiry.score >= CLEAR_SCORE &&
-    expiry.source.probability >= CLEAR_PROBABILITY;
-  return isClear ? CONFIDENCE.clear : CONFIDENCE.doubtful;
 }
 
 /** Without a known label, the latest date is the expiry if it is long after another date. */

@@ -6,7 +6,7 @@ import type { ParsedDocument } from '../parseDocument';
 import type { UnlimitedValue } from '../values/findUnlimitedValues';
 import { getOwnership } from '../vocabulary/subjects';
 import { applyValidityPeriod } from './applyValidityPeriod';
-import { CONFIDENCE, type FieldReading } from './fieldReading';
+import { CONFIDENCE, limitConfidence, type FieldReading } from './fieldReading';
 import { listDateCandidates, type DateCandidate } from './listDateCandidates';
 import type { DateReading } from './rankDates';
 import { findSentenceSubject, scoreOwnership } from './scoreOwnership';
@@ -45,38 +45,55 @@ function rateUnlimitedValue(
   return isForeign || isConditional || value.editCount > 1 ? CONFIDENCE.doubtful : CONFIDENCE.clear;
 }
 
-export function selectValidity(document: ParsedDocument, category: DocumentCategory): Validity {
+function buildUnlimitedValidity(
+  candidates: DateCandidate[],
+  category: DocumentCategory,
+  confidence: number,
+): Validity {
+  const issueDate = selectIssueDate(candidates, null, category);
+  const hasLaterDate = candidates.some(
+    ({ date }) =>
+      issueDate !== null && countDaysBetween(issueDate.value, date) > MAX_START_DELAY_DAYS,
+  );
+  const noExpiry = { value: true, confidence: hasLaterDate ? CONFIDENCE.doubtful : confidence };
+  return { issueDate, expiryDate: null, noExpiry };
+}
+
+export function selectValidity(
+  document: ParsedDocument,
+  categoryReading: FieldReading<DocumentCategory>,
+): Validity {
+  const category = categoryReading.value;
   const unlimitedConfidence = Math.max(
     0,
     ...document.unlimitedValues.map((value) => rateUnlimitedValue(value, document, category)),
   );
   // Beside "unlimited", the only date under "Validity" is the start.
   const candidates = listDateCandidates(document, category).map((candidate): DateCandidate =>
-    unlimitedConfidence > 0 && candidate.role === 'validity'
+    unlimitedConfidence >= CONFIDENCE.clear && candidate.role === 'validity'
       ? { ...candidate, role: 'rangeStart' }
       : candidate,
   );
   const printedExpiry = selectPrintedExpiry(candidates, document.mrz?.expiryDate ?? null, category);
   const issueDate = selectIssueDate(candidates, printedExpiry?.value ?? null, category);
-  const expiryDate = applyValidityPeriod(document, candidates, issueDate, printedExpiry);
+  const expiry = applyValidityPeriod(document, candidates, issueDate, printedExpiry);
 
-  if (expiryDate !== null && expiryDate.confidence >= unlimitedConfidence) {
-    const confidence =
-      unlimitedConfidence >= CONFIDENCE.clear ? CONFIDENCE.doubtful : expiryDate.confidence;
-    return {
-      issueDate,
-      expiryDate: { ...expiryDate, confidence },
-      noExpiry: { value: false, confidence },
-    };
-  }
-  if (unlimitedConfidence === 0) return { issueDate, expiryDate: null, noExpiry: null };
-  const startDate = selectIssueDate(candidates, null, category);
-  const isContradicted =
-    expiryDate !== null ||
-    candidates.some(
-      ({ date }) =>
-        startDate !== null && countDaysBetween(startDate.value, date) > MAX_START_DELAY_DAYS,
+  if (unlimitedConfidence > (expiry?.confidence ?? 0)) {
+    return buildUnlimitedValidity(
+      candidates,
+      category,
+      expiry ? CONFIDENCE.doubtful : unlimitedConfidence,
     );
-  const confidence = isContradicted ? CONFIDENCE.doubtful : unlimitedConfidence;
-  return { issueDate: startDate, expiryDate: null, noExpiry: { value: true, confidence } };
+  }
+  if (expiry === null) return { issueDate, expiryDate: null, noExpiry: null };
+
+  // The category decides which of several expiries is the document's own.
+  const expiryCount = document.dates.filter(
+    (date) => document.links.get(date)?.label.role === 'expiry',
+  ).length;
+  const isDoubtful =
+    unlimitedConfidence >= CONFIDENCE.clear ||
+    (expiryCount > 1 && categoryReading.confidence < CONFIDENCE.clear);
+  const expiryDate = isDoubtful ? limitConfidence(expiry, CONFIDENCE.doubtful) : expiry;
+  return { issueDate, expiryDate, noExpiry: { value: false, confidence: expiryDate.confidence } };
 }

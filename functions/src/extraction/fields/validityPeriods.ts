@@ -9,6 +9,7 @@ import type { IsoDate } from '../../../../src/lib/dates/isoDate';
 import type { DocumentCategory } from '../../../../src/lib/documents/documentFields';
 
 const DAYS_PER_MONTH = 365.25 / 12;
+const ROUND_DAY_COUNTS = [90, 180, 360];
 
 /** A maximum allows for early revalidation, which adds up to a year to the usual period. */
 const VALIDITY_MONTHS: Record<DocumentCategory, { typical: number[]; maximum: number }> = {
@@ -45,7 +46,10 @@ export function isNearlyTypicalPeriod(
   endDate: IsoDate,
   category: DocumentCategory,
 ): boolean {
-  if (countWholeMonths(startDate, endDate) !== null) return false;
+  const isRoundPeriod =
+    countWholeMonths(startDate, endDate) !== null ||
+    ROUND_DAY_COUNTS.includes(countDaysBetween(startDate, endDate));
+  if (isRoundPeriod) return false;
   return VALIDITY_MONTHS[category].typical
     .map((monthCount) => addMonthsToDate(startDate, monthCount))
     .flatMap((anniversary) => [anniversary, addDaysToDate(anniversary, -1)])

@@ -6,6 +6,7 @@ import {
   getLinePrefix,
   isOnSamePage,
   isOverlapping,
+  type Span,
 } from '../layout/span';
 import type { DateValue } from '../values/findDateValues';
 import type { IdentifierValue } from '../values/findIdentifiers';
@@ -29,6 +30,7 @@ interface Assignment {
 }
 
 const MIN_LINK_SCORE = 0.45;
+const MAX_LINK_ROW_OFFSET = 4.5;
 const MAX_TABLE_ROW_PITCH = 3;
 const TABLE_CELL_SCORE_FACTOR = 0.95;
 
@@ -52,17 +54,15 @@ function getPriority({ label, value, score }: Link): number {
 }
 
 function listPossibleLinks(label: Label, labels: Label[], values: Value[]): Link[] {
-  const pageValues = values.filter(
-    (value) => isOnSamePage(label, value) && !isOverlapping(label, value),
-  );
+  const isNearby = (span: Span) =>
+    isOnSamePage(label, span) && Math.abs(getRowOffset(label.box, span.box)) < MAX_LINK_ROW_OFFSET;
+  const nearbyValues = values.filter((value) => isNearby(value) && !isOverlapping(label, value));
   const unrelatedLabels = labels.filter(
     (other) =>
-      isOnSamePage(label, other) &&
-      !(other.role in VAGUE_ROLE_PENALTIES) &&
-      !isTranslation(label, other),
+      isNearby(other) && !(other.role in VAGUE_ROLE_PENALTIES) && !isTranslation(label, other),
   );
-  const obstacles = [...unrelatedLabels, ...pageValues];
-  return pageValues
+  const obstacles = [...unrelatedLabels, ...nearbyValues];
+  return nearbyValues
     .filter((value) => isCompatible(label, value))
     .map((value) => ({ label, value, score: scorePlacement(label, value, obstacles) }))
     .filter(({ score }) => score >= MIN_LINK_SCORE);

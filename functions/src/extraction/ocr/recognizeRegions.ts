@@ -19,7 +19,9 @@ const CERTAIN_LINE_PROBABILITY = 0.9;
 const FIRST_HEIGHT_SCALE = 0.86;
 const RETRY_HEIGHT_SCALE = 0.75;
 // Recognition time is proportional to the aspect ratio; retries get this share of the page's total.
-const RETRY_BUDGET_SHARE = 0.18;
+const RETRY_BUDGET_SHARE = 0.17;
+// Decoding and detection take as long as recognizing a line of this aspect ratio.
+const DETECTION_COST = 70;
 
 function cropTightly(image: RgbImage, region: TextRegion, heightScale: number): RgbImage {
   return cropRegion(image, { ...region, height: region.height * heightScale });
@@ -61,7 +63,7 @@ function selectRetries(results: RecognizedRegion[]): RecognizedRegion[] {
     ...lines.filter(hasUncertainValue),
     ...lines.filter((line) => getMeanProbability(line) < CERTAIN_LINE_PROBABILITY),
   ]);
-  let remainingBudget = RETRY_BUDGET_SHARE * sumBy(results, getAspectRatio);
+  let remainingBudget = RETRY_BUDGET_SHARE * (DETECTION_COST + sumBy(results, getAspectRatio));
   const retries: RecognizedRegion[] = [];
   for (const line of uncertainLines) {
     if (getAspectRatio(line) > remainingBudget) continue;

@@ -5,6 +5,7 @@ import {
   getLinePrefix,
   getLineSuffix,
   getMinimumProbability,
+  listLineSpans,
   removeOverlaps,
   type Span,
 } from '../layout/span';
@@ -16,6 +17,8 @@ export interface DateValue extends Span {
   /** The lowest OCR probability among the digits. */
   probability: number;
 }
+
+const UNSEPARATED_DATE_PATTERN = /^(\d\d)[ .,]{0,2}(\d\d)[ .,]{0,2}((?:19[4-9]|20[0-4])\d)\.?$/;
 
 /** Searches the characters of `text` at `indexes` as one string. */
 function findDatesAt(block: TextBlock, text: string, indexes: number[]): DateValue[] {
@@ -33,6 +36,13 @@ function findDatesAt(block: TextBlock, text: string, indexes: number[]): DateVal
       probability: getMinimumProbability(repairedSpan, /\d/g),
     };
   });
+}
+
+/** Reads a line that holds only a numeric date, although OCR has lost some or all separators. */
+function findUnseparatedDates(line: Span): DateValue[] {
+  const parts = UNSEPARATED_DATE_PATTERN.exec(line.text)?.slice(1) ?? [];
+  const probability = getMinimumProbability(line, /\d/g);
+  return findDates(parts.join('.')).map((match) => ({ ...line, kind: 'date', match, probability }));
 }
 
 /** Detects the date-like part of a number such as "TR/12/05/2023". */
@@ -62,7 +72,8 @@ export function findDateValues(block: TextBlock): DateValue[] {
     text,
     text.split('').map((_, index) => index),
   ).filter((date) => /\d{4}/.test(date.text));
-  const dates = removeOverlaps([...lineDates, ...wrappedDates]);
+  const unseparatedDates = listLineSpans([block]).flatMap(findUnseparatedDates);
+  const dates = removeOverlaps([...lineDates, ...unseparatedDates, ...wrappedDates]);
   return dates
     .filter((date) => !isInsideIdentifier(date, dates))
     .sort((first, second) => first.startIndex - second.startIndex);

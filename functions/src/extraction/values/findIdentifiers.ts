@@ -23,10 +23,7 @@ const IDENTIFIER_PATTERN = new RegExp(
 function repairLookalikes(text: string): string {
   return text
     .replace(/(?<=\d)[Ool]+(?=\d)|(?<=\d{3})o\b|\bo(?=\d{3})/g, restoreDigits)
-    .replace(
-      /(?<=^|[/.-])0(?=[A-Z])|(?<=[A-Z])0(?=[A-Z]+(?:$|[/. -]))|(?<=[A-Z]{2})0(?=[/-])/g,
-      'O',
-    );
+    .replace(/(?<=^|[/.-])0(?=[A-Z])|(?<=\b[A-Z]+)0(?=[A-Z])|(?<=[A-Z]{2})0(?=[/-])/g, 'O');
 }
 
 function createIdentifierValue(span: Span): IdentifierValue {

@@ -16,7 +16,7 @@ const CHECK_WEIGHTS = [7, 3, 1];
 const MIN_LINE_LENGTH = 26;
 
 // OCR miscounts runs of "<", so fields are located relative to the two dates and not by column.
-const DATA_LINE_PATTERN = /^(.*?)([\dOI]{7})[MFX<]([\dOI]{4,7})/;
+const DATA_LINE_PATTERN = /^(.*?)([\dOI]{7})[MFX<HNK-]([\dOI]{4,7})/;
 const NAME_LINE_PATTERN = /^([PVIACS])[A-Z<]([A-Z0]{3}|D<<)[A-Z0<]*<[A-Z0]/;
 const CARD_HEADER_PATTERN = /^([IACS])?[A-Z<]([A-Z]{3}|D<<)([A-Z\d<]{9}\d)/;
 

@@ -32,7 +32,7 @@ const LEADING_TRANSLATION_PATTERN = new RegExp(
   'g',
 );
 const TRAILING_TRANSLATION_PATTERN = new RegExp(
-  `(?<=\\d ?${ABBREVIATION}) ?[/I]? ?[A-Z][A-Z0]{1,3}[A-Z](?= ?\\d\\d)`,
+  `(?<=\\d ?${ABBREVIATION}) ?-?[/I]? ?[A-Z][A-Z0]{1,3}[A-Z](?= ?\\d\\d)`,
   'g',
 );
 

@@ -50,7 +50,8 @@ export const DATE_LABELS = {
     geçerlilik tarihi | son geçerlilik tarihi | berlaku sampai | berlaku hingga | berlaku s/d
     tanggal habis berlaku | tarikh tamat | tarikh luput | date d'échéance | scade il | caduca el
     sah hingga | sah sehingga | có giá trị đến | ngày hết hạn | petsa ng pagkawalang bisa | 有效期至
-    有效期截止 | 截止日期 | 失效日期 | 到期日 | 有效期限`,
+    有效期截止 | 截止日期 | 失效日期 | 到期日 | 有效期限
+    ceases | have effect until | in effect until | runs out on | cannot be used after | vigente hasta`,
   /** The holder must act by this date. It is the expiry date if no other is printed. */
   renewal: `
     renewal due | renewal date | renew by | renew before | renewed by | renewed before
@@ -79,7 +80,8 @@ export const DATE_LABELS = {
     effective | with effect from | in force from | date of effect | start of validity
     valable du | valable à partir du | válido desde | válido a partir de | gültig ab
     gültig vom | geldig van | gyldig fra | ważne od | valabil de la | berlaku dari
-    có giá trị từ | 生效日期`,
+    có giá trị từ | 生效日期
+    commences | commencement date | takes effect | validity begins`,
   rangeStart: 'from | du | vom | desde | dal | van',
   rangeEnd: 'until | till | to | through | thru | up to | au | bis | hasta | tot',
   /** The event that the document attests. It is the issue date if no other is printed. */
@@ -93,7 +95,8 @@ export const DATE_LABELS = {
     date of completion | completion date | completed on | date completed | completed | passed on
     date passed | date achieved | date de l'examen | fecha del examen | fecha de reconocimiento
     data badania | data examenului | muayene tarihi | tanggal pemeriksaan | ngày khám | 体检日期
-    检查日期`,
+    检查日期
+    vaccinated | achieved`,
   course: `
     course date | course dates | date of course | dates of course | training date
     training dates | date of training | training period | course period | course duration

@@ -48,7 +48,8 @@ export const SUBJECTS = {
     o.r | invoice | application | national id | national identity | id card | identity card
     identity document | identification document | medical licence | medical license | pilot
     pilotage | omb | colour vision | color vision | colour vision test | color vision test
-    x-ray`,
+    x-ray
+    primary certificate | parent certificate | base certificate`,
   /** A person, an organization or a record that has a number but no validity. */
   otherRecord: `
     provider | centre | center | mti | course | class | session | blank | stock | printing

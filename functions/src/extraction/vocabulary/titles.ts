@@ -5,7 +5,8 @@ export const PRINTED_TITLES: Partial<Record<CatalogueId, string>> = {
   seamansBook: `
     seaman's identification and record book | seafarer's discharge book | seaman's identity book
     seafarer's service book | seaman's service book | seagoing service record
-    continuous certificate of discharge | seaman's card | seefahrtbuch | monsterboekje`,
+    continuous certificate of discharge | seaman's card | seefahrtbuch | monsterboekje
+    seaman's identification book | seafarer's identification book`,
   certificateOfCompetency: `
     endorsement attesting the issue of a certificate | licence of competence
     license of competence | merchant marine officer | officer's licence | competency certificate

@@ -1,0 +1,80 @@
+import type { DocumentCategory } from '../../../../src/lib/documents/documentFields';
+import { CONFIDENCE } from './fieldReading';
+import type { DateCandidate } from './listDateCandidates';
+import { rankDates, type RoleWeights } from './rankDates';
+import { isNearlyTypicalPeriod, isPlausiblePeriod, isTypicalPeriod } from './validityPeriods';
+
+export const EXPIRY_ROLE_WEIGHTS: RoleWeights = {
+  extension: 1,
+  expiry: 1,
+  validity: 0.85,
+  renewal: 0.78,
+  rangeEnd: 0.76,
+};
+
+// A typical validity period confirms both the label and the digits, so it lowers the minimums.
+const TYPICAL_PERIOD_MINIMUMS = { score: 0.55, probability: 0.6 };
+const OTHER_PERIOD_MINIMUMS = { score: 0.7, probability: 0.95 };
+// An endorsement also prints the expiry of the certificate that it recognizes.
+const MIN_ENDORSEMENT_SCORE = 0.82;
+const CONTESTED_SCORE_RATIO = 0.72;
+
+function isImplausible(
+  expiry: DateCandidate,
+  startDates: DateCandidate[],
+  category: DocumentCategory,
+): boolean {
+  const precedesIssue = startDates.some(
+    ({ role, date }) => role === 'issue' && date >= expiry.date,
+  );
+  return (
+    precedesIssue || !startDates.some(({ date }) => isPlausiblePeriod(date, expiry.date, category))
+  );
+}
+
+function isContested(expiry: DateCandidate, candidates: DateCandidate[]): boolean {
+  const hasCompetingExpiry = rankDates(candidates, EXPIRY_ROLE_WEIGHTS).some(
+    ({ date, score }) => date !== expiry.date && score > CONTESTED_SCORE_RATIO * expiry.score,
+  );
+  // A later date without an expiry label may be an extension or the actual expiry.
+  return (
+    hasCompetingExpiry ||
+    candidates.some(({ role, date }) => !(role in EXPIRY_ROLE_WEIGHTS) && date > expiry.date)
+  );
+}
+
+function mayBelongToOtherDocument(
+  expiry: DateCandidate,
+  startDates: DateCandidate[],
+  category: DocumentCategory,
+): boolean {
+  if (category === 'flagEndorsement') return expiry.score < MIN_ENDORSEMENT_SCORE;
+  const issueDates = rankDates(startDates, { issue: 1, weakIssue: 1 });
+  // The period starts at an issue date other than the best supported one.
+  return issueDates.findIndex(({ date }) => isTypicalPeriod(date, expiry.date, category)) > 0;
+}
+
+/** Returns the confidence in a labelled expiry, given all `candidates` of the document. */
+export function rateExpiry(
+  expiry: DateCandidate,
+  candidates: DateCandidate[],
+  category: DocumentCategory,
+): number {
+  const startDates = candidates.filter(({ role }) => !(role in EXPIRY_ROLE_WEIGHTS));
+  if (startDates.length === 0) return CONFIDENCE.doubtful;
+  if (isImplausible(expiry, startDates, category)) return CONFIDENCE.guessed;
+  if (isContested(expiry, candidates) || mayBelongToOtherDocument(expiry, startDates, category)) {
+    return CONFIDENCE.doubtful;
+  }
+
+  const isTypical = startDates.some(({ date }) => isTypicalPeriod(date, expiry.date, category));
+  const minimums = isTypical ? TYPICAL_PERIOD_MINIMUMS : OTHER_PERIOD_MINIMUMS;
+  if (expiry.score < minimums.score || expiry.source.probability < minimums.probability) {
+    return CONFIDENCE.doubtful;
+  }
+  if (isTypical) return CONFIDENCE.corroborated;
+  const mayBeMisread = startDates.some(({ date }) =>
+    isNearlyTypicalPeriod(date, expiry.date, category),
+  );
+  return mayBeMisread ? CONFIDENCE.doubtful : CONFIDENCE.clear;
+}
