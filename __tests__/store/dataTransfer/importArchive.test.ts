@@ -138,6 +138,15 @@ describe('importArchive', () => {
     });
   });
 
+  it('does not refill a profile field that was cleared after an earlier import', async () => {
+    await importBytes(target, exportBytes);
+    await target.records.getState().updateProfile({ nationality: null });
+
+    await importBytes(target, exportBytes);
+
+    expect(target.records.getState().profile.nationality).toBeNull();
+  });
+
   it('restores the absent scans of existing documents when canAddRecords is false', async () => {
     const expectedContent = await readVaultContent(source);
     await source.images.getState().discardImages(passport.imageIds);

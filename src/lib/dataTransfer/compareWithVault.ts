@@ -40,7 +40,14 @@ function mergeDuplicateDocument(
   return { action: 'updated', record: { ...record, imageIds, scanMimeType } };
 }
 
-/** Two accounts' profiles have no common history: the later one wins only the fields it has set. */
+function hasSharedRecord({ documents, voyages }: ExportManifest, vault: ImportTarget): boolean {
+  return (
+    documents.some(({ id }) => vault.findRecord('document', id)) ||
+    voyages.some(({ id }) => vault.findRecord('voyage', id))
+  );
+}
+
+/** For profiles without a common history: the later one wins only the fields that it has set. */
 function mergeProfiles(
   exportedProfile: ExportedRecord<'profile'>,
   localProfile: Profile,
@@ -89,7 +96,8 @@ export function compareWithVault(manifest: ExportManifest, vault: ImportTarget):
         [requirementId, documentId && getLocalId(documentId)] as const,
     );
     const record = { ...profile, linkedDocumentIds: Object.fromEntries(links) };
-    if (!isSameAccount) return mergeProfiles(record, vault.profile);
+    if (!isSameAccount && !hasSharedRecord(manifest, vault))
+      return mergeProfiles(record, vault.profile);
     return { action: selectImportAction(record, vault.profile, isSameAccount), record };
   }
 
