@@ -108,6 +108,12 @@ export function createChatStore(
       replyController = new AbortController();
       const { signal } = replyController;
       set({ partialReply: '', failureReason: null });
+      // A socket can stay open long after the network is gone.
+      const unsubscribe = appStores.environment.subscribe(({ isOnline }) => {
+        if (isOnline || signal.aborted) return;
+        get().stopReply();
+        set({ failureReason: 'unreachable' });
+      });
       try {
         const request = buildRequest(lastMessage.text, messages.slice(0, -1), settings);
         const text = await streamAnswer(services, request, {
@@ -122,6 +128,8 @@ export function createChatStore(
         const isExpected = error instanceof CallableError;
         if (!isExpected) services.logger.logError('Requesting or saving a reply failed', error);
         set({ partialReply: null, failureReason: isExpected ? error.reason : 'serverError' });
+      } finally {
+        unsubscribe();
       }
     },
 

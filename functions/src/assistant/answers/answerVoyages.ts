@@ -54,7 +54,9 @@ function describeSingleVoyages(
   const completedVoyage = begunVoyages.find(({ signOff }) => signOff !== null);
   return [
     ...describeVoyage('current', activeVoyage),
-    ...(hasAny(question, 'last') || !activeVoyage ? describeVoyage('last', completedVoyage) : []),
+    ...(hasAny(question, 'last', 'before') || !activeVoyage
+      ? describeVoyage('last', completedVoyage)
+      : []),
   ];
 }
 

@@ -57,11 +57,10 @@ export function asksExpiryBeforeSignOff(question: ParsedQuestion): boolean {
 
 /** Beside a document field, an unknown word is probably the name of a document. */
 export function namesUnknownDocument(question: ParsedQuestion): boolean {
-  if (hasAny(question, 'number', 'issuer', 'issue') && !hasAny(question, 'document', 'which'))
-    return true;
+  if (asksDocumentField(question) && !asksValidity(question)) return true;
   const asksList =
     hasAny(question, 'next', 'first') ||
-    (hasAny(question, 'which', 'all') && !hasAny(question, 'when', 'number', 'issuer'));
+    (hasAny(question, 'which', 'all') && !hasAny(question, 'when'));
   const concernsDocument = asksDocumentField(question) || hasAny(question, 'document');
   return question.hasUnknownName && concernsDocument && !asksList;
 }

@@ -50,21 +50,11 @@ function amendContract(question: ParsedQuestion, previous: ParsedQuestion): Pars
 function refersToSameDocument(question: ParsedQuestion): boolean {
   const hasOwnSubject =
     question.mentions.length > 0 ||
-    hasAny(
-      question,
-      'document',
-      'all',
-      'next',
-      'first',
-      'seaTime',
-      'sail',
-      'vessel',
-      'promotion',
-      'ready',
-    );
+    hasAny(question, 'all', 'next', 'first', 'seaTime', 'sail', 'vessel', 'promotion', 'ready');
   if (hasOwnSubject) return false;
   if (hasAny(question, 'number', 'issuer', 'issue')) return true;
-  if (hasAny(question, 'which') || classifyIntent(question) === 'contract') return false;
+  if (hasAny(question, 'which', 'document') || classifyIntent(question) === 'contract')
+    return false;
   return asksDocumentField(question) || (hasTime(question) && !hasAny(question, 'join'));
 }
 

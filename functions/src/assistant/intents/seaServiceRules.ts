@@ -57,7 +57,8 @@ export function asksContract(question: ParsedQuestion): boolean {
   }
   if (!isFilterEmpty(question.voyageFilter) || hasTime(question)) return false;
   if (hasAny(question, 'signOff', 'onBoard', 'join')) return true;
-  const asksProgress = asksDuration(question) || hasAny(question, 'when', 'end', 'expiry', 'valid');
+  const asksProgress =
+    asksDuration(question) || hasAny(question, 'when', 'end', 'expiry', 'valid', 'progress');
   const mentionsCurrentVessel = hasAny(question, 'vessel') && hasAny(question, 'current');
   return asksProgress && (hasAny(question, 'contract') || mentionsCurrentVessel);
 }

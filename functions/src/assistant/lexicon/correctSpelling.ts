@@ -5,6 +5,7 @@ import { STEM_MARKER } from './tokenizeText';
 
 const MIN_TOKEN_LENGTH = 4;
 const MIN_LENGTH_FOR_ONE_EDIT = 5;
+const MIN_LENGTH_FOR_SUBSTITUTION = 6;
 const MIN_LENGTH_FOR_TWO_EDITS = 8;
 const MIN_STEM_LENGTH = 6;
 
@@ -17,7 +18,10 @@ function isTransposition(token: string, word: string): boolean {
 /** Returns the edit distance, or `Infinity` when it is too large for words of this length. */
 function measureWordDistance(token: string, word: string): number {
   if (isTransposition(token, word)) return 1;
-  if (word.length < MIN_LENGTH_FOR_ONE_EDIT) return Infinity;
+  // Replacing a letter of a short word usually gives another word: "match" and "march".
+  const minLength =
+    token.length === word.length ? MIN_LENGTH_FOR_SUBSTITUTION : MIN_LENGTH_FOR_ONE_EDIT;
+  if (word.length < minLength) return Infinity;
   const allowsTwoEdits =
     Math.min(token.length, word.length) >= MIN_LENGTH_FOR_TWO_EDITS &&
     word.startsWith(token.slice(0, 3));

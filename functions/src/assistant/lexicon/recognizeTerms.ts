@@ -27,11 +27,12 @@ export const LEXICONS_BY_LANGUAGE = Object.fromEntries(
 function selectLexicons(tokens: string[], language: Language, vaultLexicon: Lexicon): Lexicon[] {
   const candidates = [...new Set(['en', language, ...LANGUAGES] as const)].map((candidate) => {
     const lexicons = [...LEXICONS_BY_LANGUAGE[candidate], vaultLexicon];
-    return { lexicons, unknownCount: findTerms(tokens, lexicons).filter(isUnknownTerm).length };
+    // One word can match by coincidence: without its accent, the Vietnamese "gấp" is "gap".
+    const penalty = candidate === 'en' || candidate === language ? 0 : 1;
+    return { lexicons, cost: findTerms(tokens, lexicons).filter(isUnknownTerm).length + penalty };
   });
-  return candidates.reduce((best, candidate) =>
-    candidate.unknownCount < best.unknownCount ? candidate : best,
-  ).lexicons;
+  return candidates.reduce((best, candidate) => (candidate.cost < best.cost ? candidate : best))
+    .lexicons;
 }
 
 /** Splits `text`, which need not be in the interface `language`, into terms and corrects typos. */

@@ -58,6 +58,7 @@ type ModifierConcept =
   | 'acceptable'
   | 'remaining'
   | 'distance'
+  | 'progress'
   | 'total'
   | 'first'
   | 'next'

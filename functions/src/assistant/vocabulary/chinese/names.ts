@@ -28,7 +28,7 @@ export const CHINESE_NAMES: Vocabulary = {
     ecdisGeneric: '电子海图',
     radarArpa: '雷达',
     bridgeResourceManagement: '驾驶台资源管理',
-    highVoltage: '高压',
+    highVoltage: '高压 | 高压电',
     usCrewVisa: '美签',
     usVisitorVisa: '美签',
     australianCrewVisa: '澳签',

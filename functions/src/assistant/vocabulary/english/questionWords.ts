@@ -14,7 +14,7 @@ export const ENGLISH_QUESTION_WORDS: Vocabulary = {
     `,
     valid: `
       valid | in date | up to date | not expired | unexpired | still good | still ok | in force
-      active | cover | covered | updated | usable
+      active | cover | covered | updated | usable | survive | outlast
     `,
     noExpiry: `
       no expir* | never expir* | not expire | dont expire | doesnt expire | without expir*
@@ -71,7 +71,7 @@ export const ENGLISH_QUESTION_WORDS: Vocabulary = {
       wage | pay | paid | earn* | money | tax | dollar | how do i | how can i | how to
       how much to | how much for | how long does it take | where can | where do i | where to
       where should | nearest | procedure | process | rule | regulation | law | legal* | convention
-      mlc | marpol | solas | colreg | flight | air ticket | plane ticket | hotel | job | vacanc*
+      marpol | solas | colreg | flight | air ticket | plane ticket | hotel | job | vacanc*
       hiring | lost | lose | stolen | wife | husband | son | daughter | friend | brother | father
       joke | recipe | football | translate | delete | export | password | phone | birthday | birth
       address | meaning | stand for | explain | define | difference | why | best | recommend*
@@ -85,7 +85,7 @@ export const ENGLISH_QUESTION_WORDS: Vocabulary = {
       cook a | score | bitcoin | exchange rate | capital of | song | poem | movie | pain | sick
       headache | tide | distance | nautical mile | fuel | ballast | arrive | arrival | how often
       how old | pension | loan | bonus | where i can | how i can | how do you | how does | step to
-      should i accept | will i pass | send to | email
+      should i accept | will i pass | send to | email | under mlc | mlc say | per mlc
     `,
     document: `
       document | doc | cert | certificate | certification | paper | paperwork | credential | card
@@ -147,7 +147,7 @@ export const ENGLISH_QUESTION_WORDS: Vocabulary = {
     enough: 'enough | sufficient | meet',
     remaining: `
       left | remain* | to go | more | balance | how much longer | time left | countdown | pending
-      do i have left | how far | how close | how much of
+      do i have left | how far | how close | how much of | gap | shortfall | deficit
     `,
     total: `
       total | overall | altogether | in all | so far | sum | accumulated | cumulative | combined
@@ -184,6 +184,7 @@ export const ENGLISH_QUESTION_WORDS: Vocabulary = {
     distance: 'how far | how close',
     start: 'start | starting | begin | return | offer | offered | fly | flying',
     become: 'become | becoming | toward | sit for | progress to',
+    progress: 'progress | status',
   },
   stopWords: `
     i im ive id ill me my mine myself we our you your u it its that these those they them their
@@ -191,23 +192,23 @@ export const ENGLISH_QUESTION_WORDS: Vocabulary = {
     would shall should may might to for and or but if so also too then than about into within
     during while per between around approx approximately please pls plz kindly sir bro mate yes
     not dont isnt just only still again really exactly actually even ever tell give check know see
-    look find get go going gonna want wanted like say said confirm verify let make use got status
-    detail info information state standing situation name called long much many far up out off
-    away sea sat seafarer seaman marine maritime other some thing item stuff else one both whole
-    entire full company agent agency office port plan planned planning expected scheduled saved
-    stored added entered right correct wise based according most quick quickly asap whether stay
-    keep take reach come period set home progress exam fit apply applying instead rather sure
-    wondering thinking maybe think remind upload uploaded less least crewing manning back gone
-    went log logbook anywhere once upon via onto amongst among including include regarding
-    concerning asking asked asks told says calling keen curious unsure remember forgot forget
-    forgotten correctly properly roughly precisely exact accurate very quite bit little lot big
-    old older own same such nothing none neither either whose cant wont havent hasnt arent didnt
-    doesnt hows theres thats put kept bring doing gets getting made making seem looks looking run
-    build built gain gained clocked racked earned covering lasting app keelbook system account
-    file scanned scan listed recorded registered available existing original copy physical
-    official personal professional relevant important hmm oh well dear boss buddy man guys ur r n
-    b4 abt tnx because although though otherwise anyway gimme add adds enter profile mistake error
-    accidentally sit hw sleep fetch pull display share provide read send without thatd budget
-    suppose supposing assuming assume imagine ran
+    look find get go going gonna want wanted like say said confirm verify let make use got detail
+    info information state standing situation name called long much many far up out off away sea
+    sat seafarer seaman marine maritime other some thing item stuff else one both whole entire
+    full company agent agency office port plan planned planning expected scheduled saved stored
+    added entered right correct wise based according most quick quickly asap whether stay keep
+    take reach come period set home exam fit apply applying instead rather sure wondering thinking
+    maybe think remind upload uploaded less least crewing manning back gone went log logbook
+    anywhere once upon via onto amongst among including include regarding concerning asking asked
+    asks told says calling keen curious unsure remember forgot forget forgotten correctly properly
+    roughly precisely exact accurate very quite bit little lot big old older own same such nothing
+    none neither either whose cant wont havent hasnt arent didnt doesnt hows theres thats put kept
+    bring doing gets getting made making seem looks looking run build built gain gained clocked
+    racked earned covering lasting app keelbook system account file scanned scan listed recorded
+    registered available existing original copy physical official personal professional relevant
+    important hmm oh well dear boss buddy man guys ur r n b4 abt tnx because although though
+    otherwise anyway gimme add adds enter profile mistake error accidentally sit hw sleep fetch
+    pull display share provide read send without thatd budget suppose supposing assuming assume
+    imagine ran usual eh mlc heading
   `,
 };

@@ -106,6 +106,7 @@ export const FILIPINO_QUESTION_WORDS: Vocabulary = {
     filterPrefix: 'bilang | sa',
     stopWord: `
       paano naman | pano naman | paano kung | pano kung | kumusta ang | kamusta ang | ano naman
+      paano yung | pano yung | paano ang | pano ang | paano ung | pano ung
     `,
     acceptable: 'problema | aberya | pasado | maayos | ayos',
     currentRank: 'kasalukuyang ranggo',
@@ -126,6 +127,6 @@ export const FILIPINO_QUESTION_WORDS: Vocabulary = {
     gagawin ginawa kunin kukunin kumuha tignan titingnan makita sabi sinabi tanong itanong alam
     nai ipinasa ilagay nilagay mangyari nangyari magiging naging nagkaroon kumpanya kompanya
     opisina ahente marino seaman iba ibang isat bagay mismong eksakto eksaktong bandang bako koba
-    pahingi pakibigay ibigay bigay patingin pakilista
+    pahingi pakibigay ibigay bigay patingin pakilista tinawagan tumawag
   `,
 };

@@ -6,7 +6,7 @@ export const FILIPINO_TIME_WORDS: Vocabulary = {
     until: 'hanggang',
     after: 'mula | pagkatapos | simula noong',
     offsetPrefix: 'pagkalipas | makalipas | pagkatapos',
-    day: 'araw | araw pa',
+    day: 'araw | araw pa | tulog',
     week: 'linggo*',
     month: 'buwan | buwang | buwan pa',
     year: 'taon | taong',

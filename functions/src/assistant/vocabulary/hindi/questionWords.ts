@@ -11,7 +11,7 @@ export const HINDI_QUESTION_WORDS: Vocabulary = {
     expired: 'एक्सपायर्ड | अमान्य | अवैध',
     valid: `
       वैध | मान्य | वैलिड | चलेगा | चलेगी | चालू | chalega | chalegi | chalenge | vaidh | manya
-      chal jay* | चल जाए* | चल जाय*
+      chal jay* | चल जाए* | चल जाय* | चलेंगे
     `,
     noExpiry: 'आजीवन | स्थायी | कभी एक्सपायर नहीं | kabhi expire nahi*',
     renew: `
@@ -128,6 +128,6 @@ export const HINDI_QUESTION_WORDS: Vocabulary = {
     accha acha haan han hy hei hoge hongi hote jata jati jaega jaegi rahunga rehna dekho dekh
     dekhna pata batana bataye bolo de dena liya mila milega lagega lagenge padenge kr krna krne
     krni kru karwa karwane karaun karein baare bare hisab hisaab waqt nhi nai mene k bhej* भेज*
-    chal reh
+    chal reh milegi मिलेगी zara जरा
   `,
 };

@@ -4,6 +4,7 @@ export const ROMANIAN_QUESTION_WORDS: Vocabulary = {
   concepts: {
     expiry: `
       expir* | valabilitat* | scaden* | termen* | pana cand e valabil* | pana cand este valabil*
+      iese din termen | ies din termen
     `,
     expired: `
       expirat* | nu mai e valabil* | nu mai este valabil* | nu mai sunt valabil* | nevalabil*
@@ -29,7 +30,7 @@ export const ROMANIAN_QUESTION_WORDS: Vocabulary = {
     ready: `
       pregatit* | gata | in regula | in ordine | apt de | apt pentru | ok cu | ok pentru
     `,
-    signOff: 'debarc* | cobor* | acasa | plec de pe nava | plec acasa',
+    signOff: 'debarc* | cobor* | acasa | plec de pe nava | plec acasa | dau jos',
     onBoard: 'la bord | m am imbarcat | m am ambarcat | am urcat',
     seaTime: `
       stagiu* | stagii* | vechime* | vechimi* | timp* pe mare | timp* de mare | zile de mare
@@ -57,7 +58,7 @@ export const ROMANIAN_QUESTION_WORDS: Vocabulary = {
     possess: 'am | detin* | exista | posed',
     join: 'imbarc* | ambarc* | plec* | urc | urca | urcare*',
     sail: `
-      navig* | lucrat | pe mare | stat | petrecut | servit | facut | acumulat | strans
+      navig* | lucrat | pe mare | stat | petrecut | servit | facut | acumulat | strans | adunat
     `,
     contract: 'contract* | voiaj* | cursa | calatori*',
     vessel: 'nava | nave* | navei | vapor* | vapoare* | vas | vasul | vase*',
@@ -86,7 +87,10 @@ export const ROMANIAN_QUESTION_WORDS: Vocabulary = {
     already: 'deja',
     end: 'termin* | sfarsit* | inchei* | final*',
     filterPrefix: 'ca | pe | cu | sub | la',
-    stopWord: 'cum stau | cum sta | cum ramane | ce zici | zi mi',
+    stopWord: `
+      cum stau | cum sta | cum ramane | ce zici | zi mi | cum se numeste | cum se numea
+      cum se cheama | cum se chema
+    `,
     time: 'timp | timpul',
     acceptable: 'problema | probleme | in regula',
     currentRank: 'functia actuala | functia curenta | gradul actual',
@@ -106,6 +110,6 @@ export const ROMANIAN_QUESTION_WORDS: Vocabulary = {
     vechi veche lung intreg intreaga intregul toata fiind avand aveam eram fii facute inregistrat
     inregistrate salvat salvate seif aplicatie compania firma agentia agentul propus oferit chemat
     posibil calitate dintre printre privind legat referitor cazul caz intr dintr lor sale ei el ea
-    ele acela aceea trimit* oara ori scrie indica mentioneaza
+    ele acela aceea trimit* oara ori scrie indica mentioneaza conditi* cerint*
   `,
 };

@@ -53,7 +53,7 @@ export const VIETNAMESE_QUESTION_WORDS: Vocabulary = {
     `,
     document: `
       giấy tờ | giấy | chứng chỉ | chứng nhận | giấy chứng nhận | tài liệu | hồ sơ | bằng
-      bằng cấp | gcn | khóa học
+      bằng cấp | gcn | khóa học | bằng nào | bằng gì
     `,
     otherDocument: 'lái xe | bằng lái | bảo hiểm | căn cước | cccd',
     possess: 'tôi có | em có | mình có | đã có | tui có',
@@ -72,7 +72,7 @@ export const VIETNAMESE_QUESTION_WORDS: Vocabulary = {
     flag: 'cờ tàu | treo cờ | quốc tịch tàu',
     help: 'trợ giúp | xin chào | chào | bạn làm được gì | giúp được gì',
     thanks: 'cảm ơn',
-    which: 'nào | gì | những gì | cái nào | liệt kê | danh sách',
+    which: 'nào | gì | những gì | cái nào | liệt kê | danh sách | bằng nào | bằng gì',
     all: 'tất cả | toàn bộ | từng | lịch sử | mọi thứ',
     howMany: `
       bao nhiêu | mấy | bn | số ngày | số lượng | số tháng | còn bao nhiêu | còn mấy
@@ -81,7 +81,7 @@ export const VIETNAMESE_QUESTION_WORDS: Vocabulary = {
     can: 'có thể | được không | được ko | được chưa | kịp',
     need: 'cần | phải | yêu cầu | bắt buộc',
     enough: 'đủ | đủ điều kiện',
-    remaining: 'còn lại | nữa | còn bao nhiêu | còn mấy | còn bao lâu',
+    remaining: 'còn lại | nữa | còn bao nhiêu | còn mấy | còn bao lâu | đếm ngược',
     total: 'tổng | tổng cộng | tổng số | tích lũy',
     first: 'đầu tiên | trước tiên | sớm nhất | trước nhất',
     next: `
@@ -117,5 +117,6 @@ export const VIETNAMESE_QUESTION_WORDS: Vocabulary = {
     hỏi biết muốn giúp hãy nên khoảng khi lúc tên mới thêm nhau nhất ra đầu suốt cả tính hiện vẫn
     chỉ lại còn thế cháu chị ông nhờ coi nói báo giùm dùm hộ dạ vâng ừ ờ chứ thôi luôn đây đâu đều
     cũng rất hơn dưới ngoài mỗi việc điều thứ dài định ký hông hok dc đc j r vs xếp xin gửi đọc
+    lịch
   `,
 };

@@ -1,0 +1,101 @@
+import { getReply } from '../../support/assistant/getReply';
+import { buildDocumentContent } from '../../support/builders';
+
+function getReplyForDocuments(question, ...documentOverrides) {
+  return getReply(question, { vault: { documents: documentOverrides.map(buildDocumentContent) } });
+}
+
+it('names a document as the user did when asked by its alias', () => {
+  expect(getReply('CDC number')).toBe('The number of Discharge Book is C0918273.');
+});
+
+it('finds a document that is named in the interface language', () => {
+  const documents = [buildDocumentContent({ name: 'Медогляд', number: 'M-1' })];
+
+  expect(getReply('medical number', { language: 'uk', vault: { documents } })).toContain('M-1');
+});
+
+it('does not take Medical Care for the medical certificate', () => {
+  const reply = getReplyForDocuments('Is my medical valid?', {
+    name: 'Medical Care',
+    category: 'stcw',
+  });
+
+  expect(reply).toBe('I found no “Seafarer Medical Certificate” in your vault.');
+});
+
+it('does not answer with the visa of another country', () => {
+  expect(getReply('When does my Brazil visa expire?')).toMatch(/^I found no “Visa · Brazil”/);
+});
+
+it('treats a document as valid on its expiry date', () => {
+  expect(getReplyForDocuments('Anything expired?', { expiryDate: '2027-01-08' })).toBe(
+    'None of your documents has expired.',
+  );
+});
+
+it('does not say yes to holding a document that has expired', () => {
+  expect(getReply('Do I have a Panama endorsement?')).toMatch(
+    /^This is in your vault, but it has expired/,
+  );
+});
+
+it('reports the expiry when asked for the number of an expired document', () => {
+  expect(getReply('Panama endorsement number')).toContain('expired on 27 Dec 2026');
+});
+
+it('says that a blank field is not saved', () => {
+  expect(getReplyForDocuments('Who issued my medical?', { issuer: null })).toBe(
+    'No issuer is saved for Medical certificate.',
+  );
+});
+
+it('compares a document with the sign-off date', () => {
+  expect(getReply('Will my medical last until sign-off?')).toContain(
+    'It does not cover you through 18 Apr 2027.',
+  );
+});
+
+it.each(['Do I have a medical?', 'Is my medical valid?', 'Medical number'])(
+  'confirms nothing about an unreviewed scan: %s',
+  (question) => {
+    expect(getReplyForDocuments(question, { expiryDate: null })).toBe(
+      'Medical certificate is a scan you haven’t checked yet, so I can’t confirm its details.',
+    );
+  },
+);
+
+it('says that a list omits unreviewed scans', () => {
+  expect(getReplyForDocuments('What has expired?', {}, { name: '', expiryDate: null })).toContain(
+    '1 scan is left out',
+  );
+});
+
+it('does not advise renewing a document that has a later issue', () => {
+  const reply = getReplyForDocuments(
+    'What should I renew first?',
+    {},
+    { expiryDate: '2026-06-01' },
+  );
+
+  expect(reply).toMatch(/^Nothing is due for renewal yet/);
+});
+
+it('shortens a long list to 2,000 characters and counts the omitted items', () => {
+  const documents = Array(300).fill({ name: 'x'.repeat(120), expiryDate: '2026-01-01' });
+
+  const reply = getReplyForDocuments('What has expired?', ...documents);
+
+  expect(reply.length).toBeLessThanOrEqual(2000);
+  expect(reply).toContain(`And ${300 - reply.match(/•/g).length} more`);
+});
+
+it('points to the Vault tab when there are no documents', () => {
+  expect(getReplyForDocuments('What expires next?')).toContain('Add them in the Vault tab');
+});
+
+it('lists what it can answer when the question is out of scope', () => {
+  expect(getReply('How much does a passport cost?')).toMatch(
+    /^I can’t answer that from your records.\n\nYou can ask me:/,
+  );
+});

@@ -1,0 +1,49 @@
+import fc from 'fast-check';
+
+import { listQuestionSetPaths, readQuestionSet } from '../../../bench/assistant/readQuestionSet';
+import { scoreQuestion } from '../../../bench/assistant/scoreQuestion';
+import { answerQuestion } from '../../../functions/src/assistant/answerQuestion';
+import { SUGGESTED_QUESTION_KEYS } from '../../../src/lib/assistant/suggestedQuestions';
+import { createTranslator } from '../../../src/lib/localization/createTranslator';
+import { LANGUAGES } from '../../../src/lib/localization/languages';
+import { buildAssistantRequest } from '../../support/assistant/assistantRequests';
+import { getReply } from '../../support/assistant/getReply';
+
+const ENTRIES = listQuestionSetPaths()
+  .filter((filePath) => filePath.endsWith('tuning.txt'))
+  .flatMap(readQuestionSet);
+
+it.each(LANGUAGES)('answers every tuning question in %s', (language) => {
+  const results = ENTRIES.filter((entry) => entry.language === language).map((entry) => ({
+    ...entry,
+    ...scoreQuestion(entry),
+  }));
+
+  expect(results).not.toEqual([]);
+  expect(results.filter(({ outcome }) => outcome !== 'correct')).toEqual([]);
+});
+
+it.each(LANGUAGES)('understands the suggested questions in %s', (language) => {
+  const { t } = createTranslator(language);
+
+  const intents = SUGGESTED_QUESTION_KEYS.map(
+    (key) => answerQuestion(buildAssistantRequest(t(key), { language })).intent,
+  );
+
+  expect(intents).toEqual(['readiness', 'expiryInPeriod', 'renewalOrder', 'seaTime', 'promotion']);
+});
+
+it('returns complete text for any sequence of words and any follow-up', () => {
+  const words = ENTRIES.flatMap(({ questions }) => questions.join(' ').split(' '));
+  const questionArbitrary = fc
+    .array(fc.constantFrom(...words), { minLength: 1, maxLength: 8 })
+    .map((selectedWords) => selectedWords.join(' '));
+
+  fc.assert(
+    fc.property(questionArbitrary, questionArbitrary, (earlierQuestion, question) => {
+      const reply = getReply(question, { earlierQuestions: [earlierQuestion] });
+      expect(reply).not.toMatch(/^$|undefined|NaN|\{\{|\[missing|“”/);
+    }),
+    { seed: 1, numRuns: 500 },
+  );
+});
