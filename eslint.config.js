@@ -8,7 +8,7 @@ const LAYERS = ['shell', 'navigation', 'screens', 'features', 'hooks', 'store', 
 const PRESENTATION_DIRECTORIES = ['ui', 'theme', 'i18n'];
 // Route parameter types are the one upward import: screens and features navigate by them.
 const ROUTE_TYPES = 'navigation/routeParams.ts';
-const LOCALE_FILES = ['i18n/locales', 'i18n/english'];
+const LOCALE_DIRECTORY = 'i18n/locales';
 
 function listLayersFrom(layer) {
   return LAYERS.slice(LAYERS.indexOf(layer));
@@ -32,12 +32,12 @@ const importZones = [
     ]),
   ),
   ...['store', 'services', 'lib'].map((layer) =>
-    createImportZone(`./src/${layer}`, [...listLayersFrom(layer), ...LOCALE_FILES]),
+    createImportZone(`./src/${layer}`, [...listLayersFrom(layer), LOCALE_DIRECTORY]),
   ),
   createImportZone('./src/ui', PRESENTATION_DIRECTORIES),
   createImportZone('./src/theme', ['theme', 'lib']),
   createImportZone('./src/i18n', ['i18n', 'lib']),
-  createImportZone('./functions', ['lib', ...LOCALE_FILES]),
+  createImportZone('./functions', ['lib', LOCALE_DIRECTORY]),
   { target: './src', from: './functions' },
   {
     target: ['./src', './functions', './index.ts', './App.tsx', './app.config.ts'],

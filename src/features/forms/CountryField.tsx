@@ -1,20 +1,17 @@
 import { useMemo } from 'react';
 
 import { useTranslator } from '../../i18n/TranslatorContext';
-import { COUNTRY_CODES } from '../../lib/localization/countries';
-import { loadMessages } from '../../lib/localization/messages';
+import { COUNTRY_CODES, ENGLISH_COUNTRY_NAMES } from '../../lib/localization/countries';
 import { SelectField, type ValueFieldProps } from './SelectField';
 
 export function useCountryOptions() {
   const { t, language } = useTranslator();
   return useMemo(() => {
     const collator = new Intl.Collator(language);
-    // Ships' papers name flags in English, so the search matches English names in every language.
-    const englishNames = loadMessages('en').countries;
     return COUNTRY_CODES.map((code) => ({
       value: code,
       label: t(`countries.${code}`),
-      keywords: `${code} ${englishNames[code]}`,
+      keywords: `${code} ${ENGLISH_COUNTRY_NAMES[code]}`,
     })).sort((first, second) => collator.compare(first.label, second.label));
   }, [t, language]);
 }

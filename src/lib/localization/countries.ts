@@ -1,24 +1,13 @@
-import type { Messages } from './messages';
+import englishCountryNames from './englishCountryNames.json';
 
-export type CountryCode = keyof Messages['countries'];
+export type CountryCode = keyof typeof englishCountryNames;
+
+/** Ships' papers name countries in English, so these are matched in every interface language. */
+export const ENGLISH_COUNTRY_NAMES: Record<CountryCode, string> = englishCountryNames;
 
 /** The officially assigned ISO 3166-1 alpha-2 codes. */
-export const COUNTRY_CODES = `
-  AD AE AF AG AI AL AM AO AQ AR AS AT AU AW AX AZ BA BB BD BE BF BG BH BI BJ BL BM BN BO BQ
-  BR BS BT BV BW BY BZ CA CC CD CF CG CH CI CK CL CM CN CO CR CU CV CW CX CY CZ DE DJ DK DM
-  DO DZ EC EE EG EH ER ES ET FI FJ FK FM FO FR GA GB GD GE GF GG GH GI GL GM GN GP GQ GR GS
-  GT GU GW GY HK HM HN HR HT HU ID IE IL IM IN IO IQ IR IS IT JE JM JO JP KE KG KH KI KM KN
-  KP KR KW KY KZ LA LB LC LI LK LR LS LT LU LV LY MA MC MD ME MF MG MH MK ML MM MN MO MP MQ
-  MR MS MT MU MV MW MX MY MZ NA NC NE NF NG NI NL NO NP NR NU NZ OM PA PE PF PG PH PK PL PM
-  PN PR PS PT PW PY QA RE RO RS RU RW SA SB SC SD SE SG SH SI SJ SK SL SM SN SO SR SS ST SV
-  SX SY SZ TC TD TF TG TH TJ TK TL TM TN TO TR TT TV TW TZ UA UG UM US UY UZ VA VC VE VG VI
-  VN VU WF WS YE YT ZA ZM ZW
-`
-  .trim()
-  .split(/\s+/) as readonly CountryCode[];
-
-const COUNTRY_CODE_SET: ReadonlySet<string> = new Set(COUNTRY_CODES);
+export const COUNTRY_CODES = Object.keys(englishCountryNames) as readonly CountryCode[];
 
 export function isCountryCode(code: string): code is CountryCode {
-  return COUNTRY_CODE_SET.has(code);
+  return Object.hasOwn(englishCountryNames, code);
 }

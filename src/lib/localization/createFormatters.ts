@@ -12,18 +12,23 @@ export interface Formatters {
   formatDateTime: (instant: Date) => string;
 }
 
-const DATE_OPTIONS = { day: 'numeric', month: 'short', year: 'numeric' } as const;
 const TIME_OPTIONS = { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' } as const;
+
+function getDateOptions(language: Language, month: 'short' | 'long'): Intl.DateTimeFormatOptions {
+  // CLDR's Sinhala month names are those of the lunar calendar, which no certificate prints.
+  if (language === 'si') return { day: '2-digit', month: '2-digit', year: 'numeric' };
+  return { day: 'numeric', month, year: 'numeric' };
+}
 
 export function createFormatters(language: Language): Formatters {
   // Maritime English writes the day before the month.
   const locale = language === 'en' ? 'en-GB' : language;
   const numberFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 1 });
+  const dateOptions = getDateOptions(language, 'short');
   // `new Date(isoDate)` is midnight UTC, so calendar dates are formatted in UTC.
-  const dateFormat = new Intl.DateTimeFormat(locale, { ...DATE_OPTIONS, timeZone: 'UTC' });
+  const dateFormat = new Intl.DateTimeFormat(locale, { ...dateOptions, timeZone: 'UTC' });
   const longDateFormat = new Intl.DateTimeFormat(locale, {
-    ...DATE_OPTIONS,
-    month: 'long',
+    ...getDateOptions(language, 'long'),
     timeZone: 'UTC',
   });
 
@@ -33,6 +38,6 @@ export function createFormatters(language: Language): Formatters {
     formatLongDate: (date) => longDateFormat.format(new Date(date)),
     // Not cached: a DateTimeFormat retains the time zone in which it was constructed.
     formatDateTime: (instant) =>
-      instant.toLocaleString(locale, { ...DATE_OPTIONS, ...TIME_OPTIONS }),
+      instant.toLocaleString(locale, { ...dateOptions, ...TIME_OPTIONS }),
   };
 }

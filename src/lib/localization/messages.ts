@@ -1,29 +1,5 @@
-import assistant from '../../i18n/english/assistant.json';
-import backend from '../../i18n/english/backend.json';
-import countries from '../../i18n/english/countries.json';
-import documents from '../../i18n/english/documents.json';
-import lead from '../../i18n/english/common.json';
-import platform from '../../i18n/english/platform.json';
-import seaService from '../../i18n/english/seaService.json';
-import session from '../../i18n/english/session.json';
-import settings from '../../i18n/english/settings.json';
-import signOn from '../../i18n/english/signOn.json';
-import sync from '../../i18n/english/sync.json';
+import type englishMessages from '../../i18n/locales/en.json';
 import type { Language } from './languages';
-
-const englishMessages = {
-  ...lead,
-  ...platform,
-  ...backend,
-  ...session,
-  ...documents,
-  ...sync,
-  ...seaService,
-  ...signOn,
-  ...assistant,
-  ...settings,
-  ...countries,
-};
 
 export type Messages = typeof englishMessages;
 
@@ -36,7 +12,20 @@ type MessagePath<Tree> = {
 
 export type TranslationKey = MessagePath<Messages>;
 
+// `require` defers evaluation, so startup evaluates only the active language.
+const MESSAGE_LOADERS: Record<Language, () => unknown> = {
+  en: () => require('../../i18n/locales/en.json'),
+  ro: () => require('../../i18n/locales/ro.json'),
+  bn: () => require('../../i18n/locales/bn.json'),
+  fil: () => require('../../i18n/locales/fil.json'),
+  hi: () => require('../../i18n/locales/hi.json'),
+  my: () => require('../../i18n/locales/my.json'),
+  si: () => require('../../i18n/locales/si.json'),
+  uk: () => require('../../i18n/locales/uk.json'),
+  vi: () => require('../../i18n/locales/vi.json'),
+  zh: () => require('../../i18n/locales/zh.json'),
+};
+
 export function loadMessages(language: Language): Messages {
-  void language;
-  return englishMessages;
+  return MESSAGE_LOADERS[language]() as Messages;
 }

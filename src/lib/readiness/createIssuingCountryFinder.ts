@@ -1,6 +1,5 @@
 import type { DocumentFields } from '../documents/documentFields';
-import { COUNTRY_CODES, type CountryCode } from '../localization/countries';
-import { loadMessages } from '../localization/messages';
+import { COUNTRY_CODES, ENGLISH_COUNTRY_NAMES, type CountryCode } from '../localization/countries';
 import { normalizeForSearch } from '../text/normalizeText';
 
 /** Adjectives, short names and administrations that identify a flag state on a certificate. */
@@ -39,10 +38,9 @@ function normalizeWords(text: string): string {
 
 /** Creates a function that returns the first country in a document's `issuer`, else in its `name`. */
 export function createIssuingCountryFinder(): (document: DocumentFields) => CountryCode | null {
-  const englishNames = loadMessages('en').countries;
   const codesByName = new Map(
     COUNTRY_CODES.flatMap((code) =>
-      [englishNames[code], ...(FLAG_STATE_ALIASES[code] ?? [])].map(
+      [ENGLISH_COUNTRY_NAMES[code], ...(FLAG_STATE_ALIASES[code] ?? [])].map(
         (name) => [normalizeWords(name), code] as const,
       ),
     ),
