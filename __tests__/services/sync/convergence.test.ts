@@ -14,6 +14,7 @@ const USER_COMMANDS = [
   defineCommand('createDocument', 2),
   defineCommand('openForm', 3),
   defineCommand('saveDocument', 8),
+  defineCommand('editInBackground', 4),
   defineCommand('deleteDocument', 2),
   defineCommand('resolveConflict', 2, { keptCopy: fc.constantFrom('current', 'losing') }),
   defineCommand('syncVault', 8),

@@ -141,6 +141,37 @@ describe('a form that stays open', () => {
     expect(deviceA.records.conflicts).toEqual([]);
   });
 
+  describe('across a pulled edit and then a background edit', () => {
+    async function createStaleForm() {
+      const { deviceA, deviceB, id } = await createSyncedDevices();
+      const openedRecord = deviceA.findDocument(id);
+      await deviceB.renameDocument(id, 'From B');
+      await syncInOrder(deviceB, deviceA);
+      await deviceA.records.updateCurrentDocument(id, () => ({ extractionState: 'needsReview' }));
+      await deviceA.syncVault();
+      return { deviceA, deviceB, openedRecord };
+    }
+
+    it('keeps the value that its save overwrites as a conflict entry', async () => {
+      const { deviceA, deviceB, openedRecord } = await createStaleForm();
+
+      await deviceA.records.updateRecord('document', openedRecord, { name: 'From A' });
+      await syncInOrder(deviceA, deviceB);
+
+      expect(deviceB.listDocumentNames()).toEqual(['From A']);
+      expect(deviceB.listConflictNames()).toEqual(['From B']);
+    });
+
+    it('keeps the value that its delete removes as a conflict entry', async () => {
+      const { deviceA, deviceB, openedRecord } = await createStaleForm();
+
+      await deviceA.records.deleteRecord('document', openedRecord);
+      await syncInOrder(deviceA, deviceB);
+
+      expect(deviceB.listConflictNames()).toEqual(['From B']);
+    });
+  });
+
   it('cannot save a record that the same device has deleted', async () => {
     const { deviceA, id } = await createSyncedDevices();
     const openedRecord = deviceA.findDocument(id);

@@ -13,13 +13,12 @@ export function createEditModel() {
     /** The app refused the save with a message, so the user does not expect to find it. */
     recordRejection: (name) => replacedNames.add(name),
 
-    /** A user knowingly replaces the copy that they opened, or their own device's later edit. */
+    /** A user knowingly replaces only the name in the copy that they opened. */
     recordReplacement: (device, openedRecord) => {
       const currentRecord = device.records.localVault.findRecord('document', openedRecord.id);
       const isOwnEdit = currentRecord?.deviceId === device.vaultSession.deviceId;
-      const { name, editId } = isOwnEdit ? currentRecord : openedRecord;
-      replacedNames.add(name);
-      replacedEditIds.add(editId);
+      replacedNames.add(openedRecord.name);
+      replacedEditIds.add((isOwnEdit ? currentRecord : openedRecord).editId);
     },
 
     /** Returns the edits that no user replaced and that are neither a record nor a conflict. */

@@ -45,6 +45,14 @@ export async function runHistory(commands) {
       });
     },
 
+    editInBackground: async (device, { itemIndex }) => {
+      const document = device.openedDocument ?? selectItem(device.records.documents, itemIndex);
+      if (!document) return;
+      await device.records.updateCurrentDocument(document.id, () => ({
+        extractionState: 'needsReview',
+      }));
+    },
+
     deleteDocument: async (device, { itemIndex }) => {
       const document = takeDocument(device, itemIndex);
       if (document) await device.records.deleteRecord('document', document);

@@ -43,3 +43,9 @@ export interface DocumentFields {
   noExpiry: boolean;
   alertWindowDays: number;
 }
+
+export function pickDocumentFields(document: DocumentFields): DocumentFields {
+  const { name, category, number, issuer, issueDate, expiryDate, noExpiry, alertWindowDays } =
+    document;
+  return { name, category, number, issuer, issueDate, expiryDate, noExpiry, alertWindowDays };
+}

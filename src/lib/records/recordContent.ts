@@ -27,7 +27,7 @@ export function hasEqualContent(firstRecord: AnyRecord, secondRecord: AnyRecord)
 }
 
 /** Returns the defined fields of `changes` whose values differ from those of `record`. */
-export function pickChangedFields(record: AnyRecord, changes: object): object {
+export function pickChangedFields(record: object, changes: object): object {
   return Object.fromEntries(
     Object.entries(changes).filter(
       ([name, value]) => value !== undefined && !isDeepEqual(value, Reflect.get(record, name)),

@@ -8,6 +8,7 @@ import { useArePaidFeaturesLocked } from '../../hooks/useEntitlement';
 import { useVaultStore } from '../../hooks/useVaultStore';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { createBlankDocument } from '../../lib/documents/createBlankDocument';
+import { pickDocumentFields } from '../../lib/documents/documentFields';
 import type { VaultDocument } from '../../lib/documents/vaultDocument';
 import type { TranslationKey } from '../../lib/localization/messages';
 import type { ScreenProps } from '../../navigation/routeParams';
@@ -33,9 +34,13 @@ export function DocumentFormScreen({ navigation, route: { params } }: ScreenProp
   useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
   if (openedDocument) {
-    // The scan and its result are the current ones; a conflict is detected against the opened copy.
-    const { baseUpdatedAt } = openedDocument;
-    return <DocumentForm document={{ ...(currentDocument ?? openedDocument), baseUpdatedAt }} />;
+    // The scan and its result are the current ones; the save is compared with the opened fields.
+    const document = {
+      ...(currentDocument ?? openedDocument),
+      ...pickDocumentFields(openedDocument),
+      baseUpdatedAt: openedDocument.baseUpdatedAt,
+    };
+    return <DocumentForm document={document} />;
   }
   if (params?.documentId) return <MissingDocumentContent />;
   if (!wasLockedOnOpen)

@@ -24,9 +24,9 @@ export function createEditWriter(
   localVault: LocalVault,
   onEdit: () => void,
 ) {
-  function isAddition({ type, id, deleted }: Edit) {
+  function isAddition({ type, id, deleted, originalRecordId }: Edit) {
     const currentRecord = localVault.findRecord(type, id);
-    return !deleted && (!currentRecord || currentRecord.deleted);
+    return !deleted && !originalRecordId && (!currentRecord || currentRecord.deleted);
   }
 
   function assertWithinLimits(edits: readonly Edit[]) {
@@ -39,13 +39,15 @@ export function createEditWriter(
     }
   }
 
-  function encryptEdit({ type, id, content, deleted, baseUpdatedAt, updatedAt }: Edit): RecordCopy {
+  function encryptEdit(edit: Edit): RecordCopy {
+    const { type, id, content, deleted, baseUpdatedAt, updatedAt, originalRecordId } = edit;
     if (!RECORD_ID_PATTERN.test(id)) {
       throw new Error(`Record id ${JSON.stringify(id)} does not match ${RECORD_ID_PATTERN}`);
     }
     const copy = localVault.codec.encryptRecord(type, {
       ...(deleted ? {} : DEFAULT_CONTENT[type]),
       ...content,
+      ...(originalRecordId && { originalRecordId }),
       id,
       userId: uid,
       updatedAt: updatedAt ?? clock.getCurrentTime().toISOString(),

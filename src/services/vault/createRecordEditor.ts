@@ -77,16 +77,16 @@ export function createRecordEditor(
 
   function planImport(type: RecordType, { id, updatedAt, ...content }: ImportMetadata) {
     const record = localVault.findRecord(type, id);
-    const edit = record
+    const edits = record
       ? planReplacement(getTarget(type, record), { ...getContent(record), ...content })
-      : planCreation(type, id, content);
-    return { ...edit, updatedAt };
+      : [planCreation(type, id, content)];
+    return edits.map((edit) => ({ ...edit, updatedAt }));
   }
 
   function planLosingCopyRestore({ type, recordId, currentRecord, losingRecord }: Conflict) {
     return currentRecord
       ? planReplacement(getTarget(type, currentRecord), getContent(losingRecord))
-      : planCreation(type, recordId, getContent(losingRecord));
+      : [planCreation(type, recordId, getContent(losingRecord))];
   }
 
   const createRecords: RecordEditor['createRecords'] = async (type, contents) => {
@@ -105,7 +105,7 @@ export function createRecordEditor(
     },
 
     updateRecord: async (type, openedRecord, changes) => {
-      const [record] = await saveEdits(() => [planUpdate(getTarget(type, openedRecord), changes)]);
+      const [record] = await saveEdits(() => planUpdate(getTarget(type, openedRecord), changes));
       return record as RecordOfType<typeof type>;
     },
 
@@ -114,32 +114,32 @@ export function createRecordEditor(
         const record = localVault.findRecord('document', documentId);
         if (!record || record.deleted) return [];
         const changes = getChanges(record as VaultDocument);
-        return changes ? [planUpdate(getTarget('document', record), changes)] : [];
+        return changes ? planUpdate(getTarget('document', record), changes) : [];
       });
     },
 
     deleteRecord: async (type, openedRecord) => {
-      await saveEdits(() => [planDeletion(getTarget(type, openedRecord))]);
+      await saveEdits(() => planDeletion(getTarget(type, openedRecord)));
     },
 
     updateProfile: async (changes) => {
-      await saveEdits(() => [
+      await saveEdits(() =>
         planUpdate(getTarget('profile', localVault.getSnapshot().profile), changes),
-      ]);
+      );
     },
 
     importRecords: async ({ documents, voyages, profile }) => {
       await saveEdits(() => [
-        ...documents.map((document) => planImport('document', document)),
-        ...voyages.map((voyage) => planImport('voyage', voyage)),
-        ...(profile ? [planImport('profile', { ...profile, id: PROFILE_ID })] : []),
+        ...documents.flatMap((document) => planImport('document', document)),
+        ...voyages.flatMap((voyage) => planImport('voyage', voyage)),
+        ...(profile ? planImport('profile', { ...profile, id: PROFILE_ID }) : []),
       ]);
     },
 
     resolveConflict: async (conflict, keptCopy) => {
       await saveEdits(() => [
-        ...(keptCopy === 'losing' ? [planLosingCopyRestore(conflict)] : []),
-        ...conflict.entries.map((entry) => planDeletion(getTarget(conflict.type, entry))),
+        ...(keptCopy === 'losing' ? planLosingCopyRestore(conflict) : []),
+        ...conflict.entries.flatMap((entry) => planDeletion(getTarget(conflict.type, entry))),
       ]);
     },
   };

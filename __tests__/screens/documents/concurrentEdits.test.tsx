@@ -1,0 +1,42 @@
+import { act } from '@testing-library/react-native';
+
+import { buildExtractionResult } from '../../support/buildExtractionResult';
+import {
+  listStoredDocuments,
+  openDocument,
+  PAGE_BYTES,
+  renderScanReadyHome,
+  saveDocumentForm,
+} from '../../support/documentFlows';
+import { loadDeviceVault, provisionDevice } from '../../support/renderHome';
+import { pressButton, typeText } from '../../support/userActions';
+
+async function editOnOtherDevice({ account, documents }, changes) {
+  const { device } = await provisionDevice({ account });
+  const { records, sync } = await loadDeviceVault(device);
+  await sync.getState().requestSync();
+  await records.getState().updateCurrentDocument(documents[0].id, () => changes);
+  await sync.getState().requestSync();
+}
+
+it("keeps another device's edit of a field that the open form did not change", async () => {
+  const app = await renderScanReadyHome({
+    documents: [{ name: 'Passport', pages: [PAGE_BYTES] }],
+    extractDocument: async () => buildExtractionResult({ name: 'Scanned name' }),
+  });
+  await app.findByText(/Backed up/);
+  await openDocument(app, /Passport/);
+  await pressButton(app, 'Edit');
+  await editOnOtherDevice(app, { expiryDate: '2035-05-05', extractionState: 'queued' });
+  await act(async () => app.device.services.appLifecycle.setState('background'));
+  await act(async () => app.device.services.appLifecycle.setState('active'));
+  await pressButton(app, 'Read now');
+  await app.findAllByText(/The scan differs/);
+  await typeText(app, 'Number', 'P-1');
+
+  await saveDocumentForm(app);
+
+  expect(await listStoredDocuments(app)).toMatchObject([
+    { number: 'P-1', expiryDate: '2035-05-05' },
+  ]);
+});
