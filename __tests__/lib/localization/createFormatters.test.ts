@@ -17,3 +17,7 @@ it('writes the local time on a 24-hour clock', () => {
 it('rounds a number to one fraction digit', () => {
   expect(createFormatters('en').formatNumber(1080.26)).toBe('1,080.3');
 });
+
+it('writes a numeric month in Sinhala', () => {
+  expect(createFormatters('si').formatDate('2027-01-28')).toBe('2027-01-28');
+});

@@ -21,3 +21,13 @@ it('does not expand a placeholder inside a value', () => {
 it('does not interpret a replacement pattern inside a value', () => {
   expect(t('common.clearField', { field: '$&' })).toBe('Clear $&');
 });
+
+it.each([
+  ['uk', 21, '21 день'],
+  ['uk', 3, '3 дні'],
+  ['uk', 11, '11 днів'],
+  ['ro', 19, '19 zile'],
+  ['ro', 20, '20 de zile'],
+])('selects the %s plural form for count %i', (language, count, expectedText) => {
+  expect(createTranslator(language).t('common.days', { count })).toBe(expectedText);
+});

@@ -1,4 +1,4 @@
-import { COUNTRY_CODES } from '../../../src/lib/localization/countries';
+import { ENGLISH_COUNTRY_NAMES } from '../../../src/lib/localization/countries';
 import { createTranslator } from '../../../src/lib/localization/createTranslator';
 import {
   formatFileSize,
@@ -24,8 +24,8 @@ it.each([
   expect(getCountryName(countryCode, t)).toBe(expectedName);
 });
 
-it('has a name for exactly the listed country codes', () => {
-  expect(Object.keys(loadMessages('en').countries).sort()).toEqual(COUNTRY_CODES);
+it('displays in English the country names that it matches', () => {
+  expect(loadMessages('en').countries).toEqual(ENGLISH_COUNTRY_NAMES);
 });
 
 it.each([

@@ -22,16 +22,26 @@ function createNameParser<Code extends string>(
 ): NameParser<Code> {
   const englishNames = selectNames(loadMessages('en'));
   const translatedNames = selectNames(loadMessages(language));
+  // English names come last and overwrite equal translations, so that an export imports alike in
+  // any language.
+  const entries = [
+    ...codes.map((code) => ({ name: translatedNames[code], code })),
+    ...codes.flatMap((code) =>
+      [code, englishNames[code], ...splitPhrases(aliases[code] ?? '')].map((name) => ({
+        name,
+        code,
+      })),
+    ),
+  ];
+  const codesByName = new Map(entries.map(({ name, code }) => [name.toLowerCase(), code]));
   const codesByKey = new Map(
-    codes.map((code) => [toLookupKey(translatedNames[code], IGNORED_WORDS), code]),
+    entries.map(({ name, code }) => [toLookupKey(name, IGNORED_WORDS), code]),
   );
-  // English names overwrite equal translations, so that an export imports alike in any language.
-  for (const code of codes) {
-    for (const name of [code, englishNames[code], ...splitPhrases(aliases[code] ?? '')]) {
-      codesByKey.set(toLookupKey(name, IGNORED_WORDS), code);
-    }
-  }
-  return (text) => codesByKey.get(toLookupKey(text, IGNORED_WORDS)) ?? null;
+  // Accents are compared first: Vietnamese "Áo" is Austria, and "AO" is Angola.
+  return (text) =>
+    codesByName.get(text.trim().normalize().toLowerCase()) ??
+    codesByKey.get(toLookupKey(text, IGNORED_WORDS)) ??
+    null;
 }
 
 export function createRankParser(language: Language): NameParser<RankCode> {
