@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createUuid } from '../lib/crypto/createUuid';
-import { listKnownImageIds } from '../lib/sync/planImageTasks';
+import { listIntactImageSizes, listKnownImageIds } from '../lib/sync/planImageTasks';
 import {
   createImageQueue,
   type ImageQueue,
@@ -64,11 +64,16 @@ export function createImageStore(
     },
 
     readImage: async (imageId) => {
-      const envelope = await imageVault.readEnvelope(imageId);
-      return envelope && imageVault.decryptImage(imageId, envelope);
+      try {
+        return (await imageVault.readImage(imageId))?.bytes ?? null;
+      } catch (error) {
+        // Downloads the image again if the read has flagged it as corrupt.
+        void get().transferImages();
+        throw error;
+      }
     },
 
-    listImageSizes: async () => new Map((await imageVault.getInventory()).byteCounts),
+    listImageSizes: async () => listIntactImageSizes(await imageVault.getInventory()),
 
     discardImages: async (imageIds) => {
       await Promise.all(imageIds.map(imageVault.deleteImage));

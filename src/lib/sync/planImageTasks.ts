@@ -7,6 +7,8 @@ export interface ImageSyncState {
   isUploaded: boolean;
   /** The server time of the first sync at which no record referred to the image. */
   unreferencedSince: IsoInstant | null;
+  /** The local file failed to decrypt at its last read. */
+  isCorrupt?: boolean;
 }
 
 export interface ImageInventory {
@@ -30,8 +32,14 @@ export function listKnownImageIds(copies: readonly RecordCopy[], inventory: Imag
   return [...new Set([...collectImageIds(copies), ...byteCounts.keys(), ...syncStates.keys()])];
 }
 
+/** Returns the `byteCounts` of the files that are not known to be corrupt. */
+export function listIntactImageSizes({ byteCounts, syncStates }: ImageInventory) {
+  return new Map([...byteCounts].filter(([id]) => !syncStates.get(id)?.isCorrupt));
+}
+
 export function planImageTransfers(copies: readonly RecordCopy[], inventory: ImageInventory) {
-  const { byteCounts, syncStates } = inventory;
+  const { syncStates } = inventory;
+  const byteCounts = listIntactImageSizes(inventory);
   const imageIds = [...collectReferencedImageIds(copies)];
   return {
     uploadIds: imageIds.filter((id) => byteCounts.has(id) && !syncStates.get(id)?.isUploaded),

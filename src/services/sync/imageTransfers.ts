@@ -19,9 +19,14 @@ export async function uploadImage(
   { imageVault, mediaStore, signal }: TransferContext,
   imageId: string,
 ) {
-  const envelope = await imageVault.readEnvelope(imageId);
-  if (!envelope) throw new Error(`The file of image ${imageId} is missing`);
-  await sendRequest(signal, () => mediaStore.put(imageId, envelope), IMAGE_REQUEST_TIMEOUT_MS);
+  // The read authenticates the file, so that a corrupt one cannot replace an intact upload.
+  const image = await imageVault.readImage(imageId);
+  if (!image) throw new Error(`The file of image ${imageId} is missing`);
+  await sendRequest(
+    signal,
+    () => mediaStore.put(imageId, image.envelope),
+    IMAGE_REQUEST_TIMEOUT_MS,
+  );
   await imageVault.updateSyncStates([imageId], { isUploaded: true });
 }
 
@@ -30,6 +35,9 @@ export async function downloadImage(
   { imageVault, mediaStore, signal }: TransferContext,
   imageId: string,
 ): Promise<'downloaded' | 'absent' | 'unreadable'> {
+  // The native cipher also fails for lack of memory, so a file flagged as corrupt may be intact.
+  if (await imageVault.readImage(imageId).catch(() => null)) return 'downloaded';
+
   const envelope = await sendRequest(
     signal,
     () => mediaStore.get(imageId),

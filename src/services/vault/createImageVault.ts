@@ -53,22 +53,57 @@ export function createImageVault(
     return { key: dataKey, path: getImagePath(uid, imageId) };
   }
 
+  function getInventory() {
+    return runWithInventory(async (inventory) => inventory);
+  }
+
+  function decryptImage(imageId: string, envelope: Uint8Array) {
+    return decryptFile(envelope, getEnvelopeContext(imageId), imageCipher);
+  }
+
+  function updateSyncStates(imageIds: readonly string[], changes: Partial<ImageSyncState>) {
+    return runWithInventory(async ({ syncStates }) => {
+      for (const imageId of imageIds) {
+        const syncState = { ...INITIAL_SYNC_STATE, ...syncStates.get(imageId), ...changes };
+        await keyValueStorage.setItem(getImagePath(uid, imageId), JSON.stringify(syncState));
+        syncStates.set(imageId, syncState);
+      }
+    });
+  }
+
+  async function setCorruptFlag(imageId: string, isCorrupt: boolean) {
+    const wasCorrupt = (await getInventory()).syncStates.get(imageId)?.isCorrupt ?? false;
+    if (isCorrupt !== wasCorrupt) await updateSyncStates([imageId], { isCorrupt });
+  }
+
+  /** Resolves to `null` without a file. A corrupt file is flagged but kept, and the call rejects. */
+  async function readImage(imageId: string) {
+    const envelope = await fileStorage.readFile(getImagePath(uid, imageId));
+    if (!envelope) return null;
+    const bytes = await decryptImage(imageId, envelope).catch(async (error: unknown) => {
+      await setCorruptFlag(imageId, true);
+      throw error;
+    });
+    await setCorruptFlag(imageId, false);
+    return { envelope, bytes };
+  }
+
   return {
-    getInventory: () => runWithInventory(async (inventory) => inventory),
+    getInventory,
+    decryptImage,
+    updateSyncStates,
+    readImage,
 
     encryptImage: (imageId: string, bytes: Uint8Array) =>
       encryptFile(bytes, getEnvelopeContext(imageId), imageCipher, random),
 
-    decryptImage: (imageId: string, envelope: Uint8Array) =>
-      decryptFile(envelope, getEnvelopeContext(imageId), imageCipher),
-
-    readEnvelope: (imageId: string) => fileStorage.readFile(getImagePath(uid, imageId)),
-
-    writeEnvelope: (imageId: string, envelope: Uint8Array) =>
-      runWithInventory(async ({ byteCounts }) => {
+    writeEnvelope: async (imageId: string, envelope: Uint8Array) => {
+      await runWithInventory(async ({ byteCounts }) => {
         await fileStorage.writeFile(getImagePath(uid, imageId), envelope);
         byteCounts.set(imageId, envelope.length - ENVELOPE_OVERHEAD_BYTE_COUNT);
-      }),
+      });
+      await setCorruptFlag(imageId, false);
+    },
 
     deleteImage: (imageId: string) =>
       runWithInventory(async ({ byteCounts, syncStates }) => {
@@ -76,15 +111,6 @@ export function createImageVault(
         byteCounts.delete(imageId);
         await keyValueStorage.removeItem(getImagePath(uid, imageId));
         syncStates.delete(imageId);
-      }),
-
-    updateSyncStates: (imageIds: readonly string[], changes: Partial<ImageSyncState>) =>
-      runWithInventory(async ({ syncStates }) => {
-        for (const imageId of imageIds) {
-          const syncState = { ...INITIAL_SYNC_STATE, ...syncStates.get(imageId), ...changes };
-          await keyValueStorage.setItem(getImagePath(uid, imageId), JSON.stringify(syncState));
-          syncStates.set(imageId, syncState);
-        }
       }),
   };
 }
