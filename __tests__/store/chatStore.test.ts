@@ -64,8 +64,9 @@ it('sends the ten messages before the question as chatHistory', async () => {
 it('retains only the newest MAX_STORED_MESSAGE_COUNT messages', async () => {
   const { chat } = await openChat();
 
-  for (let index = 0; index <= MAX_STORED_MESSAGE_COUNT / 2; index++)
+  for (let index = 0; index <= MAX_STORED_MESSAGE_COUNT / 2; index++) {
     await sendQuestion(chat, `Question ${index}`);
+  }
 
   expect(listTexts(chat)[0]).toBe('Question 1');
 });

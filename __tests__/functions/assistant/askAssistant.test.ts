@@ -2,17 +2,9 @@ import { buildAssistantRequest } from '../../support/assistant/assistantRequests
 import { expectRefusal } from '../../support/backend/expectRefusal';
 import { createTestAccount } from '../../support/backend/testAccount';
 import { buildDocumentContent } from '../../support/builders';
+import { buildExtractionResult } from '../../support/buildExtractionResult';
 
-const UNREAD_SCAN = {
-  name: null,
-  category: null,
-  number: null,
-  issuer: null,
-  issueDate: null,
-  expiryDate: null,
-  noExpiry: null,
-  alertWindowDays: 60,
-};
+const UNREAD_SCAN = { ...buildExtractionResult({}).fields, alertWindowDays: 60 };
 
 async function callAssistant(overrides) {
   const account = await createTestAccount();

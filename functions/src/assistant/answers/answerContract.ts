@@ -53,8 +53,9 @@ function describeNextSignOn({ vault, currentDate, t, formatDate }: AnswerContext
 export function answerContract(context: AnswerContext): Reply {
   const { question, vault, currentDate, t } = context;
   const activeVoyage = findActiveVoyage(vault.voyages, currentDate);
-  if (!activeVoyage)
+  if (!activeVoyage) {
     return [joinSentences(t('answers.contract.none'), describeNextSignOn(context))];
+  }
   return [
     ...describeActiveVoyage(activeVoyage, context),
     hasAny(question, 'join', 'next') && describeNextSignOn(context),

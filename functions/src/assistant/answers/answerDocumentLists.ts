@@ -42,8 +42,9 @@ export const answerDocumentList = createListAnswer(({ expired, upcoming, undated
       listDocuments('noExpiry', undated, context),
     ];
   }
-  if (!hasAny(question, 'valid'))
+  if (!hasAny(question, 'valid')) {
     return [listDocuments('all', [...expired, ...validDocuments], context)];
+  }
   return [
     validDocuments.length === 0 && t('answers.documents.none.valid'),
     listDocuments('valid', validDocuments, context),

@@ -67,8 +67,9 @@ function hasEquivalentName(entry: IndexedDocument, mention: DocumentMention): bo
   if (
     !namesType(entry, mention) ||
     nameTerms.some((term) => hasConcept(term, 'otherDocument', 'outOfScope'))
-  )
+  ) {
     return false;
+  }
   const hasSameCategory = mention.catalogueIds.some(
     (id) => getCatalogueEntry(id).category === document.category,
   );

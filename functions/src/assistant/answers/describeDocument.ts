@@ -22,8 +22,9 @@ function listRequestedFields(question: ParsedQuestion): DetailField[] {
   const fields: DetailField[] = [];
   if (hasAny(question, 'number')) fields.push('number');
   if (hasAny(question, 'issuer') || (asksIssue && !hasAny(question, 'when'))) fields.push('issuer');
-  if (asksIssue && (hasAny(question, 'when') || !hasAny(question, 'issuer')))
+  if (asksIssue && (hasAny(question, 'when') || !hasAny(question, 'issuer'))) {
     fields.push('issueDate');
+  }
   return fields;
 }
 
@@ -64,8 +65,9 @@ export function describeDocument(
   context: AnswerContext,
 ): string {
   const { question, currentDate, t, formatDate } = context;
-  if (!isConfirmedDocument(document))
+  if (!isConfirmedDocument(document)) {
     return t('answers.document.unreviewed', { name: document.name });
+  }
 
   const fields = listRequestedFields(question);
   const includesValidity =

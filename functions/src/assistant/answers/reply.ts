@@ -45,8 +45,9 @@ export function formatReply(reply: Reply, t: Translate): string {
   }
 
   let maxItemCount = MAX_LIST_ITEM_COUNT;
-  while (maxItemCount > 1 && formatParts(maxItemCount).length > MAX_MESSAGE_LENGTH)
+  while (maxItemCount > 1 && formatParts(maxItemCount).length > MAX_MESSAGE_LENGTH) {
     maxItemCount -= 1;
+  }
   return truncateMessage(formatParts(maxItemCount));
 }
 

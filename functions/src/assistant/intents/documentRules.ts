@@ -12,8 +12,9 @@ export function asksOutsideVault(question: ParsedQuestion): boolean {
     asksDocumentField(question) ||
     asksTiming ||
     hasAny(question, 'seaTime')
-  )
+  ) {
     return false;
+  }
   if (hasAny(question, 'need')) return true;
 
   const asksCoverage =
@@ -28,10 +29,12 @@ export function asksOutsideVault(question: ParsedQuestion): boolean {
   );
 }
 
+/** Example: "When does my CDC expire?" */
 export function asksNamedDocument(question: ParsedQuestion): boolean {
   const { mentions } = question;
-  if (mentions.length === 0 || (hasAny(question, 'seaTime') && !hasAny(question, 'document')))
+  if (mentions.length === 0 || (hasAny(question, 'seaTime') && !hasAny(question, 'document'))) {
     return false;
+  }
   // "Which courses expire this year?" filters a list.
   const filtersList =
     mentions.length === 1 &&
@@ -43,6 +46,7 @@ export function asksNamedDocument(question: ParsedQuestion): boolean {
   return !filtersList;
 }
 
+/** Example: "Will anything lapse while I am on board?" */
 export function asksExpiryBeforeSignOff(question: ParsedQuestion): boolean {
   if (!hasAny(question, 'signOff', 'contract', 'onBoard') || hasTime(question)) return false;
   if (hasAny(question, 'first') && !hasAny(question, 'before')) return false;
@@ -65,11 +69,13 @@ export function namesUnknownDocument(question: ParsedQuestion): boolean {
   return question.hasUnknownName && concernsDocument && !asksList;
 }
 
+/** Example: "What expires this year?" */
 export function asksExpiryInPeriod(question: ParsedQuestion): boolean {
   const asksRemainingTime = hasAny(question, 'document') && hasAny(question, 'remaining', 'end');
   return hasTime(question) && (asksValidity(question) || asksRemainingTime);
 }
 
+/** Example: "Which documents are valid?" */
 export function asksDocumentList(question: ParsedQuestion): boolean {
   if (hasAny(question, 'noExpiry')) return true;
   if (hasAny(question, 'expired', 'renew', 'soon', 'end', 'next', 'first')) return false;
@@ -79,6 +85,7 @@ export function asksDocumentList(question: ParsedQuestion): boolean {
     : hasAny(question, 'document') && !hasAny(question, 'need') && question.unknownTokenCount === 0;
 }
 
+/** Example: "Are all my certificates in date?" */
 export function asksExpired(question: ParsedQuestion): boolean {
   if (hasAny(question, 'soon', 'next', 'first')) return false;
   return hasAny(question, 'expiry')
@@ -86,6 +93,7 @@ export function asksExpired(question: ParsedQuestion): boolean {
     : hasAny(question, 'expired', 'valid');
 }
 
+/** Example: "Which one should I do first?" */
 export function asksPriority(question: ParsedQuestion): boolean {
   return (
     question.unknownTokenCount === 0 &&

@@ -7,11 +7,13 @@ export function statesContract(question: ParsedQuestion): boolean {
   if (
     question.durations.length === 0 ||
     hasAny(question, 'seaTime', 'last', 'remaining', 'current', 'howMany')
-  )
+  ) {
     return false;
+  }
   return question.periods.length > 0 || hasAny(question, 'contract');
 }
 
+/** Example: "Can I join on 1 July?" */
 export function asksReadiness(question: ParsedQuestion): boolean {
   if (statesContract(question)) return true;
   const mentionsNextContract = hasAny(question, 'next') && hasAny(question, 'contract', 'vessel');
@@ -36,8 +38,9 @@ export function asksReadiness(question: ParsedQuestion): boolean {
       (asksSufficiency || (mentionsVoyage && hasAny(question, 'can')))
     );
   }
-  if (asksValidity(question) || hasAny(question, 'document', 'need', 'acceptable', 'enough'))
+  if (asksValidity(question) || hasAny(question, 'document', 'need', 'acceptable', 'enough')) {
     return true;
+  }
   return (
     !hasAny(question, 'when', 'last', 'first', 'howMany', 'howLong', 'seaTime') &&
     (hasTime(question) || hasAny(question, 'can') || !isFilterEmpty(question.voyageFilter))

@@ -53,8 +53,9 @@ function refersToSameDocument(question: ParsedQuestion): boolean {
     hasAny(question, 'all', 'next', 'first', 'seaTime', 'sail', 'vessel', 'promotion', 'ready');
   if (hasOwnSubject) return false;
   if (hasAny(question, 'number', 'issuer', 'issue')) return true;
-  if (hasAny(question, 'which', 'document') || classifyIntent(question) === 'contract')
+  if (hasAny(question, 'which', 'document') || classifyIntent(question) === 'contract') {
     return false;
+  }
   return asksDocumentField(question) || (hasTime(question) && !hasAny(question, 'join'));
 }
 
@@ -71,8 +72,9 @@ export function resolveFollowUp(
       previousIntent !== 'document' ||
       !isElliptical ||
       hasAny(question, 'possess', 'need', 'when')
-    )
+    ) {
       return question;
+    }
     const { periods, durations } = hasTime(question) ? question : previous;
     return { ...addConcepts(question, ...previous.concepts), periods, durations };
   }
@@ -97,8 +99,9 @@ export function resolveFollowUp(
 
   const hasArgument = hasTime(question) || !isFilterEmpty(question.voyageFilter);
   const isSelfContained = ['seaTime', 'promotion', 'voyages'].includes(classifyIntent(question));
-  if (previousIntent === 'readiness' && hasArgument && !isSelfContained)
+  if (previousIntent === 'readiness' && hasArgument && !isSelfContained) {
     return amendContract(question, previous);
+  }
   if (classifyIntent(question) !== 'unsupported') return question;
   if (previousIntent === 'seaTime' && (hasArgument || hasAny(question, 'rank', 'type'))) {
     return addConcepts(question, 'seaTime');

@@ -3,19 +3,26 @@ import { hasAny, hasTime, type ParsedQuestion } from '../parsing/parseQuestion';
 import { asksDuration, asksValidity } from './commonRules';
 import { statesContract } from './readinessRules';
 
+/** Example: "Do I have enough sea time to renew my CoC?" */
 export function asksRevalidation(question: ParsedQuestion): boolean {
   const mentionsService = hasAny(question, 'seaTime', 'sail', 'enough');
   const mentionsOtherDocument = question.mentions.some(
     ({ catalogueIds }) => !catalogueIds.includes('certificateOfCompetency'),
   );
   if (mentionsOtherDocument && !hasAny(question, 'seaTime')) return false;
-  if (hasAny(question, 'revalidation'))
+  if (hasAny(question, 'revalidation')) {
     return mentionsService || !hasAny(question, 'when', 'first');
+  }
   const concernsLicence =
     hasAny(question, 'seaTime') || (mentionsService && question.mentions.length > 0);
-  return concernsLicence && hasAny(question, 'renew');
+  const asksToKeepValid =
+    hasAny(question, 'valid') &&
+    hasAny(question, 'seaTime', 'sail') &&
+    hasAny(question, 'enough', 'need');
+  return concernsLicence && (asksToKeepValid || hasAny(question, 'renew'));
 }
 
+/** Example: "How many more days for chief mate?" */
 export function asksPromotion(question: ParsedQuestion): boolean {
   if (statesContract(question) || hasAny(question, 'join')) return false;
   if (hasAny(question, 'promotion')) {
@@ -26,7 +33,7 @@ export function asksPromotion(question: ParsedQuestion): boolean {
     );
   }
   const asksShortfall = hasAny(question, 'need', 'enough', 'remaining', 'missing');
-  if (hasAny(question, 'seaTime')) return asksShortfall && !hasAny(question, 'contract', 'total');
+  if (hasAny(question, 'seaTime')) return asksShortfall && !hasAny(question, 'contract');
   const namesOnlyRank =
     question.voyageFilter.ranks.length > 0 &&
     question.voyageFilter.vesselTypes.length === 0 &&
@@ -43,13 +50,18 @@ export function asksPromotion(question: ParsedQuestion): boolean {
   return asksShortfall || hasAny(question, 'ready', 'until', 'before', 'can');
 }
 
+/** Example: "When do I sign off?" */
 export function asksContract(question: ParsedQuestion): boolean {
   if (hasAny(question, 'seaTime', 'total')) {
     return hasAny(question, 'current', 'remaining') && hasAny(question, 'contract');
   }
   if (hasAny(question, 'last', 'first', 'document')) return false;
-  if (hasAny(question, 'remaining') && hasAny(question, 'contract', 'onBoard', 'vessel', 'signOff'))
+  if (
+    hasAny(question, 'remaining') &&
+    hasAny(question, 'contract', 'onBoard', 'vessel', 'signOff')
+  ) {
     return true;
+  }
   if (hasAny(question, 'remaining') && !asksValidity(question)) {
     return (
       question.unknownTokenCount === 0 && (asksDuration(question) || hasAny(question, 'howMany'))
@@ -63,6 +75,7 @@ export function asksContract(question: ParsedQuestion): boolean {
   return asksProgress && (hasAny(question, 'contract') || mentionsCurrentVessel);
 }
 
+/** Example: "What was my last ship?" */
 export function asksSingleVoyage(question: ParsedQuestion): boolean {
   return (
     hasAny(question, 'vessel', 'contract', 'signOff', 'join', 'sail', 'onBoard') &&
@@ -72,6 +85,7 @@ export function asksSingleVoyage(question: ParsedQuestion): boolean {
   );
 }
 
+/** Example: "How long was I on tankers?" */
 export function asksSeaTime(question: ParsedQuestion): boolean {
   if (hasAny(question, 'seaTime')) return true;
   if (asksValidity(question)) return false;
@@ -88,6 +102,7 @@ export function asksSeaTime(question: ParsedQuestion): boolean {
   return asksTime || (hasSubject && (asksDuration(question) || asksAmount));
 }
 
+/** Example: "Which ships have I sailed on?" */
 export function asksVoyages(question: ParsedQuestion): boolean {
   if (asksValidity(question) || hasAny(question, 'document', 'next')) return false;
   if (question.voyageFilter.vesselNames.length > 0) return question.unknownTokenCount === 0;

@@ -7,7 +7,8 @@ export interface ModelSettings {
 
 /** Returns `null` unless the operator has set both `AI_BASE_URL` and `AI_MODEL`. */
 export function readModelSettings(): ModelSettings | null {
-  const { AI_BASE_URL, AI_MODEL, AI_API_KEY }: Partial<Record<string, string>> = process.env;
-  if (!AI_BASE_URL || !AI_MODEL) return null;
-  return { baseUrl: AI_BASE_URL.replace(/\/$/, ''), model: AI_MODEL, apiKey: AI_API_KEY || null };
+  const environment: Partial<Record<string, string>> = process.env;
+  const { AI_BASE_URL: baseUrl, AI_MODEL: model, AI_API_KEY: apiKey } = environment;
+  if (!baseUrl || !model) return null;
+  return { baseUrl: baseUrl.replace(/\/$/, ''), model, apiKey: apiKey || null };
 }

@@ -34,8 +34,9 @@ const matchDay: NumberMatcher = (terms) => {
   const [numberTerm, ...followingTerms] = terms.slice(prefixCount);
   const day = parseCount(numberTerm);
   if (day === undefined || /[.+-]/.test(getTermText(numberTerm))) return null;
-  if (hasConcept(followingTerms[0], 'dayOfMonthSuffix'))
+  if (hasConcept(followingTerms[0], 'dayOfMonthSuffix')) {
     return { value: day, termCount: prefixCount + 2 };
+  }
   const isCount = startsWithUncountedUnit(followingTerms);
   return isNumericTerm(numberTerm) && !isCount ? { value: day, termCount: prefixCount + 1 } : null;
 };

@@ -74,8 +74,9 @@ function refersToPast(question: Pick<ParsedQuestion, 'concepts'>): boolean {
       'before',
       'until',
     )
-  )
+  ) {
     return false;
+  }
   return hasAny(question, 'seaTime', 'sail', 'vessel');
 }
 

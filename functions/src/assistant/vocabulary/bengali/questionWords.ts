@@ -120,6 +120,6 @@ export const BENGALI_QUESTION_WORDS: Vocabulary = {
     নিয়ে ধরে চলছে চলা কোম্পানি এজেন্ট অফিস বিস্তারিত স্ট্যাটাস হিসাব রেকর্ড* ভল্ট* একে অপরের
     একটার একটা একটি আরেকটার apni tumi egulo ja jokhon kintu tahole tobe shudhu khub beshi accha
     kemon hobo hoyni hoyse jay thake thakbo royeche korlam nite pabo bol janao jante chai dao diye
-    niye ektu ekta kii ফির* দুইটা দুটি দুটো করবে korbe
+    niye ektu ekta kii ফির* দুইটা দুটি দুটো করবে korbe ভিত্তিতে dekho
   `,
 };

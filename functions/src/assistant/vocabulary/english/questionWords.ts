@@ -111,8 +111,13 @@ export const ENGLISH_QUESTION_WORDS: Vocabulary = {
       sail* | serve | served | service | work | worked | working | at sea | spent | spend | logged
       career
     `,
-    contract: 'contract | voyage | trip | tour | assignment | hitch | rotation | stint',
-    vessel: 'vessel | ship | boat | mv | mt | vsl | carrier',
+    contract: `
+      contract | voyage | trip | tour | assignment | hitch | rotation | stint | number of voyage
+      number of contract
+    `,
+    vessel: `
+      vessel | ship | boat | mv | mt | vsl | carrier | number of ship | number of vessel
+    `,
     rank: 'rank | position | capacity | rankwise | breakdown | break down',
     type: 'type | kind | breakdown | break down',
     flag: 'flag | flagged | registry',
@@ -133,7 +138,7 @@ export const ENGLISH_QUESTION_WORDS: Vocabulary = {
     `,
     howMany: `
       how many | how much | count | number of document | number of day | amount | calculate
-      percent*
+      percent* | number of ship | number of vessel | number of voyage | number of contract
     `,
     howLong: `
       how long | how much time | how much longer | time left | duration | how far | how close
@@ -173,7 +178,7 @@ export const ENGLISH_QUESTION_WORDS: Vocabulary = {
       what about | how about | what is the | what the | what is my | what my | what if
       where do i stand | can you | could you | need to know | tell me | let me know | as of
       a lot | do i have left | at least | at all | by the way | in case | first of all | on hand
-      to date | what does | what do you have on | what do you know
+      to date | what does | what do you have on | what do you know | no , | no i
     `,
     acceptable: `
       ok | okay | good | fine | alright | problem | any issue | sorted | trouble | stopping
@@ -209,6 +214,6 @@ export const ENGLISH_QUESTION_WORDS: Vocabulary = {
     important hmm oh well dear boss buddy man guys ur r n b4 abt tnx because although though
     otherwise anyway gimme add adds enter profile mistake error accidentally sit hw sleep fetch
     pull display share provide read send without thatd budget suppose supposing assuming assume
-    imagine ran usual eh mlc heading
+    imagine ran usual eh mlc heading against head clock meant
   `,
 };

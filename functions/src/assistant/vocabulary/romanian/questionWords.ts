@@ -110,6 +110,6 @@ export const ROMANIAN_QUESTION_WORDS: Vocabulary = {
     vechi veche lung intreg intreaga intregul toata fiind avand aveam eram fii facute inregistrat
     inregistrate salvat salvate seif aplicatie compania firma agentia agentul propus oferit chemat
     posibil calitate dintre printre privind legat referitor cazul caz intr dintr lor sale ei el ea
-    ele acela aceea trimit* oara ori scrie indica mentioneaza conditi* cerint*
+    ele acela aceea trimit* oara ori scrie indica mentioneaza conditi* cerint* perioad*
   `,
 };
