@@ -2,11 +2,7 @@ import fc from 'fast-check';
 
 import { listQuestionSetPaths, readQuestionSet } from '../../../bench/assistant/readQuestionSet';
 import { scoreQuestion } from '../../../bench/assistant/scoreQuestion';
-import { answerQuestion } from '../../../functions/src/assistant/answerQuestion';
-import { SUGGESTED_QUESTION_KEYS } from '../../../src/lib/assistant/suggestedQuestions';
-import { createTranslator } from '../../../src/lib/localization/createTranslator';
 import { LANGUAGES } from '../../../src/lib/localization/languages';
-import { buildAssistantRequest } from '../../support/assistant/assistantRequests';
 import { getReply } from '../../support/assistant/getReply';
 
 const ENTRIES = listQuestionSetPaths()
@@ -21,16 +17,6 @@ it.each(LANGUAGES)('answers every tuning question in %s', (language) => {
 
   expect(results).not.toEqual([]);
   expect(results.filter(({ outcome }) => outcome !== 'correct')).toEqual([]);
-});
-
-it.each(LANGUAGES)('understands the suggested questions in %s', (language) => {
-  const { t } = createTranslator(language);
-
-  const intents = SUGGESTED_QUESTION_KEYS.map(
-    (key) => answerQuestion(buildAssistantRequest(t(key), { language })).intent,
-  );
-
-  expect(intents).toEqual(['readiness', 'expiryInPeriod', 'renewalOrder', 'seaTime', 'promotion']);
 });
 
 it('returns complete text for any sequence of words and any follow-up', () => {

@@ -56,7 +56,7 @@ function describeDateReadings({ question, t, formatDate }: AnswerContext): Reply
 /** The built-in engine. Every fact in the answer is computed from `request.vaultSummary`. */
 export function answerQuestion(request: AskAssistantRequest): Answer {
   const translator = createTranslator(request.language);
-  const question = interpretQuestion(request, translator.t);
+  const question = interpretQuestion(request);
   const intent = classifyIntent(question);
   const { vaultSummary: vault, currentDate } = request;
   const context = { ...translator, question, vault, currentDate };

@@ -1,5 +1,9 @@
 import { LANGUAGES, type Language } from '../../../../src/lib/localization/languages';
-import { loadInterfaceVocabulary, SHARED_VOCABULARY } from '../vocabulary/sharedVocabulary';
+import {
+  loadDocumentVocabulary,
+  loadInterfaceVocabulary,
+  SHARED_VOCABULARY,
+} from '../vocabulary/sharedVocabulary';
 import { VOCABULARIES } from '../vocabulary/vocabularies';
 import { correctSpelling } from './correctSpelling';
 import { findTerms } from './findTerms';
@@ -15,7 +19,10 @@ const ENGLISH_LEXICONS = [
 // Seafarers mix English terms into every language.
 function buildLexicons(language: Language): Lexicon[] {
   if (language === 'en') return ENGLISH_LEXICONS;
-  const interfaceLexicon = buildLexicon(loadInterfaceVocabulary(language));
+  const interfaceLexicon = buildLexicon(
+    loadInterfaceVocabulary(language),
+    loadDocumentVocabulary(language),
+  );
   return [buildLexicon(...VOCABULARIES[language]), ...ENGLISH_LEXICONS, interfaceLexicon];
 }
 

@@ -13,7 +13,9 @@ export const ENGLISH_NAMES: Vocabulary = {
       licence | license | ticket | competency | chief mate certificate | master certificate
       national licence | national license
     `,
-    gmdssOperator: 'radio licence | radio license | radio certificate | radio operator',
+    gmdssOperator: `
+      radio licence | radio license | radio certificate | radio operator | gmdss operator
+    `,
     yellowFever: 'vaccin* | yf | yellow fever vaccin* | yellow fever shot | yellow book',
     drugAndAlcoholTest: 'drug | d and a | drug alcohol | drug and alcohol test',
     basicTraining: 'solas training | basic stcw | basic course | basic safety course',
@@ -38,16 +40,25 @@ export const ENGLISH_NAMES: Vocabulary = {
     ecdisTypeSpecific: 'ecdis',
     basicOilChemicalTanker:
       'tanker cert* | tanker course | tanker training | tanker endorsement | dce',
-    advancedOilTanker: 'tanker cert* | tanker course | tanker training | tanker endorsement | dce',
-    advancedChemicalTanker:
-      'tanker cert* | tanker course | tanker training | tanker endorsement | dce',
+    advancedOilTanker: `
+      tanker cert* | tanker course | tanker training | tanker endorsement | dce | advanced tanker
+      advanced tanker training
+    `,
+    advancedChemicalTanker: `
+      tanker cert* | tanker course | tanker training | tanker endorsement | dce | advanced tanker
+      advanced tanker training
+    `,
     basicGasTanker: 'tanker cert* | tanker course | tanker training | tanker endorsement | dce',
-    advancedGasTanker: 'tanker cert* | tanker course | tanker training | tanker endorsement | dce',
+    advancedGasTanker: `
+      tanker cert* | tanker course | tanker training | tanker endorsement | dce | advanced tanker
+      advanced tanker training
+    `,
     ableSeafarerDeck: 'ab cert* | ab ticket | ab cop',
     shipsCook: 'cook cert*',
     usCrewVisa: 'us visa | u s visa | usa visa | american visa | c1 | c1 d visa',
     usVisitorVisa: 'us visa | u s visa | usa visa | american visa | b1',
     schengenVisa: 'eu visa | europe* visa',
+    offshoreMedical: 'offshore medical',
   },
   categories: {
     visa: 'visa',
@@ -66,7 +77,7 @@ export const ENGLISH_NAMES: Vocabulary = {
     fourthEngineer: 'fourth eng',
     deckCadet: 'cadet | cadetship | trainee | apprentice',
     engineCadet: 'cadet | cadetship | trainee | apprentice',
-    electroTechnicalCadet: 'cadet | cadetship | trainee | apprentice',
+    electroTechnicalCadet: 'cadet | cadetship | trainee | apprentice | cadet electrician',
     chiefCook: 'cook',
     secondCook: 'cook',
   },

@@ -46,7 +46,6 @@ export const VIETNAMESE_NAMES: Vocabulary = {
     ableSeafarer: 'thủy thủ',
     ordinarySeafarer: 'thủy thủ',
     motorman: 'thợ máy',
-    oiler: 'thợ máy',
     chiefCook: 'bếp trưởng | đầu bếp',
   },
   vesselTypes: {

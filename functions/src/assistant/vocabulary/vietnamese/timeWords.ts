@@ -31,8 +31,9 @@ export const VIETNAMESE_TIME_WORDS: Vocabulary = {
     một | hai | ba | bốn | năm | sáu | bảy | tám | chín | mười | mười một | mười hai
   `,
   months: `
-    tháng 1/tháng giêng | tháng 2/tháng hai | tháng 3/tháng ba | tháng 4/tháng tư | tháng 5
-    tháng 6 | tháng 7/tháng bảy | tháng 8/tháng tám | tháng 9/tháng chín | tháng 10/tháng mười
-    tháng 11/tháng mười một | tháng 12/tháng mười hai
+    tháng 1/thg 1/tháng giêng | tháng 2/thg 2/tháng hai | tháng 3/thg 3/tháng ba
+    tháng 4/thg 4/tháng tư | tháng 5/thg 5 | tháng 6/thg 6 | tháng 7/thg 7/tháng bảy
+    tháng 8/thg 8/tháng tám | tháng 9/thg 9/tháng chín | tháng 10/thg 10/tháng mười
+    tháng 11/thg 11/tháng mười một | tháng 12/thg 12/tháng mười hai
   `,
 };
