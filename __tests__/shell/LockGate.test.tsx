@@ -1,6 +1,7 @@
 import { act } from '@testing-library/react-native';
-import { AccessibilityInfo, BackHandler, Keyboard, Platform } from 'react-native';
+import { AccessibilityInfo, BackHandler, Keyboard } from 'react-native';
 
+import { mockAndroidBackButton } from '../support/mockAndroidBackButton';
 import { renderApp } from '../support/renderApp';
 import { provisionDevice, renderHome } from '../support/renderHome';
 import { unlockWithPin } from '../support/sessionFlows';
@@ -104,19 +105,14 @@ describe('behind the lock', () => {
   });
 
   it("leaves the app on Android's back press, instead of closing a sheet or a screen", async () => {
-    const backHandlers = new Set();
-    jest.replaceProperty(Platform, 'OS', 'android');
-    jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_eventName, handler) => {
-      backHandlers.add(handler);
-      return { remove: () => backHandlers.delete(handler) };
-    });
+    const pressHardwareBack = mockAndroidBackButton();
     const exitApp = jest.spyOn(BackHandler, 'exitApp');
     const app = await renderHome({ pin });
     await pressButton(app, 'Log a voyage');
     await pressButton(app, 'Vessel type');
     await suspendApp(app);
 
-    await act(async () => [...backHandlers].reverse().some((handler) => handler()));
+    await pressHardwareBack();
 
     expect(exitApp).toHaveBeenCalledTimes(1);
   });

@@ -25,10 +25,12 @@ function getQueryParameter(name: string): string | null {
   return new URLSearchParams(location.search).get(name);
 }
 
-// On the web, React Navigation sets its header titles in the desktop's own font.
-function applyAndroidHeaderFont() {
+function applyAndroidAppearance() {
   const styleSheet = new CSSStyleSheet();
+  // On the web, React Navigation sets its header titles in the desktop's own font.
   styleSheet.insertRule('h1 { font-family: Roboto, system-ui !important }');
+  // react-native-web ignores `thumbColor` while a Switch is on.
+  styleSheet.insertRule(':has(+ input[role=switch]:checked) { background: #f0f4f8 !important }');
   document.adoptedStyleSheets.push(styleSheet);
 }
 
@@ -53,7 +55,7 @@ function createStoredPermission(name: string) {
  * `notifications=denied`, and `biometrics=failure` or `biometrics=unavailable`.
  */
 export function createPreviewDeviceServices(): DeviceServices {
-  applyAndroidHeaderFont();
+  applyAndroidAppearance();
   const fakes = createFakeDeviceServices();
   const { clock, connectivity, deviceAuthenticator, notifications } = fakes;
   window.previewDevice = { clock, deviceAuthenticator, notifications };

@@ -4,14 +4,16 @@ import { usePalette } from '../theme/PaletteContext';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
 import type { LabelledAction } from './TextButton';
+import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
 interface ChipProps extends LabelledAction {
   /** When defined, the chip is a radio button; otherwise it is a button. */
   isSelected?: boolean;
+  trailingIcon?: IconName;
 }
 
-export function Chip({ label, onPress, isSelected }: ChipProps) {
+export function Chip({ label, onPress, isSelected, trailingIcon }: ChipProps) {
   const { primary, surface, border } = usePalette();
   return (
     <Touchable
@@ -24,15 +26,17 @@ export function Chip({ label, onPress, isSelected }: ChipProps) {
       <View
         style={[
           styles.chip,
+          trailingIcon && styles.chipWithIcon,
           {
             backgroundColor: isSelected ? primary : surface,
             borderColor: isSelected ? primary : border,
           },
         ]}
       >
-        <AppText variant="label" color={isSelected ? 'onPrimary' : 'text'}>
+        <AppText variant="label" color={isSelected ? 'onPrimary' : 'text'} style={styles.label}>
           {label}
         </AppText>
+        {trailingIcon && <Icon name={trailingIcon} size={18} color="muted" />}
       </View>
     </Touchable>
   );
@@ -43,6 +47,7 @@ const styles = StyleSheet.create({
   chip: {
     minHeight: MIN_TOUCH_SIZE - 2 * SPACING.xs,
     minWidth: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: 14,
@@ -50,4 +55,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.sheet,
     borderWidth: 1,
   },
+  chipWithIcon: { paddingLeft: SPACING.md, paddingRight: SPACING.xs },
+  label: { flexShrink: 1 },
 });

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
+import { SplitRow } from './SplitRow';
 
 interface DetailRowProps {
   label: string;
@@ -11,23 +12,19 @@ interface DetailRowProps {
 export function DetailRow({ label, value }: DetailRowProps) {
   return (
     <View accessible style={styles.row}>
-      <AppText color="muted" style={styles.label}>
-        {label}
-      </AppText>
-      <AppText selectable variant="bodyStrong" style={styles.value}>
-        {value}
-      </AppText>
+      <SplitRow>
+        <AppText color="muted" style={styles.text}>
+          {label}
+        </AppText>
+        <AppText selectable variant="bodyStrong" style={styles.text}>
+          {value}
+        </AppText>
+      </SplitRow>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    gap: SPACING.lg,
-    paddingVertical: 10,
-    paddingHorizontal: SPACING.xs,
-  },
-  label: { maxWidth: '50%' },
-  value: { flex: 1, textAlign: 'right' },
+  row: { paddingVertical: 10, paddingHorizontal: SPACING.xs },
+  text: { flexShrink: 1 },
 });

@@ -8,7 +8,7 @@ type FormScrollViewProps = Pick<
   'children' | 'contentContainerStyle' | 'refreshControl'
 >;
 
-/** A ScrollView that keeps the focused input visible when the keyboard reduces its height. */
+/** A ScrollView that keeps the focused input visible when the keyboard opens or the input grows. */
 export function FormScrollView(scrollViewProps: FormScrollViewProps) {
   const viewportRef = useRef<View>(null);
   const scrollViewRef = useRef<ScrollView>(null);
@@ -32,7 +32,8 @@ export function FormScrollView(scrollViewProps: FormScrollViewProps) {
         {...scrollViewProps}
         ref={scrollViewRef}
         keyboardShouldPersistTaps="handled"
-        scrollEventThrottle={100}
+        onContentSizeChange={scrollToFocusedInput}
+        scrollEventThrottle={16}
         onScroll={(event) => {
           scrollOffsetRef.current = event.nativeEvent.contentOffset.y;
         }}

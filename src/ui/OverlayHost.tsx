@@ -1,8 +1,9 @@
 import { createContext, useState, type ReactNode, type Dispatch, type SetStateAction } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ToastProvider } from 'react-native-toast-notifications';
 
+import { SPACING } from '../theme/tokens';
 import { ToastMessage } from './ToastMessage';
 
 interface OverlayHostProps {
@@ -20,12 +21,15 @@ export const SheetOutletContext = createContext<Dispatch<SetStateAction<ReactNod
  */
 export function OverlayHost({ children }: OverlayHostProps) {
   const insets = useSafeAreaInsets();
+  // ToastProvider applies the safe area itself, but only on iOS.
+  const toastInsets = Platform.OS === 'ios' ? { top: 0, bottom: 0 } : insets;
   const [sheet, setSheet] = useState<ReactNode>(null);
 
   return (
     <ToastProvider
       duration={4000}
-      offsetBottom={insets.bottom + TOAST_BOTTOM_OFFSET}
+      offsetTop={toastInsets.top + SPACING.sm}
+      offsetBottom={toastInsets.bottom + TOAST_BOTTOM_OFFSET}
       renderToast={({ message, type }) => (
         <ToastMessage message={message as string} isError={type === 'danger'} />
       )}

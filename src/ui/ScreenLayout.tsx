@@ -1,7 +1,13 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { HeaderHeightContext, HeaderShownContext } from '@react-navigation/elements';
 import { useContext, type ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View, type ScrollViewProps } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+  type ScrollViewProps,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { usePalette } from '../theme/PaletteContext';
@@ -54,7 +60,18 @@ export function ScreenLayout({
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
-        {footer && <View style={[styles.column, styles.footer]}>{footer}</View>}
+        {footer && (
+          // With a large font, the footer alone can exceed the height above the keyboard.
+          <ScrollView
+            alwaysBounceVertical={false}
+            scrollsToTop={false}
+            keyboardShouldPersistTaps="handled"
+            style={[styles.footer, { borderColor: palette.border }]}
+            contentContainerStyle={[styles.column, styles.footerContent]}
+          >
+            {footer}
+          </ScrollView>
+        )}
       </KeyboardAvoidingView>
     </View>
   );
@@ -65,7 +82,8 @@ const styles = StyleSheet.create({
   column: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center', padding: SPACING.lg },
   content: { flexGrow: 1 },
   spacedContent: { gap: SPACING.md },
-  footer: { paddingTop: SPACING.sm, gap: SPACING.sm },
+  footer: { flexGrow: 0, borderTopWidth: StyleSheet.hairlineWidth },
+  footerContent: { paddingVertical: SPACING.md, gap: SPACING.sm },
 });
 
 export const CONTENT_CONTAINER_STYLE = [styles.column, styles.content];

@@ -1,18 +1,20 @@
-import { useContext, useEffect } from 'react';
+import { useContext, useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
 import { ConcealmentContext } from './ConcealmentContext';
 
 /** Consumes Android's back press, unless `onPress` is `null` or the component is concealed. */
 export function useHardwareBackPress(onPress: (() => void) | null): void {
-  const isConcealed = useContext(ConcealmentContext);
+  const isEnabled = !useContext(ConcealmentContext) && onPress !== null;
+  // The latest subscription receives the press first, so a re-render must not subscribe again.
+  const handlePress = useEffectEvent(() => onPress?.());
 
   useEffect(() => {
-    if (Platform.OS !== 'android' || isConcealed || !onPress) return;
+    if (Platform.OS !== 'android' || !isEnabled) return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onPress();
+      handlePress();
       return true;
     });
     return () => subscription.remove();
-  }, [isConcealed, onPress]);
+  }, [isEnabled]);
 }

@@ -1,5 +1,5 @@
 import { useContext, useEffect, useMemo, useRef } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import { useToast } from 'react-native-toast-notifications';
 
 import { ConcealmentContext } from './ConcealmentContext';
@@ -20,7 +20,8 @@ export function useToasts(): Toasts {
 
   return useMemo(() => {
     function showToast(message: string, type: 'success' | 'danger') {
-      toast.show(message, { type });
+      // Android's keyboard would cover a toast at the bottom.
+      toast.show(message, { type, placement: Keyboard.isVisible() ? 'top' : 'bottom' });
       if (!isConcealedRef.current) AccessibilityInfo.announceForAccessibility(message);
     }
     return {

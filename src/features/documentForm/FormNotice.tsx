@@ -2,6 +2,7 @@ import { useTranslator } from '../../i18n/TranslatorContext';
 import { documentFormSchema } from '../../lib/documents/documentForm';
 import { listDifferingFields } from '../../lib/documents/extractionReview';
 import { AppText } from '../../ui/AppText';
+import { InvalidFormNotice } from '../forms/InvalidFormNotice';
 import type { DocumentFormState } from './useDocumentForm';
 
 interface FormNoticeProps {
@@ -22,13 +23,7 @@ function isExpiryUncertain({ values, result, getWarning }: DocumentFormState): b
 export function FormNotice({ formState, isSubmitted }: FormNoticeProps) {
   const { t } = useTranslator();
   const { values, hasUnconfirmedDate } = formState;
-  if (isSubmitted && !documentFormSchema.isValidSync(values)) {
-    return (
-      <AppText variant="caption" color="danger">
-        {t('documentForm.fixFields')}
-      </AppText>
-    );
-  }
+  if (isSubmitted && !documentFormSchema.isValidSync(values)) return <InvalidFormNotice />;
   if (!hasUnconfirmedDate && !isExpiryUncertain(formState)) return null;
   return (
     <AppText variant="caption" color="warning">

@@ -17,7 +17,7 @@ interface DocumentHeaderActionsProps {
   document: VaultDocument;
 }
 
-/** Sets the native header's buttons, and renders the sheets that they open. */
+/** Sets the native header's title and buttons, and renders the sheets that the buttons open. */
 export function DocumentHeaderActions({ document }: DocumentHeaderActionsProps) {
   const { t } = useTranslator();
   const { showSuccess } = useToasts();
@@ -25,6 +25,7 @@ export function DocumentHeaderActions({ document }: DocumentHeaderActionsProps) 
   const setArchived = useArchiving();
   const [openSheet, setOpenSheet] = useState<'menu' | 'delete' | null>(null);
   const documentId = document.id;
+  const title = getDocumentTitle(document, t);
   const hasScan = document.imageIds.length > 0;
   const archiveAction = isCurrentDocument(document) ? 'archive' : 'unarchive';
 
@@ -35,6 +36,7 @@ export function DocumentHeaderActions({ document }: DocumentHeaderActionsProps) 
 
   useLayoutEffect(() => {
     navigation.setOptions({
+      title,
       headerRight: () => (
         <View style={styles.buttons}>
           {hasScan && (
@@ -57,8 +59,9 @@ export function DocumentHeaderActions({ document }: DocumentHeaderActionsProps) 
         </View>
       ),
     });
-    return () => navigation.setOptions({ headerRight: undefined });
-  }, [documentId, hasScan, navigation, t]);
+    return () =>
+      navigation.setOptions({ title: t('screenTitles.documentDetail'), headerRight: undefined });
+  }, [documentId, hasScan, navigation, t, title]);
 
   const scanItem: MenuItem = {
     icon: 'document-scanner',
@@ -83,13 +86,7 @@ export function DocumentHeaderActions({ document }: DocumentHeaderActionsProps) 
     return <DeleteDocumentSheet document={document} onCancel={() => setOpenSheet(null)} />;
   }
   const items = [scanItem, ...(isConfirmedDocument(document) ? [archiveItem] : []), deleteItem];
-  return (
-    <MenuSheet
-      title={getDocumentTitle(document, t)}
-      items={items}
-      onClose={() => setOpenSheet(null)}
-    />
-  );
+  return <MenuSheet title={title} items={items} onClose={() => setOpenSheet(null)} />;
 }
 
 const styles = StyleSheet.create({

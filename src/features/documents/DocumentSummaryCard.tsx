@@ -4,7 +4,6 @@ import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { countDaysBetween } from '../../lib/dates/dateArithmetic';
 import { hasExpiryDate } from '../../lib/documents/documentStatus';
-import { getDocumentTitle } from '../../lib/documents/getDocumentTitle';
 import type { VaultDocument } from '../../lib/documents/vaultDocument';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../../ui/AppText';
@@ -38,6 +37,8 @@ export function DocumentSummaryCard({ document }: DocumentSummaryProps) {
   const { t, formatDate } = useTranslator();
   const { name, category, number, issuer, issueDate, expiryDate } = document;
   const fieldTexts = [
+    // The header truncates a long name.
+    ['name', name],
     ['category', name && t(`categories.${category}`)],
     ['number', number],
     ['issuer', issuer],
@@ -48,9 +49,6 @@ export function DocumentSummaryCard({ document }: DocumentSummaryProps) {
   return (
     <RowGroup>
       <View style={styles.headline}>
-        <AppText role="heading" variant="section">
-          {getDocumentTitle(document, t)}
-        </AppText>
         <SplitRow>
           <ValidityHeadline document={document} />
           <DocumentStatusPill document={document} />
@@ -66,5 +64,5 @@ export function DocumentSummaryCard({ document }: DocumentSummaryProps) {
 }
 
 const styles = StyleSheet.create({
-  headline: { gap: SPACING.xs, paddingVertical: SPACING.md, paddingHorizontal: SPACING.xs },
+  headline: { paddingVertical: SPACING.md, paddingHorizontal: SPACING.xs },
 });

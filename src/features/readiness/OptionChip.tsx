@@ -29,7 +29,7 @@ export function OptionChip<Value extends string>({
 
   return (
     <>
-      <Chip label={label} onPress={() => setIsOpen(true)} />
+      <Chip label={label} trailingIcon="arrow-drop-down" onPress={() => setIsOpen(true)} />
       {isOpen && (
         <OptionSheet
           {...sheetProps}

@@ -1,13 +1,10 @@
-import { StyleSheet } from 'react-native';
-
 import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import type { PlannedContract } from '../../lib/profile/profile';
 import { getUpcomingContract } from '../../lib/readiness/plannedContract';
-import { SPACING } from '../../theme/tokens';
 import { AppText } from '../../ui/AppText';
-import { Card } from '../../ui/Card';
+import { FigureCard } from '../../ui/FigureCard';
 import { useProfile } from '../profile/useProfile';
 import { useReadinessReport } from './useReadinessReport';
 import { VERDICT_APPEARANCE } from './verdictAppearance';
@@ -31,10 +28,11 @@ export function ReadinessCard() {
   const navigation = useRootNavigation();
   const plannedContract = getUpcomingContract(useProfile(), useCurrentDate());
   return (
-    <Card onPress={() => navigation.navigate('Readiness')} style={styles.card}>
-      <AppText variant="overline" color="muted">
-        {t('readiness.card.title')}
-      </AppText>
+    <FigureCard
+      title={t('readiness.card.title')}
+      caption={plannedContract ? formatDate(plannedContract.signOn) : t('readiness.card.caption')}
+      onPress={() => navigation.navigate('Readiness')}
+    >
       {plannedContract ? (
         <VerdictText plannedContract={plannedContract} />
       ) : (
@@ -42,13 +40,6 @@ export function ReadinessCard() {
           {t('readiness.card.unplanned')}
         </AppText>
       )}
-      <AppText variant="caption" color="muted">
-        {plannedContract ? formatDate(plannedContract.signOn) : t('readiness.card.caption')}
-      </AppText>
-    </Card>
+    </FigureCard>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { flexGrow: 1, gap: SPACING.xs },
-});

@@ -3,6 +3,7 @@ import { useTranslator } from '../../i18n/TranslatorContext';
 import { Button } from '../../ui/Button';
 import { EmptyContent } from '../../ui/EmptyContent';
 import { ScreenHeading } from '../../ui/ScreenHeading';
+import { CvLink } from './CvLink';
 
 export function EmptySeaService() {
   const { t } = useTranslator();
@@ -25,6 +26,7 @@ export function EmptySeaService() {
           onPress={() => navigation.navigate('VoyageImport')}
         />
       </EmptyContent>
+      <CvLink />
     </>
   );
 }

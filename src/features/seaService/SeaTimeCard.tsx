@@ -1,11 +1,7 @@
-import { StyleSheet } from 'react-native';
-
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { formatMonthsAndDays } from '../../lib/seaService/seaTime';
-import { SPACING } from '../../theme/tokens';
-import { AppText } from '../../ui/AppText';
-import { Card } from '../../ui/Card';
+import { FigureCard } from '../../ui/FigureCard';
 import { FigureText } from '../../ui/FigureText';
 import { useSeaTime } from './useVoyages';
 
@@ -13,25 +9,22 @@ export function SeaTimeCard() {
   const { t } = useTranslator();
   const navigation = useRootNavigation();
   const { totalDays, servedDays } = useSeaTime();
+  const caption =
+    servedDays < totalDays
+      ? t('seaTime.servedSoFar', { days: servedDays })
+      : formatMonthsAndDays(totalDays, t);
+
   return (
-    <Card onPress={() => navigation.navigate('Tabs', { screen: 'SeaService' })} style={styles.card}>
-      <AppText variant="overline" color="muted">
-        {t('seaTime.title')}
-      </AppText>
+    <FigureCard
+      title={t('seaTime.title')}
+      caption={caption}
+      onPress={() => navigation.navigate('Tabs', { screen: 'SeaService' })}
+    >
       <FigureText
         variant="smallFigure"
         figure={totalDays}
         text={t('common.days', { count: totalDays })}
       />
-      <AppText variant="caption" color="muted">
-        {servedDays < totalDays
-          ? t('seaTime.servedSoFar', { days: servedDays })
-          : formatMonthsAndDays(totalDays, t)}
-      </AppText>
-    </Card>
+    </FigureCard>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { flexGrow: 1, gap: SPACING.xs },
-});

@@ -15,6 +15,7 @@ import { ScreenLayout } from '../../ui/ScreenLayout';
 import { TextButton } from '../../ui/TextButton';
 import { useToasts } from '../../ui/useToasts';
 import { FormTextField } from '../forms/FormTextField';
+import { InvalidFormNotice } from '../forms/InvalidFormNotice';
 import { UnsavedChangesGuard } from '../forms/UnsavedChangesGuard';
 import { EndDateButton } from './EndDateButton';
 import { OverlapSheet } from './OverlapSheet';
@@ -53,6 +54,7 @@ export function VoyageForm({ openedVoyage }: VoyageFormProps) {
 
   const footer = (
     <>
+      {Object.keys(errors).length > 0 && <InvalidFormNotice />}
       {openedVoyage && isVoyageActive(openedVoyage, currentDate) && !isDirty && (
         <EndDateButton action="signOff" voyage={openedVoyage} onSaved={() => navigation.goBack()} />
       )}

@@ -10,6 +10,7 @@ import { SPACING } from '../../theme/tokens';
 import { Chip } from '../../ui/Chip';
 import { ChipGroup } from '../../ui/ChipGroup';
 import { CONTENT_CONTAINER_STYLE } from '../../ui/ScreenLayout';
+import { CvLink } from './CvLink';
 import { PromotionLink } from './PromotionLink';
 import { SeaServiceHeading } from './SeaServiceHeading';
 import { SeaTimeTotals } from './SeaTimeTotals';
@@ -34,6 +35,7 @@ export function VoyageList() {
     <View style={styles.header}>
       <SeaServiceHeading />
       <PromotionLink />
+      <CvLink />
       <ChipGroup>
         {VIEWS.map((view) => (
           <Chip

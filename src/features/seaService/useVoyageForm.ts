@@ -10,7 +10,7 @@ import { useTranslator } from '../../i18n/TranslatorContext';
 import { findOverlaps, type Overlap } from '../../lib/seaService/overlaps';
 import { selectCurrentRank } from '../../lib/seaService/rankSelection';
 import type { Voyage } from '../../lib/seaService/voyage';
-import { haveSameDates } from '../../lib/seaService/voyageDates';
+import { haveSameDates, sortVoyagesNewestFirst } from '../../lib/seaService/voyageDates';
 import {
   findBlockingVoyage,
   toVoyageContent,
@@ -25,7 +25,7 @@ import { useVoyages } from './useVoyages';
 /** Holds the state of the form that edits `openedVoyage`, or creates a voyage when it is `null`. */
 export function useVoyageForm(openedVoyage: Voyage | null) {
   const { t } = useTranslator();
-  const { showSuccess, showError } = useToasts();
+  const { showSuccess } = useToasts();
   const navigation = useRootNavigation();
   const currentDate = useCurrentDate();
   const profile = useVaultStore('records', (state) => state.profile);
@@ -56,7 +56,7 @@ export function useVoyageForm(openedVoyage: Voyage | null) {
       isOverlapAccepted || (openedVoyage && haveSameDates(openedVoyage, content));
     const unacceptedOverlaps = skipsOverlapCheck
       ? []
-      : findOverlaps(content, otherVoyages, currentDate);
+      : findOverlaps(content, sortVoyagesNewestFirst(otherVoyages), currentDate);
     setOverlaps(unacceptedOverlaps);
     if (unacceptedOverlaps.length > 0) return;
 
@@ -66,14 +66,9 @@ export function useVoyageForm(openedVoyage: Voyage | null) {
     navigation.goBack();
   }
 
-  // The invalid field may be scrolled out of view.
-  function showValidationToast() {
-    showError(t('voyageErrors.summary'));
-  }
-
   const [submitForm, isSaving] = useAsyncAction(
     ({ isOverlapAccepted }: { isOverlapAccepted: boolean }) =>
-      form.handleSubmit((values) => saveValues(values, isOverlapAccepted), showValidationToast)(),
+      form.handleSubmit((values) => saveValues(values, isOverlapAccepted))(),
     'errors.saveFailed',
   );
 

@@ -1,5 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 
 import { useServices } from '../../hooks/useServices';
 import { useTranslator } from '../../i18n/TranslatorContext';
@@ -24,6 +25,8 @@ export function EmailForm({ initialEmail, onCodeSent }: EmailFormProps) {
   });
 
   async function requestCode({ email }: { email: string }) {
+    // The next screen's KeyboardAvoidingView would ignore a keyboard that is already open.
+    Keyboard.dismiss();
     const emailSignIn = createEmailSignIn(services, email);
     await emailSignIn.requestCode(language);
     onCodeSent(emailSignIn);

@@ -6,6 +6,7 @@ import { useTranslator } from '../../i18n/TranslatorContext';
 import { newPinFormSchema } from '../../lib/session/sessionSchemas';
 import { Button } from '../../ui/Button';
 import { TextButton } from '../../ui/TextButton';
+import { useHardwareBackPress } from '../../ui/useHardwareBackPress';
 import { DigitCodeField } from './DigitCodeField';
 import { SetupLayout, type SetupHeading } from './SetupLayout';
 
@@ -25,6 +26,7 @@ export function NewPinForm({ onSubmit, onSelectBiometrics, ...heading }: NewPinF
     handleSubmit(({ pin }) => onSubmit(pin)),
     'errors.saveFailed',
   );
+  useHardwareBackPress(onSelectBiometrics ?? null);
 
   return (
     <SetupLayout

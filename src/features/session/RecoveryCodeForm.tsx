@@ -20,6 +20,8 @@ interface RecoveryCodeFormProps extends SetupHeading {
   children?: ReactNode;
 }
 
+const CODE_PLACEHOLDER = 'XXXXXX-XXXXXX-XXXXXX-XXXXXX';
+
 export function RecoveryCodeForm({
   onSubmit,
   secondaryAction,
@@ -61,6 +63,7 @@ export function RecoveryCodeForm({
         name="recoveryCode"
         label={t('recoveryCode.label')}
         hint={t('recoveryCode.hint')}
+        placeholder={CODE_PLACEHOLDER}
         // Both are Latin keyboards; Android's also keeps the text out of its dictionary.
         keyboardType={Platform.select({ android: 'visible-password', ios: 'ascii-capable' })}
         autoCapitalize="characters"

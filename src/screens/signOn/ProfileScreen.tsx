@@ -2,6 +2,7 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
+import { InvalidFormNotice } from '../../features/forms/InvalidFormNotice';
 import { UnsavedChangesGuard } from '../../features/forms/UnsavedChangesGuard';
 import { CvDetailFields } from '../../features/profile/CvDetailFields';
 import { IdentityFields } from '../../features/profile/IdentityFields';
@@ -21,7 +22,7 @@ import { useToasts } from '../../ui/useToasts';
 
 export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
   const { t } = useTranslator();
-  const { showSuccess, showError } = useToasts();
+  const { showSuccess } = useToasts();
   const updateRecord = useVaultStore('records', (state) => state.updateRecord);
   const [openedProfile] = useState(useProfile());
   const schema = createProfileFormSchema(useCurrentDate());
@@ -36,16 +37,17 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
     navigation.goBack();
   }
 
-  const [submitForm, isSaving] = useAsyncAction(
-    // The invalid field may be outside the viewport.
-    handleSubmit(saveProfile, () => showError(t('profile.errors.invalidForm'))),
-    'errors.saveFailed',
+  const [submitForm, isSaving] = useAsyncAction(handleSubmit(saveProfile), 'errors.saveFailed');
+
+  const footer = (
+    <>
+      {Object.keys(formState.errors).length > 0 && <InvalidFormNotice />}
+      <Button label={t('common.save')} isBusy={isSaving} onPress={submitForm} />
+    </>
   );
 
   return (
-    <ScreenLayout
-      footer={<Button label={t('common.save')} isBusy={isSaving} onPress={submitForm} />}
-    >
+    <ScreenLayout footer={footer}>
       <AppText color="muted">{t('profile.introduction')}</AppText>
       <IdentityFields control={control} />
       <SectionHeading title={t('profile.cvSection')} />
