@@ -96,6 +96,20 @@ describe('callFunction', () => {
     await expect(getAccount(device)).rejects.toMatchObject({ reason: 'unreachable' });
   });
 
+  it('refreshes an ID token that has expired on the server but not by the device clock', async () => {
+    const device = await createSignedInDevice();
+    const refusal = Response.json({ error: { status: 'UNAUTHENTICATED' } }, { status: 401 });
+    const fetchSpy = jest.spyOn(globalThis, 'fetch').mockResolvedValueOnce(refusal);
+
+    await getAccount(device);
+
+    expect(fetchSpy.mock.calls.map(([url]) => new URL(url).pathname.split('/').at(-1))).toEqual([
+      'getAccount',
+      'token',
+      'getAccount',
+    ]);
+  });
+
   it('reports serverError when the function crashes', async () => {
     mockErrorResponse(500, { status: 'INTERNAL' });
 
@@ -122,7 +136,7 @@ describe('remoteVault', () => {
     services.connectivity.setOnline(false);
 
     await expect(services.remoteVault.getVaultKey(firebase.auth.currentUser.uid)).rejects.toThrow(
-      'Request failed',
+      'request failed',
     );
   });
 });

@@ -35,8 +35,16 @@ export function createCloudFunctions(
       return await runWithTimeout(name, timeoutMs, async () => {
         // The SDK ignores a failed refresh and sends no token, so a network failure would be
         // reported as `notSignedIn`.
-        if (requiresUser) await authentication.getIdToken();
-        return (await sendRequest(request)).data;
+        const idToken = requiresUser ? await authentication.getIdToken() : null;
+        try {
+          return (await sendRequest(request)).data;
+        } catch (error) {
+          if (idToken === null || toCallableError(name, error).reason !== 'notSignedIn')
+            throw error;
+          // The SDK reads a token's expiry from the device's clock, which crews set back at sea.
+          await authentication.getIdToken({ forceRefresh: true });
+          return (await sendRequest(request)).data;
+        }
       });
     } catch (error) {
       throw toCallableError(name, error);

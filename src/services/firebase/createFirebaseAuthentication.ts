@@ -19,10 +19,10 @@ export function createFirebaseAuthentication(auth: Auth): Authentication {
       }
     },
 
-    getIdToken: async () => {
+    getIdToken: async (options) => {
       await auth.authStateReady();
       try {
-        return (await auth.currentUser?.getIdToken()) ?? null;
+        return (await auth.currentUser?.getIdToken(options?.forceRefresh)) ?? null;
       } catch (error) {
         // The SDK signs out before it rejects for a revoked session or a disabled user.
         if (auth.currentUser === null) return null;

@@ -4,7 +4,7 @@ export interface Authentication {
   /** Resolves to the user's uid. The session persists across restarts. */
   signInWithToken: (customToken: string) => Promise<string>;
   /** Resolves to `null` when no user is signed in. */
-  getIdToken: () => Promise<string | null>;
+  getIdToken: (options?: { forceRefresh: boolean }) => Promise<string | null>;
   signOut: () => Promise<void>;
 }
 
