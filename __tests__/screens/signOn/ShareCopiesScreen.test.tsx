@@ -43,6 +43,29 @@ it('shares a single page as an image', async () => {
   });
 });
 
+it('does not open the share sheet over the lock screen', async () => {
+  const { appLifecycle, clock, deviceAuthenticator, fileSharer, fileStorage } = app.device.services;
+  const { readFile } = fileStorage;
+  deviceAuthenticator.result = 'failure';
+  let resumeRead;
+  const lockPromise = new Promise((resolve) => (resumeRead = resolve));
+  fileStorage.readFile = async (path) => {
+    await lockPromise;
+    return readFile(path);
+  };
+  await pressButton(app, 'Share');
+  await waitUntil(() => fileSharer.listCachedFileNames().length > 0);
+
+  appLifecycle.setState('background');
+  clock.advanceTime(5 * 60_000);
+  appLifecycle.setState('active');
+  await app.findByRole('button', { name: 'Unlock' });
+  resumeRead();
+
+  await waitUntil(() => fileSharer.listCachedFileNames().length === fileSharer.sharedFiles.length);
+  expect(fileSharer.sharedFiles).toHaveLength(0);
+});
+
 it('shares the pages selected before and during a search as one ZIP file', async () => {
   await typeText(app, 'Search name or number', 'ho chieu');
   await pressControl(app, 'checkbox', /Hộ chiếu/);

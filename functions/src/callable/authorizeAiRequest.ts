@@ -21,6 +21,8 @@ export async function authorizeAiRequest<Data>(
   schema: Schema<Data>,
   callableName: 'extractDocument' | 'askAssistant',
 ): Promise<Data> {
+  // The HTTP client on iOS has a disk cache, and these responses contain plaintext.
+  request.rawRequest.res?.setHeader('Cache-Control', 'no-store');
   const { uid, account } = await requireAccount(request);
   if (!consentSchema.isValidSync(request.data)) {
     throw createRefusal('noConsent', `${callableName} requires hasConsent to be true`);

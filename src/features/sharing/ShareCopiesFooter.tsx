@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useContext, useEffect, useMemo, useRef, useState } from 'react';
 
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useServices } from '../../hooks/useServices';
@@ -10,6 +10,7 @@ import { describeScan, planCopies, type ImageSizes } from '../../lib/sharing/pla
 import { shareCopies } from '../../services/sharing/shareCopies';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
+import { ConcealmentContext } from '../../ui/ConcealmentContext';
 import { ConfirmationSheet } from '../../ui/ConfirmationSheet';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { SplitRow } from '../../ui/SplitRow';
@@ -26,6 +27,7 @@ export function ShareCopiesFooter({ selectedDocuments, imageSizes }: ShareCopies
   const { fileSharer } = useServices();
   const { displayName: name } = useProfile();
   const readImage = useVaultStore('images', (state) => state.readImage);
+  const isConcealed = useContext(ConcealmentContext);
   const [isConfirming, setIsConfirming] = useState(false);
   const [progress, setProgress] = useState(0);
   const abortControllerRef = useRef<AbortController>(null);
@@ -41,8 +43,8 @@ export function ShareCopiesFooter({ selectedDocuments, imageSizes }: ShareCopies
     incompleteDocuments.length > 0 &&
     t('shareCopies.incomplete.title', { count: incompleteDocuments.length });
 
-  // The share sheet must not open after the user has left the screen.
-  useEffect(() => () => abortControllerRef.current?.abort(), []);
+  // The share sheet must not open after the user has left the screen, or over the lock screen.
+  useEffect(() => () => abortControllerRef.current?.abort(), [isConcealed]);
 
   const [startSharing, isSharing] = useAsyncAction(async () => {
     setIsConfirming(false);

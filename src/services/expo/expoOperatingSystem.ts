@@ -1,5 +1,6 @@
 import { setStringAsync } from 'expo-clipboard';
 import Constants from 'expo-constants';
+import { randomUUID } from 'expo-crypto';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { getLocales } from 'expo-localization';
 import { enableAppSwitcherProtectionAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
@@ -28,9 +29,10 @@ export const expoOperatingSystem: OperatingSystem = {
     await setBackgroundColorAsync(backgroundColor);
   },
   hideSplashScreen: hideAsync,
-  // On Android the library's only means is FLAG_SECURE, which blocks screenshots too.
+  // On Android the library's only means is FLAG_SECURE, which blocks screenshots too. It ignores a
+  // repeated key, but a re-created activity has a new window without the flag.
   enableScreenPrivacy: () =>
     Platform.OS === 'android'
-      ? preventScreenCaptureAsync()
+      ? preventScreenCaptureAsync(randomUUID())
       : enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY),
 };
