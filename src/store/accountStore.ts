@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { GetAccountResponse } from '../lib/callables/callables';
+import { parseStoredJson } from '../services/vault/parseStoredJson';
 import type { VaultContext } from './VaultContext';
 
 export interface AccountState {
@@ -19,7 +20,7 @@ export function createAccountStore({ services, vaultSession }: VaultContext) {
 
     loadAccount: async () => {
       const storedJson = await services.keyValueStorage.getItem(storageKey);
-      if (storedJson !== null) set({ account: JSON.parse(storedJson) as GetAccountResponse });
+      set({ account: parseStoredJson<GetAccountResponse>(storedJson) });
     },
 
     refreshAccount: async (signal) => {

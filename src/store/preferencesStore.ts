@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { DEFAULT_PREFERENCES, type Preferences } from '../lib/preferences/preferences';
 import type { AppServices } from '../services/AppServices';
+import { parseStoredJson } from '../services/vault/parseStoredJson';
 
 export interface PreferencesState {
   preferences: Preferences;
@@ -16,11 +17,11 @@ export function createPreferencesStore({ keyValueStorage }: Pick<AppServices, 'k
     preferences: DEFAULT_PREFERENCES,
 
     loadPreferences: async () => {
-      const storedJson = (await keyValueStorage.getItem(STORAGE_KEY)) ?? '{}';
+      const storedJson = await keyValueStorage.getItem(STORAGE_KEY);
       set({
         preferences: {
           ...DEFAULT_PREFERENCES,
-          ...(JSON.parse(storedJson) as Partial<Preferences>),
+          ...parseStoredJson<Partial<Preferences>>(storedJson),
         },
       });
     },
