@@ -10,6 +10,7 @@ export function createFakeNotifications() {
 
   return {
     ...createFakePermission(),
+    canLoseAlarms: false,
     configureChannel: async (name: string) => {
       channelName = name;
     },

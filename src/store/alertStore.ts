@@ -20,6 +20,12 @@ export interface AlertState {
 
 export function createAlertStore({ services: { notifications, logger } }: VaultContext) {
   let lastReconciliation = Promise.resolve();
+  let shouldRescheduleAll = notifications.canLoseAlarms;
+
+  async function reconcilePlan(plan: NotificationPlan, signal: AbortSignal) {
+    await reconcileNotifications(notifications, { ...plan, shouldRescheduleAll }, signal);
+    if (plan.hasPermission && !signal.aborted) shouldRescheduleAll = false;
+  }
 
   return createStore<AlertState>((set) => {
     function reportFailure(error: unknown) {
@@ -41,7 +47,7 @@ export function createAlertStore({ services: { notifications, logger } }: VaultC
 
       applyPlan: (plan, signal) => {
         lastReconciliation = lastReconciliation
-          .then(() => reconcileNotifications(notifications, plan, signal))
+          .then(() => reconcilePlan(plan, signal))
           .then(() => set({ hasSchedulingFailed: false }), reportFailure);
         return lastReconciliation;
       },

@@ -5,12 +5,14 @@ export interface NotificationPlan {
   hasPermission: boolean;
   channelName: string;
   plannedNotifications: readonly LocalNotification[];
+  /** Also schedules the notifications that the system already lists. */
+  shouldRescheduleAll?: boolean;
 }
 
 /** Makes the system's schedule equal to the plan. It makes no further call once `signal` aborts. */
 export async function reconcileNotifications(
   notifications: LocalNotifications,
-  { hasPermission, channelName, plannedNotifications }: NotificationPlan,
+  { hasPermission, channelName, plannedNotifications, shouldRescheduleAll }: NotificationPlan,
   signal: AbortSignal,
 ): Promise<void> {
   const scheduledIds = new Set(await notifications.listScheduledIds());
@@ -22,7 +24,9 @@ export async function reconcileNotifications(
     if (!plannedIds.has(id)) await notifications.cancelNotification(id);
   }
 
-  const missingNotifications = plannedNotifications.filter(({ id }) => !scheduledIds.has(id));
+  const missingNotifications = plannedNotifications.filter(
+    ({ id }) => shouldRescheduleAll || !scheduledIds.has(id),
+  );
   if (!hasPermission || missingNotifications.length === 0) return;
   await notifications.configureChannel(channelName);
   for (const notification of missingNotifications) {

@@ -19,6 +19,10 @@ export function enableForegroundNotifications(): void {
 }
 
 export const expoNotifications: LocalNotifications = {
+  // A force stop, which some vendors' task managers apply, cancels the app's alarms. The library
+  // lists its own stored requests, and sets their alarms again only after a reboot or an update.
+  canLoseAlarms: Platform.OS === 'android',
+
   getPermission: () => Notifications.getPermissionsAsync().then(toPermissionStatus),
   requestPermission: () => Notifications.requestPermissionsAsync().then(toPermissionStatus),
 

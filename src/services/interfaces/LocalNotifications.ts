@@ -9,11 +9,14 @@ export interface LocalNotification {
 }
 
 export interface LocalNotifications {
+  /** A notification that an earlier process scheduled can be listed although it will not fire. */
+  canLoseAlarms: boolean;
   getPermission: () => Promise<PermissionStatus>;
   requestPermission: () => Promise<PermissionStatus>;
   /** Creates or renames the Android channel. Must precede `requestPermission` and scheduling. */
   configureChannel: (channelName: string) => Promise<void>;
   listScheduledIds: () => Promise<string[]>;
+  /** Replaces a scheduled notification that has the same id. */
   scheduleNotification: (notification: LocalNotification) => Promise<void>;
   cancelNotification: (id: string) => Promise<void>;
   /** Cancels the scheduled notifications and dismisses the delivered ones. */
