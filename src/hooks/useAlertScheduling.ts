@@ -18,7 +18,7 @@ export function useAlertScheduling(): void {
   const applyPlan = useVaultStore('alerts', (state) => state.applyPlan);
   // The effect reads the clock; a change of any of these three values runs it again.
   const currentDate = useCurrentDate();
-  const timeZoneOffsetMinutes = useAppStore('environment', (state) => state.timeZoneOffsetMinutes);
+  const timeZoneOffsetMs = useAppStore('environment', (state) => state.timeZoneOffsetMs);
   const isBackground = useAppStore('environment', (state) => state.lifecycleState === 'background');
 
   useEffect(() => {
@@ -39,7 +39,7 @@ export function useAlertScheduling(): void {
     permission,
     translator,
     currentDate,
-    timeZoneOffsetMinutes,
+    timeZoneOffsetMs,
     isBackground,
   ]);
 }

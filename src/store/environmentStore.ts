@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { IsoDate } from '../lib/dates/isoDate';
-import { toLocalIsoDate } from '../lib/dates/localDate';
+import { readLocalTimeZone, toLocalIsoDate } from '../lib/dates/localDate';
 import { selectLanguage, type Language } from '../lib/localization/languages';
 import type { AppServices } from '../services/AppServices';
 import type { LifecycleState, Unsubscribe } from '../services/interfaces/device';
@@ -10,7 +10,7 @@ import type { LifecycleState, Unsubscribe } from '../services/interfaces/device'
 export interface EnvironmentState {
   currentDate: IsoDate;
   /** Changes when the device's time zone does. */
-  timeZoneOffsetMinutes: number;
+  timeZoneOffsetMs: number;
   deviceLanguage: Language;
   isOnline: boolean;
   lifecycleState: LifecycleState;
@@ -35,7 +35,7 @@ export function createEnvironmentStore({
     const currentTime = clock.getCurrentTime();
     return {
       currentDate: toLocalIsoDate(currentTime),
-      timeZoneOffsetMinutes: currentTime.getTimezoneOffset(),
+      timeZoneOffsetMs: readLocalTimeZone().getOffsetMs(currentTime.getTime()),
       deviceLanguage: selectLanguage(operatingSystem.getLanguageTags()),
     };
   }

@@ -1,6 +1,7 @@
 import { planAlerts } from '../../../src/lib/alerts/planAlerts';
 import { addDaysToDate } from '../../../src/lib/dates/dateArithmetic';
 import { buildDocument } from '../../support/builders';
+import { changeTimeZone } from '../../support/changeTimeZone';
 
 const CURRENT_TIME = new Date(2027, 0, 8, 12);
 
@@ -16,6 +17,17 @@ it('plans the window start, 30 days, 7 days and the expiry date at 09:00 local t
     new Date(2027, 4, 2, 9),
     new Date(2027, 4, 25, 9),
     new Date(2027, 5, 1, 9),
+  ]);
+});
+
+it('plans 09:00 in the new time zone, on both sides of a daylight-saving change', () => {
+  changeTimeZone('America/Los_Angeles');
+  const document = buildDocument({ expiryDate: '2027-03-14', alertWindowDays: 30 });
+
+  expect(planAlerts([document], CURRENT_TIME).map(({ fireAt }) => fireAt.toISOString())).toEqual([
+    '2027-02-12T17:00:00.000Z',
+    '2027-03-07T17:00:00.000Z',
+    '2027-03-14T16:00:00.000Z',
   ]);
 });
 

@@ -17,8 +17,8 @@ it.each([
   expect(evaluateInTimeZone(timeZone, call)).toBe(expectedDate);
 });
 
-it('converts a date to midnight in the local time zone', () => {
-  const call = 'toLocalMidnight("2027-01-01").toISOString()';
+it('converts local midnight to an instant', () => {
+  const call = 'readLocalTimeZone().toInstant(Date.parse("2027-01-01")).toISOString()';
 
   expect(evaluateInTimeZone('Asia/Manila', call)).toBe('2026-12-31T16:00:00.000Z');
 });

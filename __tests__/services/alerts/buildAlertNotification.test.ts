@@ -26,3 +26,22 @@ it.each([
 
   expect(changedNotification.id).not.toBe(notification.id);
 });
+
+it.each([
+  [15, []],
+  [16, [59]],
+])(
+  'with %i documents, asks to open the app in the alerts at %j',
+  (documentCount, expectedIndexes) => {
+    const documents = Array.from({ length: documentCount }, () => buildDocument());
+    const translator = createTranslator('en');
+
+    const bodies = planAlerts(documents, new Date(2027, 0, 8)).map(
+      (plannedAlert) => buildAlertNotification(plannedAlert, translator).body,
+    );
+
+    expect(bodies.flatMap((body, index) => (body.includes('Open Keelbook') ? index : []))).toEqual(
+      expectedIndexes,
+    );
+  },
+);

@@ -19,12 +19,20 @@ it('does not reset the open dialog when its parent re-renders', () => {
   expect(DateTimePickerAndroid.open).toHaveBeenCalledTimes(1);
 });
 
-it('reports the selection as a local calendar date', () => {
+it("opens the dialog in UTC, independently of the device's time zone", () => {
+  render(createDialog());
+
+  expect(DateTimePickerAndroid.open.mock.lastCall).toMatchObject([
+    { timeZoneName: 'UTC', value: new Date('2027-01-08T00:00:00Z') },
+  ]);
+});
+
+it('reports the selection as a calendar date', () => {
   const onChange = jest.fn();
   render(createDialog(onChange));
   const [{ onValueChange }] = DateTimePickerAndroid.open.mock.lastCall;
 
-  onValueChange({}, new Date(2028, 1, 29, 23, 59));
+  onValueChange({}, new Date('2028-02-29T00:00:00Z'));
 
   expect(onChange).toHaveBeenCalledWith('2028-02-29');
 });

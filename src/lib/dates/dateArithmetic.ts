@@ -1,7 +1,8 @@
 import { addMonths } from 'date-fns/addMonths';
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
 
 import { fromEpochDay, toEpochDay, type IsoDate } from './isoDate';
-import { toLocalIsoDate, toLocalMidnight } from './localDate';
 
 /** Returns `endDate` minus `startDate` in days; negative when `endDate` is earlier. */
 export function countDaysBetween(startDate: IsoDate, endDate: IsoDate): number {
@@ -14,5 +15,5 @@ export function addDaysToDate(date: IsoDate, dayCount: number): IsoDate {
 
 /** Adds calendar months, clamping to the last day of a shorter month. */
 export function addMonthsToDate(date: IsoDate, monthCount: number): IsoDate {
-  return toLocalIsoDate(addMonths(toLocalMidnight(date), monthCount));
+  return formatISO(addMonths(parseISO(date), monthCount), { representation: 'date' });
 }

@@ -13,8 +13,12 @@ export function toEpochDay(date: IsoDate): number {
   return Date.parse(date) / MILLISECONDS_PER_DAY;
 }
 
+export function toUtcIsoDate(instant: Date): IsoDate {
+  return instant.toISOString().slice(0, 10);
+}
+
 export function fromEpochDay(epochDay: number): IsoDate {
-  return new Date(epochDay * MILLISECONDS_PER_DAY).toISOString().slice(0, 10);
+  return toUtcIsoDate(new Date(epochDay * MILLISECONDS_PER_DAY));
 }
 
 /** Returns whether `text` is `YYYY-MM-DD` and names a day that exists. */

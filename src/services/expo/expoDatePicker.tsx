@@ -2,18 +2,22 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { useEffect, useEffectEvent } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
-import { toLocalIsoDate, toLocalMidnight } from '../../lib/dates/localDate';
+import { toUtcIsoDate } from '../../lib/dates/isoDate';
 import type { DatePicker, DatePickerProps } from '../interfaces/DatePicker';
+
+// After a change of time zone, Hermes and the native picker would disagree on the local date.
+const PICKER_TIME_ZONE = 'UTC';
 
 // The library's Android component resets the open dialog whenever a callback prop changes.
 export function DateDialog({ value, onChange, onDismiss }: DatePickerProps) {
-  const confirmDate = useEffectEvent((date: Date) => onChange(toLocalIsoDate(date)));
+  const confirmDate = useEffectEvent((date: Date) => onChange(toUtcIsoDate(date)));
   const cancelDialog = useEffectEvent(onDismiss);
 
   useEffect(() => {
     DateTimePickerAndroid.open({
       mode: 'date',
-      value: toLocalMidnight(value),
+      value: new Date(value),
+      timeZoneName: PICKER_TIME_ZONE,
       onValueChange: (_event, date) => confirmDate(date),
       onDismiss: () => cancelDialog(),
       onError: () => cancelDialog(),
@@ -29,11 +33,12 @@ function DateSpinner({ value, language, colorScheme, textColor, onChange }: Date
     <DateTimePicker
       mode="date"
       display="spinner"
-      value={toLocalMidnight(value)}
+      value={new Date(value)}
+      timeZoneName={PICKER_TIME_ZONE}
       locale={language === 'en' ? 'en-GB' : language}
       themeVariant={colorScheme}
       textColor={textColor}
-      onValueChange={(_event, date) => onChange(toLocalIsoDate(date))}
+      onValueChange={(_event, date) => onChange(toUtcIsoDate(date))}
       style={styles.spinner}
     />
   );
