@@ -61,7 +61,14 @@ export function createRecordCodec(
     if (!type) throw new Error(`Path ${path} is not a record path of user ${uid}`);
     try {
       const payload = decryptJson(ciphertext, { key, path }) as object;
-      const record = { ...DEFAULT_CONTENT[type], ...payload, baseUpdatedAt, isPending };
+      // In V8, each object whose literal starts with a spread has its own hidden class.
+      const record = {
+        deleted: false,
+        ...DEFAULT_CONTENT[type],
+        ...payload,
+        baseUpdatedAt,
+        isPending,
+      };
       if (!hasRequiredFields(type, record)) return { copy: null, failure: 'corrupt' };
       return { copy: { path, type, ciphertext, record }, failure: null };
     } catch (error) {
