@@ -8,6 +8,7 @@ import {
   createFakeDeviceServices,
   type FakeDeviceServices,
 } from '../fakes/createFakeDeviceServices';
+import { applyAndroidAppearance } from './applyAndroidAppearance';
 import { PreviewDateInput } from './PreviewDateInput';
 import { previewFileSharer, previewPdfPrinter } from './previewFileOutput';
 import { previewFilePicker } from './previewFilePicker';
@@ -23,15 +24,6 @@ declare global {
 
 function getQueryParameter(name: string): string | null {
   return new URLSearchParams(location.search).get(name);
-}
-
-function applyAndroidAppearance() {
-  const styleSheet = new CSSStyleSheet();
-  // On the web, React Navigation sets its header titles in the desktop's own font.
-  styleSheet.insertRule('h1 { font-family: Roboto, system-ui !important }');
-  // react-native-web ignores `thumbColor` while a Switch is on.
-  styleSheet.insertRule(':has(+ input[role=switch]:checked) { background: #f0f4f8 !important }');
-  document.adoptedStyleSheets.push(styleSheet);
 }
 
 function createStoredPermission(name: string) {

@@ -1,7 +1,8 @@
-import type { Page } from 'playwright-core';
+import type { FileChooser, Page } from 'playwright-core';
 
 type Role = Parameters<Page['getByRole']>[0];
 type AccessibleName = string | RegExp;
+type PickedFiles = Parameters<FileChooser['setFiles']>[0];
 
 // Longer than a screen transition or a sheet's entrance.
 const ANIMATION_WAIT_MS = 400;
@@ -41,12 +42,12 @@ export function createPageActions(page: Page) {
       await page.getByRole('radio').getByText(optionName, { exact: true }).click();
     },
 
-    pickFiles: async (buttonName: AccessibleName, filePaths: string[]) => {
+    pickFiles: async (buttonName: AccessibleName, files: PickedFiles) => {
       const [fileChooser] = await Promise.all([
         page.waitForEvent('filechooser'),
         pressButton(buttonName),
       ]);
-      await fileChooser.setFiles(filePaths);
+      await fileChooser.setFiles(files);
     },
 
     saveScreenshot: async (outputPath: string) => {

@@ -1,10 +1,10 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useTranslator } from '../i18n/TranslatorContext';
 import type { TranslationKey } from '../lib/localization/messages';
 import { usePalette } from '../theme/PaletteContext';
-import { SPACING } from '../theme/tokens';
+import { MAX_CONTENT_WIDTH, SPACING } from '../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Icon, type IconName } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
@@ -18,9 +18,14 @@ const TABS: Record<keyof TabParams, { icon: IconName; labelKey: TranslationKey }
   Settings: { icon: 'settings', labelKey: 'tabs.settings' },
 };
 
+// At this window width, the longest word of any translated label just fits its tab.
+const MIN_WINDOW_WIDTH = 320;
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslator();
   const palette = usePalette();
+  const barWidth = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH);
+  const maxFontScale = Math.max(1, barWidth / MIN_WINDOW_WIDTH);
 
   return (
     <View
@@ -48,7 +53,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             style={[styles.tab, { borderColor: isSelected ? palette.primary : palette.surface }]}
           >
             <Icon name={icon} size={24} color={color} />
-            <AppText variant="tab" color={color} maxFontSizeMultiplier={1.2} style={styles.label}>
+            <AppText
+              variant="tab"
+              color={color}
+              maxFontSizeMultiplier={maxFontScale}
+              style={styles.label}
+            >
               {t(labelKey)}
             </AppText>
           </Touchable>

@@ -13,6 +13,7 @@ export const TYPOGRAPHY = {
   figure: { fontSize: 36, fontWeight: '800', fontVariant: ['tabular-nums'] },
   smallFigure: { fontSize: 24, fontWeight: '800', fontVariant: ['tabular-nums'] },
   title: { fontSize: 28, fontWeight: '700' },
+  smallTitle: { fontSize: 24, fontWeight: '700' },
   section: { fontSize: 18, fontWeight: '700' },
   button: { fontSize: 16, fontWeight: '600' },
   input: { fontSize: 16, fontWeight: '400' },

@@ -30,10 +30,8 @@ export function ConfirmationSheet({
   children,
 }: ConfirmationSheetProps) {
   const { t } = useTranslator();
-  return (
-    <Sheet title={title} onClose={onCancel}>
-      <AppText color="muted">{message}</AppText>
-      {children}
+  const footer = (
+    <>
       <Button
         label={confirmLabel}
         variant={isDestructive ? 'destructive' : 'primary'}
@@ -41,6 +39,13 @@ export function ConfirmationSheet({
         onPress={onConfirm}
       />
       <Button label={cancelLabel ?? t('common.cancel')} variant="secondary" onPress={onCancel} />
+    </>
+  );
+
+  return (
+    <Sheet title={title} footer={footer} onClose={onCancel}>
+      <AppText color="muted">{message}</AppText>
+      {children}
     </Sheet>
   );
 }

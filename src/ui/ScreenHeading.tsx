@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
+import { useIsNarrowLayout } from './useIsNarrowLayout';
 
 interface ScreenHeadingProps {
   title: string;
@@ -13,15 +14,20 @@ interface ScreenHeadingProps {
 
 /** The large title of a screen that has no native header. */
 export function ScreenHeading({ title, subtitle, children }: ScreenHeadingProps) {
+  const isNarrowLayout = useIsNarrowLayout();
+  const subtitleText = subtitle ? <AppText color="muted">{subtitle}</AppText> : null;
   return (
-    <View style={styles.heading}>
-      <View style={styles.text}>
-        <AppText role="heading" variant="title">
-          {title}
-        </AppText>
-        {subtitle ? <AppText color="muted">{subtitle}</AppText> : null}
+    <View>
+      <View style={styles.heading}>
+        <View style={styles.text}>
+          <AppText role="heading" variant={isNarrowLayout ? 'smallTitle' : 'title'}>
+            {title}
+          </AppText>
+          {!isNarrowLayout && subtitleText}
+        </View>
+        {children}
       </View>
-      {children}
+      {isNarrowLayout && subtitleText}
     </View>
   );
 }

@@ -13,10 +13,12 @@ export interface SheetPanelProps {
   onClose: () => void;
   /** Fills the screen and does not scroll, for content that has its own virtualised list. */
   isFullHeight?: boolean;
+  /** Buttons that stay visible while the content scrolls. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
-export function SheetPanel({ title, onClose, isFullHeight, children }: SheetPanelProps) {
+export function SheetPanel({ title, onClose, isFullHeight, footer, children }: SheetPanelProps) {
   const { t } = useTranslator();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
@@ -45,7 +47,7 @@ export function SheetPanel({ title, onClose, isFullHeight, children }: SheetPane
         ]}
       >
         <View style={styles.header}>
-          <AppText role="heading" variant="section" style={styles.fill}>
+          <AppText role="heading" variant="section" numberOfLines={5} style={styles.title}>
             {title}
           </AppText>
           <IconButton icon="close" label={t('common.close')} onPress={onClose} />
@@ -57,6 +59,7 @@ export function SheetPanel({ title, onClose, isFullHeight, children }: SheetPane
             {children}
           </ScrollView>
         )}
+        {footer && <View style={styles.content}>{footer}</View>}
       </View>
     </KeyboardAvoidingView>
   );
@@ -80,5 +83,6 @@ const styles = StyleSheet.create({
     padding: SPACING.sm,
     paddingLeft: SPACING.lg,
   },
+  title: { flex: 1, paddingVertical: SPACING.sm },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
 });

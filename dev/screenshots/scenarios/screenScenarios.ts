@@ -16,8 +16,11 @@ const VOYAGE_CSV = `Vessel,Rank,Type,Sign on,Sign off
 Baltic Trader,Deck Cadet,Bulk,23/04/2015,05/09/2015
 Pacific Meridian,Deck Cadet,Container,unknown,01/02/2016`;
 
-const openFirstPage: Step = ({ preview, t }) =>
-  preview.pressButton(t('scan.pagePosition', { page: 1, total: 1 }));
+const openFirstPage: Step = ({ preview: { page } }) =>
+  page
+    .getByRole('button')
+    .filter({ has: page.locator('img[src^="data:image/jpeg"]') })
+    .click();
 
 const openPromotion: Step = (context) =>
   openRecord(context.t('promotion.toward', { rank: context.t('ranks.master') }))(context);

@@ -11,6 +11,7 @@ import { AppText } from '../../ui/AppText';
 import { Icon } from '../../ui/Icon';
 import { IconButton } from '../../ui/IconButton';
 import { Touchable } from '../../ui/Touchable';
+import { FramingGuide } from './FramingGuide';
 
 export interface CaptureProps {
   canAddPage: boolean;
@@ -48,6 +49,7 @@ export function CameraPanel({
           onReady={() => setIsReady(true)}
           onMountError={onMountError}
         />
+        <FramingGuide />
       </View>
       <AppText variant="caption" color="muted" style={styles.hint}>
         {t('scan.framingHint')}

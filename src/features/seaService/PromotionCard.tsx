@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useTranslator } from '../../i18n/TranslatorContext';
-import { joinCaptionParts } from '../../lib/localization/displayNames';
 import type { PromotionProgress } from '../../lib/seaService/promotion';
 import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
@@ -30,14 +29,18 @@ export function PromotionCard({ progress, onPress, children }: PromotionCardProp
         </AppText>
         {onPress && <Icon name="chevron-right" color="muted" />}
       </SplitRow>
-      <FigureText
-        variant="smallFigure"
-        figure={countedDays}
-        text={joinCaptionParts([
-          t('seaTime.daysOfTotal', { days: countedDays, count: requiredDays }),
-          projectedDays > countedDays && t('promotion.bySignOff', { days: projectedDays }),
-        ])}
-      />
+      <SplitRow>
+        <FigureText
+          variant="smallFigure"
+          figure={countedDays}
+          text={t('seaTime.daysOfTotal', { days: countedDays, count: requiredDays })}
+        />
+        {projectedDays > countedDays && (
+          <AppText variant="caption" color="muted">
+            {t('promotion.bySignOff', { days: projectedDays })}
+          </AppText>
+        )}
+      </SplitRow>
       <ProgressBar
         label={title}
         fraction={countedDays / requiredDays}

@@ -53,17 +53,17 @@ function defineColumns(
     return getDocumentStatus(document, currentDate) === 'expired';
   }
   return [
-    { label: t('cv.columns.document'), width: 180, getLines: ({ name }) => [name] },
-    { label: t('documents.fields.number'), width: 83, getLines: ({ number }) => [number] },
-    { label: t('documents.fields.issuer'), width: 146, getLines: ({ issuer }) => [issuer] },
+    { label: t('cv.columns.document'), width: 167, getLines: ({ name }) => [name] },
+    { label: t('documents.fields.number'), width: 80, getLines: ({ number }) => [number] },
+    { label: t('documents.fields.issuer'), width: 136, getLines: ({ issuer }) => [issuer] },
     {
       label: t('cv.columns.issueDate'),
-      width: 57,
+      width: 70,
       getLines: ({ issueDate }) => [issueDate && formatDate(issueDate)],
     },
     {
       label: t('cv.columns.expiryDate'),
-      width: 57,
+      width: 70,
       getLines: (document) => [
         document.noExpiry
           ? t('documents.fields.noExpiry')
