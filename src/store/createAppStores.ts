@@ -19,7 +19,7 @@ export type AppStores = { [Name in keyof AppStates]: StoreApi<AppStates[Name]> }
 export function createAppStores(services: AppServices): AppStores {
   const environment = createEnvironmentStore(services);
   const preferences = createPreferencesStore(services);
-  const session = createSessionStore(services);
+  const session = createSessionStore(services, { preferences });
   const lock = createLockStore(services, { session, environment });
   return { environment, preferences, session, lock };
 }

@@ -1,4 +1,4 @@
-import { createStore } from 'zustand/vanilla';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { VaultKey } from '../lib/crypto/VaultKey';
 import { UserFacingError } from '../lib/localization/getErrorMessageKey';
@@ -20,6 +20,8 @@ import {
   publishVaultKey,
   restoreSecrets,
 } from '../services/session/vaultKeySetup';
+import { createInitialProfile } from './createInitialProfile';
+import type { PreferencesState } from './preferencesStore';
 
 export interface SessionState {
   /** `null` when no account is signed in on this phone. */
@@ -49,7 +51,10 @@ export interface SessionState {
   completeSignOut: () => Promise<void>;
 }
 
-export function createSessionStore(services: AppServices) {
+export function createSessionStore(
+  services: AppServices,
+  { preferences }: { preferences: StoreApi<PreferencesState> },
+) {
   const sessionEntry = getSessionEntry(services);
 
   return createStore<SessionState>((set, get) => {
@@ -134,8 +139,14 @@ export function createSessionStore(services: AppServices) {
 
       completeLockSetup: () => updateSession({ step: 'notificationSetup' }),
 
-      completeNotificationSetup: () =>
-        updateSession({ step: get().requireSession().isRestore ? 'recordDownload' : 'complete' }),
+      completeNotificationSetup: async () => {
+        const { isRestore } = get().requireSession();
+        const { vaultSession } = get();
+        const { language } = preferences.getState().preferences;
+        if (vaultSession && !isRestore)
+          await createInitialProfile({ services, vaultSession }, language);
+        await updateSession({ step: isRestore ? 'recordDownload' : 'complete' });
+      },
 
       completeRecordDownload: () => updateSession({ step: 'complete' }),
 

@@ -5,16 +5,19 @@ import { LANGUAGE_ENDONYMS, LANGUAGES, type Language } from '../../lib/localizat
 import { OptionSheet } from '../forms/OptionSheet';
 
 interface LanguageSheetProps {
+  /** Runs before the preference is saved. */
+  onSelect?: (language: Language) => Promise<void>;
   onClose: () => void;
 }
 
 const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_ENDONYMS[value] }));
 
 /** Saves the selected language as a preference, then closes. */
-export function LanguageSheet({ onClose }: LanguageSheetProps) {
+export function LanguageSheet({ onSelect, onClose }: LanguageSheetProps) {
   const { t, language } = useTranslator();
   const updatePreferences = useAppStore('preferences', (state) => state.updatePreferences);
   const [saveLanguage] = useAsyncAction(async (selectedLanguage: Language) => {
+    await onSelect?.(selectedLanguage);
     await updatePreferences({ language: selectedLanguage });
     onClose();
   }, 'errors.saveFailed');

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useNotificationPermission } from '../../hooks/useNotificationPermission';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useVaultStore } from '../../hooks/useVaultStore';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { LANGUAGE_ENDONYMS } from '../../lib/localization/languages';
 import { ListRow } from '../../ui/ListRow';
@@ -15,6 +16,7 @@ export function AppSettingsSection() {
   const { t, language } = useTranslator();
   const navigation = useRootNavigation();
   const theme = useAppStore('preferences', (state) => state.preferences.theme);
+  const updateProfile = useVaultStore('records', (state) => state.updateProfile);
   const { permission } = useNotificationPermission();
   const isPermissionMissing = permission === 'denied' || permission === 'undetermined';
   const [openSheet, setOpenSheet] = useState<'language' | 'theme' | null>(null);
@@ -49,7 +51,12 @@ export function AppSettingsSection() {
           onPress={() => navigation.navigate('About')}
         />
       </RowGroup>
-      {openSheet === 'language' && <LanguageSheet onClose={() => setOpenSheet(null)} />}
+      {openSheet === 'language' && (
+        <LanguageSheet
+          onSelect={(selectedLanguage) => updateProfile({ language: selectedLanguage })}
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
       {openSheet === 'theme' && <ThemeSheet onClose={() => setOpenSheet(null)} />}
     </>
   );

@@ -60,6 +60,7 @@ function mergeProfiles(
   const record = {
     ...earlierProfile,
     ...pickChangedFields({ ...localProfile, ...DEFAULT_PROFILE_CONTENT }, laterProfile),
+    createdAt: exportedProfile.createdAt ?? localProfile.createdAt,
     updatedAt: laterProfile.updatedAt,
   };
   return { action: hasContentChanges(localProfile, record) ? 'updated' : 'unchanged', record };

@@ -9,6 +9,7 @@ import {
   MAX_NUMBER_LENGTH,
 } from '../documents/documentFields';
 import { alertWindowDaysSchema } from '../documents/documentForm';
+import { LANGUAGES } from '../localization/languages';
 import { MAX_CONTRACT_MONTHS } from '../readiness/plannedContract';
 import { RECORD_ID_PATTERN } from '../records/vaultRecord';
 import { MAX_RANK_LENGTH } from '../seaService/ranks';
@@ -102,6 +103,8 @@ export const exportedScanSchema = object({
 
 const exportedProfileSchema = object({
   updatedAt: instantSchema.required(),
+  createdAt: instantSchema.nullable(),
+  language: string().oneOf(LANGUAGES).nullable(),
   displayName: textSchema,
   nationality: textSchema,
   birthDate: optionalDateSchema,

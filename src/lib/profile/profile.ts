@@ -1,6 +1,7 @@
 import type { CvSectionId } from '../cv/cvSections';
-import type { IsoDate } from '../dates/isoDate';
+import type { IsoDate, IsoInstant } from '../dates/isoDate';
 import { DEFAULT_ALERT_WINDOW_DAYS, type DocumentCategory } from '../documents/documentFields';
+import type { Language } from '../localization/languages';
 import type { VaultRecord } from '../records/vaultRecord';
 import type { Rank } from '../seaService/ranks';
 import type { VesselType } from '../seaService/voyage';
@@ -41,6 +42,10 @@ export interface RequirementOverrides {
 }
 
 export interface ProfileContent extends ProfileFields, RequirementOverrides {
+  /** When the vault was set up. */
+  createdAt: IsoInstant | null;
+  /** The language that the user last selected; `null` follows the device's language. */
+  language: Language | null;
   defaultAlertWindowDays: Record<DocumentCategory, number>;
   /** The rank selected in the promotion tracker. */
   targetRank: Rank | null;
@@ -66,6 +71,8 @@ export const DEFAULT_PROFILE_CONTENT: ProfileContent = {
   spokenLanguages: null,
   education: null,
   nextOfKin: null,
+  createdAt: null,
+  language: null,
   dismissedRequirementIds: [],
   linkedDocumentIds: {},
   defaultAlertWindowDays: DEFAULT_ALERT_WINDOW_DAYS,

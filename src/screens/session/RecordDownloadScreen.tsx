@@ -26,7 +26,13 @@ export function RecordDownloadScreen() {
     'records',
     (state) => state.documents.length + state.voyages.length,
   );
-  const [openVault] = useAsyncAction(completeStep, 'errors.saveFailed');
+  const profileLanguage = useVaultStore('records', (state) => state.profile.language);
+  const selectedLanguage = useAppStore('preferences', (state) => state.preferences.language);
+  const updatePreferences = useAppStore('preferences', (state) => state.updatePreferences);
+  const [openVault] = useAsyncAction(async () => {
+    await updatePreferences({ language: selectedLanguage ?? profileLanguage });
+    await completeStep();
+  }, 'errors.saveFailed');
   const onFirstPull = useEffectEvent(openVault);
 
   useEffect(() => {
