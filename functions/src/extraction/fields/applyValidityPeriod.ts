@@ -63,7 +63,10 @@ function calculateExpiry(
   };
 }
 
-/** Uses a statement such as "valid for five years" to supply the expiry or to check the printed one. */
+/**
+ * Uses a statement such as "valid for five years" to supply the expiry or to check the
+ * printed one.
+ */
 export function applyValidityPeriod(
   document: ParsedDocument,
   candidates: DateCandidate[],

@@ -61,7 +61,10 @@ function isRange(start: DateCandidate, end: DateCandidate, { links }: ParsedDocu
   return !links.has(end.source) && RANGE_CONNECTOR_PATTERN.test(textBetween.trim());
 }
 
-/** "From A to B" is the validity or the duration of a course; its label or its length tells which. */
+/**
+ * "From A to B" is the validity or the duration of a course; its label or its length tells
+ * which.
+ */
 function assignRangeRoles(start: DateCandidate, end: DateCandidate, category: DocumentCategory) {
   const isLong = countDaysBetween(start.date, end.date) > MAX_COURSE_DAY_COUNT;
   if (VALIDITY_START_ROLES.includes(start.role) || category === 'visa') {

@@ -45,14 +45,21 @@ function findHeadingAfter(cue: Span, headings: Span[]): Span | undefined {
   );
 }
 
-/** Reads a title that is not in the catalogue: the course that was completed, or else the largest heading. */
-export function readPrintedTitle({ blocks, lines }: ParsedDocument): FieldReading<string> | null {
+/**
+ * Reads a title that is not in the catalogue: the course that was completed, or else the
+ * largest heading.
+ */
+export function readPrintedTitle(document: ParsedDocument): FieldReading<string> | null {
+  const { blocks, lines, links } = document;
   const cues = findPhrases(blocks, CUES);
   const genericTitles = cues.filter(({ meaning }) => meaning === 'genericTitle');
   const isGeneric = (line: Span) =>
     sumBy(genericTitles, (title) => (isOverlapping(title, line) ? title.key.length : 0)) >
     0.8 * countAlphanumerics(line.text);
-  const headings = lines.filter((line) => isHeading(line) && !isGeneric(line));
+  const labelTexts = new Set([...links.values()].map(({ label }) => label.text));
+  const headings = lines.filter(
+    (line) => isHeading(line) && !isGeneric(line) && !labelTexts.has(line.text),
+  );
 
   for (const cue of cues.filter(({ meaning }) => meaning === 'course')) {
     const courseName =

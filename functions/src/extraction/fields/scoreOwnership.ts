@@ -10,21 +10,26 @@ import { getOwnership } from '../vocabulary/subjects';
 const MAX_SENTENCE_DISTANCE = 130;
 const MAX_SECTION_ROW_OFFSET = 9;
 
+// "… and is valid until" continues the main clause, whose subject is not the nearest one.
+const MAIN_CLAUSE_PATTERN = /and (?:is|remains|shall|will)[a-z ]{0,12}$|\bhas (?!been issued)\w+/;
+
 /** Finds "Passport" in "Passport No. P123 issued at Manila and valid until …". */
 export function findSentenceSubject(span: Span, subjects: SubjectMatch[]): SubjectMatch | null {
   const precedingSubjects = subjects.filter((subject) => {
     const textBetween = getSentenceTextBetween(subject, span);
-    // "… and is valid until" continues the main clause, whose subject is not the nearest one.
     return (
       textBetween !== null &&
       textBetween.length < MAX_SENTENCE_DISTANCE &&
-      !/and (?:is|remains|shall|will)[a-z ]{0,12}$|\bhas (?!been issued)\w+/.test(textBetween)
+      !MAIN_CLAUSE_PATTERN.test(textBetween)
     );
   });
   return findMaximum(precedingSubjects, ({ endIndex }) => endIndex);
 }
 
-/** Detects "Passport No. P123, valid until …" in a sentence that is not about the scanned document. */
+/**
+ * Detects "Passport No. P123, valid until …" in a sentence that is not about the scanned
+ * document.
+ */
 function isAttributeOf(label: Label, subject: SubjectMatch, subjects: SubjectMatch[]): boolean {
   const ownSubjects = subjects.filter(({ meaning }) => meaning === 'self');
   const followsNumber = /^(?:.{0,25}\d\w?(?: of [\w ]+)?)?[ ,(]*$/.test(

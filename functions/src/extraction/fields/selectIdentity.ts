@@ -42,7 +42,10 @@ function buildName(entry: CatalogueEntry, document: ParsedDocument): string {
   return isStateSpecific ? nameWithCountry : entry.title;
 }
 
-/** Returns the name and category, or `null` if the pages show no certificate or identity document. */
+/**
+ * Returns the name and category, or `null` if the pages show no certificate or identity
+ * document.
+ */
 export function selectIdentity(document: ParsedDocument): DocumentIdentity | null {
   const entry = classifyDocument(document);
   const printedTitle = readPrintedTitle(document);

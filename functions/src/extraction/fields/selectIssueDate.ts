@@ -39,7 +39,8 @@ export function selectIssueDate(
       role === 'issue' || expiryDate === null || isPossibleIssueDate(date, expiryDate),
   );
 
-  // An endorsement expires with the certificate that it recognizes, whose period is the typical one.
+  // An endorsement expires with the certificate that it recognizes, whose period is
+  // the typical one.
   const startsTypicalPeriod = (date: IsoDate) =>
     expiryDate !== null &&
     category !== 'flagEndorsement' &&

@@ -23,6 +23,10 @@ const CLEAR_SCORE = 0.55;
 const CLEAR_PROBABILITY = 0.8;
 const MIN_TYPICAL_LENGTH = 5;
 
+// Matches "1978", "ISO 9001" and "A-VI/1".
+const CONVENTION_REFERENCE_PATTERN =
+  /^(?:(?:STCW|MLC|ISO|ILO) ?)?(?:(?:19|20)\d\d|9001)$|^(?:[AB]-)?[IVL1]{1,3}\/\d/;
+
 function scoreLabel(label: Label, category: DocumentCategory): number {
   if (label.subject !== null) {
     return getOwnership(label.subject, category) * (label.role === 'impliedNumber' ? 0.85 : 1);
@@ -48,10 +52,7 @@ function scoreIdentifier(
       ? UNLABELLED_SCORE
       : 0;
   }
-  const isConventionReference =
-    /^(?:(?:STCW|MLC|ISO|ILO) ?)?(?:(?:19|20)\d\d|9001)$|^(?:[AB]-)?[IVL1]{1,3}\/\d/.test(
-      value.identifier,
-    );
+  const isConventionReference = CONVENTION_REFERENCE_PATTERN.test(value.identifier);
   if (isConventionReference && (link.label.role === 'impliedNumber' || length < MIN_TYPICAL_LENGTH))
     return 0;
   const lengthWeight = length < MIN_TYPICAL_LENGTH ? 0.7 : 1;

@@ -40,7 +40,10 @@ function rankExpiries(candidates: DateCandidate[], category: DocumentCategory): 
   );
 }
 
-/** An extension supersedes the original expiry. Of equally supported dates, the earliest is safest. */
+/**
+ * An extension supersedes the original expiry. Of equally supported dates, the earliest is
+ * safest.
+ */
 function selectBestCandidate(rankedDates: DateCandidate[]): DateCandidate | null {
   const extensions = rankedDates.filter(({ role }) => role === 'extension');
   const tiedDates = rankedDates.filter(

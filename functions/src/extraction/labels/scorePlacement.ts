@@ -11,7 +11,10 @@ import {
 import type { Box } from '../textLine';
 import { EXPIRY_ROLES, type Label } from './findLabels';
 
-/** Scores, 0 to 1, one arrangement. `obstacles` are the page's other values and unrelated labels. */
+/**
+ * Scores, 0 to 1, one arrangement. `obstacles` are the page's other values and unrelated
+ * labels.
+ */
 type ScoreArrangement = (label: Label, value: Span, obstacles: Span[]) => number;
 
 // These roles have common words as labels, so the value must follow immediately.
@@ -55,7 +58,10 @@ function getCellBox(label: Label, obstacles: Span[]): Box {
   };
 }
 
-/** Words before a value are probably a label of its own, unless they end in a comma as a city does. */
+/**
+ * Words before a value are probably a label of its own, unless they end in a comma as a
+ * city does.
+ */
 function getPrefixPenalty(value: Span): number {
   return /[a-z]{3}[^\d,]*$/.test(getLinePrefix(value)) ? 0.35 : 0;
 }

@@ -98,7 +98,10 @@ function findBlockPhrases<Meaning>(block: TextBlock, phrases: Phrase<Meaning>[])
   return removeOverlaps(matches.sort((first, second) => scoreMatch(second) - scoreMatch(first)));
 }
 
-/** An edit, a line break and a partial word each make a match less likely than an overlapping one. */
+/**
+ * An edit, a line break and a partial word each make a match less likely than an
+ * overlapping one.
+ */
 function scoreMatch(match: PhraseMatch<unknown>): number {
   const penaltyCount =
     match.editCount +
@@ -107,7 +110,10 @@ function scoreMatch(match: PhraseMatch<unknown>): number {
   return match.key.length - EDIT_PENALTY * penaltyCount;
 }
 
-/** Finds `phrases` despite OCR errors and line wraps. Of overlapping matches, the longest remains. */
+/**
+ * Finds `phrases` despite OCR errors and line wraps. Of overlapping matches, the longest
+ * remains.
+ */
 export function findPhrases<Meaning>(
   blocks: TextBlock[],
   phrases: Phrase<Meaning>[],

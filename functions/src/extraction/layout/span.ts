@@ -13,6 +13,9 @@ export interface Span {
   box: Box;
 }
 
+// The full stop after a short word, such as "No.", marks an abbreviation.
+const SENTENCE_END_PATTERN = /\n|[a-z\d]{5}\. [A-Z]|\d\. /;
+
 function findLineAt(block: TextBlock, index: number): BlockLine {
   return block.lines.findLast(({ startIndex }) => startIndex <= index) ?? block.lines[0];
 }
@@ -83,7 +86,7 @@ export function getTextBetween(first: Span, second: Span): string | null {
 /** Like `getTextBetween`, but also `null` if a sentence or a form row ends between the spans. */
 export function getSentenceTextBetween(first: Span, second: Span): string | null {
   const text = getTextBetween(first, second);
-  return text === null || /\n|[a-z\d]{5}\. [A-Z]|\d\. /.test(text) ? null : text;
+  return text === null || SENTENCE_END_PATTERN.test(text) ? null : text;
 }
 
 export function getLinePrefix({ firstLine, startIndex }: Span): string {

@@ -73,7 +73,10 @@ function selectRetries(results: RecognizedRegion[]): RecognizedRegion[] {
   return retries;
 }
 
-/** Recognizes uncertain lines again, enlarged and without coloured ink, and keeps the better result. */
+/**
+ * Recognizes uncertain lines again, enlarged and without coloured ink, and keeps the
+ * better result.
+ */
 export async function retryUncertainRegions(
   models: OcrModels,
   image: RgbImage,

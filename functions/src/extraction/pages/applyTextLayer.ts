@@ -14,7 +14,8 @@ function correctLine(line: TextLine, layerWords: string[]): TextLine {
     if (sameLengthWords.length === 0) return word;
     const layerWord = closest(word, sameLengthWords);
     const wordCharacters = characters.slice(startIndex, startIndex + word.length);
-    // The layer of a scanned PDF is another engine's OCR, so it never overrides a certain character.
+    // The layer of a scanned PDF is another engine's OCR, so it never overrides a
+    // certain character.
     const isCompatible = wordCharacters.every(
       ({ probability }, index) =>
         probability < CERTAIN_PROBABILITY ||

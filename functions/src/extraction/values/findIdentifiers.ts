@@ -10,8 +10,12 @@ export interface IdentifierValue extends Span {
 
 const MIN_CHARACTER_COUNT = 3;
 
-const CONNECTOR =
-  '(?: ?[/-] ?|_|\\.(?!\\w?[a-z])| \\. ?|\\. (?=\\d)| ?\\((?=\\w{1,5}\\))|(?<=\\(\\w{1,5})\\)[ /-]?)';
+const SEPARATOR = ' ?[/-] ?|_';
+// A full stop before a lower-case word ends a sentence.
+const INNER_FULL_STOP = '\\.(?!\\w?[a-z])| \\. ?|\\. (?=\\d)';
+// Short parentheses belong to the number, as in "AFF(R)/118".
+const PARENTHESIS = ' ?\\((?=\\w{1,5}\\))|(?<=\\(\\w{1,5})\\)[ /-]?';
+const CONNECTOR = [SEPARATOR, INNER_FULL_STOP, PARENTHESIS].join('|');
 // A space continues a number after a short upper-case prefix and before a group that has a digit.
 const INNER_SPACE = '(?<=\\b(?:[A-Z]{1,4}|Co[CP])|\\d) (?=(?:[A-Z]{1,4}[ ./-]{0,3}){0,2}\\d)';
 const IDENTIFIER_PATTERN = new RegExp(

@@ -1,5 +1,7 @@
 import { normalizeForSearch } from '../../../../src/lib/text/normalizeText';
+import { splitPhrases } from '../../../../src/lib/text/splitPhrases';
 import {
+  CONDITION_STEMS,
   DAY_UNITS,
   MONTH_UNITS,
   NUMBER_WORDS,
@@ -25,12 +27,13 @@ const DURATION_PATTERN = new RegExp(
   `(?<!\\d)${COUNT}\\s?\\)?\\s?(?:\\([\\w -]+\\))?[\\s-]?${UNIT}`,
   'g',
 );
-const LEADING_CUE_PATTERN = new RegExp(`(?:${VALIDITY_STEMS})[^.\\d]{0,55}$`);
+const LEADING_CUE_PATTERN = new RegExp(
+  `(?:${splitPhrases(VALIDITY_STEMS).join('|')})[^.\\d]{0,55}$`,
+);
 const TRAILING_CUE_PATTERN = /^ ?(?:of )?valid/;
 const OTHER_DURATION_PATTERN =
   /^'? ?(?:of )?(?:age|old|sea|service|approved|experience|before|prior)/;
-const CONDITION_PATTERN =
-  /maximum|up to|exceed|more than|at least|unless|under (?:the age|18)|vision|passport|\bstay|within|approval|accredit|begin/;
+const CONDITION_PATTERN = new RegExp(splitPhrases(CONDITION_STEMS).join('|'));
 
 function parseCount(text: string): number {
   return Number(text) || NUMBER_WORDS.findIndex((words) => words.split('|').includes(text)) + 1;

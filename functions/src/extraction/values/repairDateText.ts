@@ -41,6 +41,13 @@ const ORDINAL_DAY_PATTERN = new RegExp(
   'gi',
 );
 
+// Matches a comma or colon that stands for a full stop in "21,10:2027".
+const MISREAD_SEPARATOR_PATTERN =
+  /(?<=\b\d\d)[,:·](?= ?\d\d[.,:·] ?\d{4})|(?<=\b\d\d[.,:·] ?\d\d)[,:·](?= ?\d{4})/g;
+
+// "21 10 27" is a date only as a whole value; within a line, it may be a telephone number.
+const SPACED_SHORT_DATE_PATTERN = /(?<=^|: ?)(\d\d) (\d\d) (\d\d)$/gm;
+
 function repairMonthName(word: string): string {
   if (parseMonthName(word) !== null) return word;
   const name = MONTH_NAMES.find(
@@ -71,12 +78,9 @@ export function repairDateText(text: string): string {
     .replace(DIGIT_LOOKALIKE_PATTERN, (word) => (/\d/.test(word) ? restoreDigits(word) : word))
     .replace(LEADING_TRANSLATION_PATTERN, replaceWithSpaces)
     .replace(TRAILING_TRANSLATION_PATTERN, replaceWithSpaces)
-    .replace(
-      /(?<=\b\d\d)[,:·](?= ?\d\d[.,:·] ?\d{4})|(?<=\b\d\d[.,:·] ?\d\d)[,:·](?= ?\d{4})/g,
-      '.',
-    )
+    .replace(MISREAD_SEPARATOR_PATTERN, '.')
     .replace(ORDINAL_DAY_PATTERN, replaceOrdinalDay)
-    .replace(/(?<=^|: ?)(\d\d) (\d\d) (\d\d)$/gm, '$1.$2.$3')
+    .replace(SPACED_SHORT_DATE_PATTERN, '$1.$2.$3')
     .replace(/[—一](?=\w)/g, '-')
     .replace(/[_"”*]/g, ' ');
 }

@@ -51,7 +51,8 @@ export const DATE_LABELS = {
     tanggal habis berlaku | tarikh tamat | tarikh luput | date d'échéance | scade il | caduca el
     sah hingga | sah sehingga | có giá trị đến | ngày hết hạn | petsa ng pagkawalang bisa | 有效期至
     有效期截止 | 截止日期 | 失效日期 | 到期日 | 有效期限
-    ceases | have effect until | in effect until | runs out on | cannot be used after | vigente hasta`,
+    ceases | have effect until | in effect until | runs out on | cannot be used after
+    vigente hasta`,
   /** The holder must act by this date. It is the expiry date if no other is printed. */
   renewal: `
     renewal due | renewal date | renew by | renew before | renewed by | renewed before

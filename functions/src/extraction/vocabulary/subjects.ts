@@ -27,8 +27,9 @@ export const SUBJECTS = {
     dis a | continuous discharge certificate | carnet de marinar | buku pelaut | libreta
     cüzdan | sổ thuyền viên | 海员证`,
   identityDocument: "sid | bsid | seafarer's identity document",
-  competency:
-    'certificate of competency | certificate of competence | coc | brevet | título | dyplom | dyplomu | goc | mmc',
+  competency: `
+    certificate of competency | certificate of competence | coc | brevet | título | dyplom
+    dyplomu | goc | mmc`,
   licence: 'licence | license | lic | licencia',
   endorsement: `
     endorsement | recognition | certificate of recognition

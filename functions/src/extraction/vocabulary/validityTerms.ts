@@ -41,5 +41,11 @@ export const MONTH_UNITS = 'months?|meses|mois|luni|monate|bulan|个月';
 export const DAY_UNITS = 'days|dias|jours';
 
 /** Stems of the words that introduce a validity period. */
-export const VALIDITY_STEMS =
-  'va[li]{1,2}d|expir|lapse|in ?force|effective|good ?for|vigen|valab|gultig|geldig|gyldig|wazn|berlaku|有效期';
+export const VALIDITY_STEMS = `
+  va[li]{1,2}d | expir | lapse | in ?force | effective | good ?for | vigen | valab | gultig
+  geldig | gyldig | wazn | berlaku | 有效期`;
+
+/** Near one of these stems, a period is a limit, has exceptions or describes something else. */
+export const CONDITION_STEMS = `
+  maximum | up to | exceed | more than | at least | unless | under the age | under 18 | vision
+  passport | stay | within | approval | accredit | begin`;
