@@ -43,6 +43,9 @@ const FLAG_STATE_CATEGORIES: readonly DocumentCategory[] = [
 ];
 const REVALIDATED_CATEGORIES: readonly DocumentCategory[] = ['coc', 'flagEndorsement', 'passport'];
 
+/** The parts of a name that prevent an abbreviation from matching, as in "H.V." and "PP (new)". */
+const NAME_QUALIFIER_PATTERN = /\.|\(.*?\)|\b(?:new|old|\d{4})\b/gi;
+
 const MIN_DATE = '0000-01-01';
 const MAX_DATE = '9999-12-31';
 
@@ -55,7 +58,9 @@ function isEntryPlausible(entry: CatalogueEntry, { name, category }: DocumentFie
 }
 
 function findDocumentType(document: DocumentFields): CatalogueEntry | null {
-  const entry = findCatalogueEntry(document.name);
+  const entry =
+    findCatalogueEntry(document.name) ??
+    findCatalogueEntry(document.name.replace(NAME_QUALIFIER_PATTERN, ''));
   const id = entry && isEntryPlausible(entry, document) ? entry.id : DEFAULT_IDS[document.category];
   if (!id || EXCLUDED_NAME_PATTERNS[id]?.test(document.name)) return null;
   return getCatalogueEntry(id);
