@@ -99,3 +99,34 @@ it('lists what it can answer when the question is out of scope', () => {
     /^I can’t answer that from your records.\n\nYou can ask me:/,
   );
 });
+
+it('marks an expired document that has a later issue', () => {
+  expect(getReplyForDocuments('What has expired?', {}, { expiryDate: '2026-06-01' })).toContain(
+    'Expired 1 Jun 2026 · You have a newer one',
+  );
+});
+
+it('does not take a duplicate for a later issue', () => {
+  const document = { expiryDate: '2026-06-01' };
+
+  expect(getReplyForDocuments('What has expired?', document, document)).not.toContain('newer');
+});
+
+it('does not answer with the tanker certificate for another cargo', () => {
+  const reply = getReplyForDocuments('Do I have a gas tanker course?', {
+    name: 'Oil DCE',
+    category: 'stcw',
+  });
+
+  expect(reply).toMatch(/^I found no “Basic Liquefied Gas/);
+});
+
+it('does not confirm that a licence is for the named rank', () => {
+  expect(getReply('Do I have a master licence?')).toMatch(/^I’m not sure which document you mean/);
+});
+
+it('gives the issue date and the expiry date when the question specifies neither', () => {
+  expect(getReply('When was my last medical?')).toMatch(
+    /issued on 29 Jan 2025.*valid until 28 Jan 2027/,
+  );
+});

@@ -5,11 +5,9 @@ import { scoreQuestion } from '../../../bench/assistant/scoreQuestion';
 import { LANGUAGES } from '../../../src/lib/localization/languages';
 import { getReply } from '../../support/assistant/getReply';
 
-const ENTRIES = listQuestionSetPaths()
-  .filter((filePath) => filePath.endsWith('tuning.txt'))
-  .flatMap(readQuestionSet);
+const ENTRIES = listQuestionSetPaths().flatMap(readQuestionSet);
 
-it.each(LANGUAGES)('answers every tuning question in %s', (language) => {
+it.each(LANGUAGES)('answers every benchmark question in %s', (language) => {
   const results = ENTRIES.filter((entry) => entry.language === language).map((entry) => ({
     ...entry,
     ...scoreQuestion(entry),

@@ -73,3 +73,44 @@ it('does not take an upcoming voyage for the last vessel', () => {
     /^The last vessel you signed off from is Baltic Trader/,
   );
 });
+
+it('says that a vessel subtype counts as its whole type', () => {
+  expect(getReply('Sea time on LNG')).toContain('I counted every vessel of that type');
+});
+
+it.each(['tankers', 'bulkers', 'container ships'])(
+  'omits the subtype note for %s',
+  (vesselType) => {
+    expect(getReply(`Sea time on ${vesselType}`)).not.toContain('broad vessel type');
+  },
+);
+
+it.each(['Sea time excluding cadet', 'Sea time not on tankers', 'Ship before Pacific Meridian'])(
+  'declines an unsupported filter: %s',
+  (question) => {
+    expect(getReply(question)).toMatch(/^I can’t answer that/);
+  },
+);
+
+it('counts every officer rank and no cadet time as officer', () => {
+  expect(getReply('Sea time as officer')).toContain('(Second Officer · Third Officer) is 407 days');
+});
+
+it.each([
+  ['secondOfficer', 'Chief Officer'],
+  ['thirdEngineer', 'Chief Engineer'],
+])('reads "chief" from a %s as %s', (currentRank, expectedRank) => {
+  expect(getReply('How far to chief?', { vault: { currentRank } })).toContain(
+    `Toward ${expectedRank}`,
+  );
+});
+
+it('gives the last sign-off when no voyage is active', () => {
+  expect(getReplyForVoyages('How long have I been at home?', {})).toContain(
+    'on 30 Jun 2025. Time since then: 557 days.',
+  );
+});
+
+it('puts no space between Chinese sentences', () => {
+  expect(getReply('海龄', { language: 'zh' })).toContain('天。按');
+});

@@ -4,7 +4,7 @@ import { answerContract } from './answers/answerContract';
 import { answerDocument } from './answers/answerDocument';
 import {
   answerDocumentList,
-  answerExpired,
+  answerExpiredDocuments,
   answerExpiryBeforeSignOff,
   answerExpiryInPeriod,
   answerNextExpiry,
@@ -28,7 +28,7 @@ const REPLY_BUILDERS: Record<Intent, (context: AnswerContext) => Reply> = {
   readiness: answerReadiness,
   document: answerDocument,
   documentList: answerDocumentList,
-  expired: answerExpired,
+  expired: answerExpiredDocuments,
   nextExpiry: answerNextExpiry,
   expiryInPeriod: answerExpiryInPeriod,
   expiryBeforeSignOff: answerExpiryBeforeSignOff,

@@ -38,7 +38,9 @@ function isRelevant(
 }
 
 /** Documents with equal keys are successive issues of the same document. */
-function getEquivalenceKey(classifiedDocument: ClassifiedDocument<ReadinessDocument>): string {
+export function getEquivalenceKey(
+  classifiedDocument: ClassifiedDocument<ReadinessDocument>,
+): string {
   const { document, catalogueId, issuingCountry } = classifiedDocument;
   if (!GENERIC_IDS.includes(catalogueId)) return `${catalogueId}`;
   if (issuingCountry) return `${catalogueId}:${issuingCountry}`;

@@ -7,7 +7,7 @@ import {
   getVoyageStatus,
   sortVoyagesNewestFirst,
 } from '../../../../src/lib/seaService/voyageDates';
-import { hasAny } from '../parsing/parseQuestion';
+import { hasAnyConcept } from '../parsing/parseQuestion';
 import { joinSentences, type AnswerContext, type Reply } from './reply';
 
 function describeActiveVoyage(
@@ -34,6 +34,18 @@ function describeActiveVoyage(
   ];
 }
 
+function describeLastSignOff({ vault, currentDate, t, formatDate }: AnswerContext): string {
+  const voyage = sortVoyagesNewestFirst(vault.voyages).find(
+    ({ signOff }) => signOff !== null && signOff <= currentDate,
+  );
+  if (!voyage?.signOff) return '';
+  return t('answers.contract.lastSignOff', {
+    vessel: voyage.vesselName,
+    date: formatDate(voyage.signOff),
+    days: t('common.days', { count: countDaysBetween(voyage.signOff, currentDate) }),
+  });
+}
+
 function describeNextSignOn({ vault, currentDate, t, formatDate }: AnswerContext): string {
   const voyage = sortVoyagesNewestFirst(vault.voyages).findLast(
     ({ signOn }) => signOn > currentDate,
@@ -54,10 +66,16 @@ export function answerContract(context: AnswerContext): Reply {
   const { question, vault, currentDate, t } = context;
   const activeVoyage = findActiveVoyage(vault.voyages, currentDate);
   if (!activeVoyage) {
-    return [joinSentences(t('answers.contract.none'), describeNextSignOn(context))];
+    return [
+      joinSentences(
+        t('answers.contract.none'),
+        describeLastSignOff(context),
+        describeNextSignOn(context),
+      ),
+    ];
   }
   return [
     ...describeActiveVoyage(activeVoyage, context),
-    hasAny(question, 'join', 'next') && describeNextSignOn(context),
+    hasAnyConcept(question, 'join', 'next') && describeNextSignOn(context),
   ];
 }

@@ -4,7 +4,7 @@ import { isConfirmedDocument } from '../../../../src/lib/documents/documentStatu
 import { getCountryName, joinCaptionParts } from '../../../../src/lib/localization/displayNames';
 import { asksDocumentField } from '../intents/commonRules';
 import type { DocumentMention } from '../parsing/findDocumentMentions';
-import { hasAny, hasTime } from '../parsing/parseQuestion';
+import { hasAnyConcept, hasTime } from '../parsing/parseQuestion';
 import {
   createDocumentResolver,
   findRelatedCategory,
@@ -18,14 +18,19 @@ import { resolveFuturePeriod } from './resolvePeriod';
 /** Returns the date through which the question expects the document to be valid, if it has one. */
 function findCoverageDate(context: AnswerContext): IsoDate | null {
   const { question, currentDate } = context;
-  if (hasAny(question, 'join') || (hasAny(question, 'next') && hasAny(question, 'contract'))) {
+  if (
+    hasAnyConcept(question, 'join') ||
+    (hasAnyConcept(question, 'next') && hasAnyConcept(question, 'contract'))
+  ) {
     return resolveContract(context)?.contract.signOff ?? null;
   }
   if (hasTime(question)) {
     const endDate = resolveFuturePeriod(context)?.endDate;
     return endDate && endDate >= currentDate ? endDate : null;
   }
-  return hasAny(question, 'signOff', 'contract', 'onBoard') ? findSignOffDate(context) : null;
+  return hasAnyConcept(question, 'signOff', 'contract', 'onBoard')
+    ? findSignOffDate(context)
+    : null;
 }
 
 function selectHeading(
@@ -36,9 +41,9 @@ function selectHeading(
   if (isApproximate) return t('answers.document.closestMatch');
   const confirmedDocuments = documents.filter(isConfirmedDocument);
   const asksPossession =
-    hasAny(question, 'possess') &&
+    hasAnyConcept(question, 'possess') &&
     !asksDocumentField(question) &&
-    !hasAny(question, 'remaining', 'howLong', 'howMany', 'which');
+    !hasAnyConcept(question, 'remaining', 'howLong', 'howMany', 'which');
   if (!asksPossession || confirmedDocuments.length === 0) return '';
   const areAllExpired = confirmedDocuments.every((document) =>
     expiresBefore(document, currentDate),

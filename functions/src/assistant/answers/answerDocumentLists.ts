@@ -7,9 +7,9 @@ import { expiresBeforeSignOff } from '../../../../src/lib/documents/documentList
 import { getDocumentStatus } from '../../../../src/lib/documents/documentStatus';
 import { classifyDocuments } from '../../../../src/lib/readiness/classifyDocuments';
 import { listAdditionalItems } from '../../../../src/lib/readiness/listAdditionalItems';
-import { hasAny } from '../parsing/parseQuestion';
+import { hasAnyConcept } from '../parsing/parseQuestion';
 import { declineUnclearDate } from './answerHelp';
-import { createListAnswer, listDocuments } from './createListAnswer';
+import { createListAnswer, listDocuments, listExpiredDocuments } from './createListAnswer';
 import type { AnswerContext } from './reply';
 import { findSignOffDate } from './resolveContract';
 import { resolveFuturePeriod, resolvePastPeriod } from './resolvePeriod';
@@ -17,7 +17,10 @@ import { resolveFuturePeriod, resolvePastPeriod } from './resolvePeriod';
 const MIN_NEXT_DOCUMENT_COUNT = 3;
 
 /** Omits employment records, and documents of which the vault holds a later issue. */
-function selectRenewable(documents: readonly DocumentFields[], { currentDate }: AnswerContext) {
+function selectRenewableDocuments(
+  documents: readonly DocumentFields[],
+  { currentDate }: AnswerContext,
+) {
   const signOff = addDaysToDate(currentDate, MAX_ALERT_WINDOW_DAYS + 1);
   const contract = { signOn: currentDate, signOff, rank: null, vesselType: null, flag: null };
   const input = {
@@ -28,27 +31,27 @@ function selectRenewable(documents: readonly DocumentFields[], { currentDate }: 
   return new Set(listAdditionalItems(input, []).map(({ document }) => document));
 }
 
-export const answerExpired = createListAnswer(({ expired }, context) => [
+export const answerExpiredDocuments = createListAnswer(({ expired }, context) => [
   expired.length === 0 && context.t('answers.documents.none.expired'),
-  listDocuments('expired', expired, context),
+  listExpiredDocuments(expired, context),
 ]);
 
 export const answerDocumentList = createListAnswer(({ expired, upcoming, undated }, context) => {
   const { question, t } = context;
   const validDocuments = [...upcoming, ...undated];
-  if (hasAny(question, 'noExpiry')) {
+  if (hasAnyConcept(question, 'noExpiry')) {
     return [
       undated.length === 0 && t('answers.documents.none.noExpiry'),
       listDocuments('noExpiry', undated, context),
     ];
   }
-  if (!hasAny(question, 'valid')) {
+  if (!hasAnyConcept(question, 'valid')) {
     return [listDocuments('all', [...expired, ...validDocuments], context)];
   }
   return [
     validDocuments.length === 0 && t('answers.documents.none.valid'),
     listDocuments('valid', validDocuments, context),
-    listDocuments('expired', expired, context),
+    listExpiredDocuments(expired, context),
   ];
 });
 
@@ -60,12 +63,15 @@ export const answerNextExpiry = createListAnswer(({ expired, upcoming }, context
   return [
     upcoming.length === 0 && context.t('answers.documents.noneUpcoming'),
     listDocuments('next', nextDocuments, context),
-    listDocuments('expired', expired, context),
+    listExpiredDocuments(expired, context),
   ];
 });
 
 export const answerRenewalOrder = createListAnswer(({ expired, upcoming, undated }, context) => {
-  const renewableDocuments = selectRenewable([...expired, ...upcoming, ...undated], context);
+  const renewableDocuments = selectRenewableDocuments(
+    [...expired, ...upcoming, ...undated],
+    context,
+  );
   const dueDocuments = [...expired, ...upcoming].filter(
     (document) =>
       renewableDocuments.has(document) &&
@@ -80,9 +86,9 @@ export const answerRenewalOrder = createListAnswer(({ expired, upcoming, undated
 
 export const answerExpiryInPeriod = createListAnswer(({ expired, upcoming }, context) => {
   const { question, currentDate, t, formatDate } = context;
-  const isPastTense = hasAny(question, 'expired', 'already');
+  const isPastTense = hasAnyConcept(question, 'expired', 'already');
   const period =
-    isPastTense && hasAny(question, 'last')
+    isPastTense && hasAnyConcept(question, 'last')
       ? resolvePastPeriod(context)
       : resolveFuturePeriod(context);
   if (!period) return declineUnclearDate(context);
@@ -97,7 +103,7 @@ export const answerExpiryInPeriod = createListAnswer(({ expired, upcoming }, con
   return [
     documents.length === 0 && t('answers.documents.noneInPeriod', range),
     listDocuments('inPeriod', documents, context, range),
-    !includesPast && listDocuments('expired', expired, context),
+    !includesPast && listExpiredDocuments(expired, context),
   ];
 });
 
@@ -112,6 +118,6 @@ export const answerExpiryBeforeSignOff = createListAnswer(({ expired, upcoming }
   return [
     documents.length === 0 && t('answers.documents.noneBeforeSignOff', { date }),
     listDocuments('beforeSignOff', documents, context, { date }),
-    listDocuments('expired', expired, context),
+    listExpiredDocuments(expired, context),
   ];
 });

@@ -4,13 +4,15 @@ import { isTargetRank } from '../../../../src/lib/seaService/rankRequirements';
 import type { Rank } from '../../../../src/lib/seaService/ranks';
 import { selectCurrentRank, selectTargetRank } from '../../../../src/lib/seaService/rankSelection';
 import { calculateRevalidationStanding } from '../../../../src/lib/seaService/revalidation';
+import { listNamedRanks } from './listNamedRanks';
 import { joinSentences, type AnswerContext, type Reply } from './reply';
 
 /** In "from 2/O to C/O", the rank that the user already holds is not the target. */
-function resolveTargetRank({ question, vault, currentDate }: AnswerContext): Rank | null {
+function resolveTargetRank(context: AnswerContext): Rank | null {
+  const { vault, currentDate } = context;
   const currentRank = selectCurrentRank(vault, vault.voyages, currentDate);
   const defaultRank = selectTargetRank(vault, vault.voyages, currentDate);
-  const namedRanks = question.voyageFilter.ranks.filter((rank) => rank !== currentRank);
+  const namedRanks = listNamedRanks(context).filter((rank) => rank !== currentRank);
   return namedRanks.find((rank) => rank === defaultRank) ?? namedRanks.at(-1) ?? defaultRank;
 }
 

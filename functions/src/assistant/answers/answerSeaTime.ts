@@ -9,7 +9,7 @@ import {
 } from '../../../../src/lib/seaService/seaTime';
 import type { VoyageSummary } from '../../../../src/lib/seaService/voyage';
 import { getVoyageEnd } from '../../../../src/lib/seaService/voyageDates';
-import { hasAny, hasTime } from '../parsing/parseQuestion';
+import { hasAnyConcept, hasTime } from '../parsing/parseQuestion';
 import type { Period } from '../parsing/timeExpression';
 import { declineQuestion, declineUnclearDate } from './answerHelp';
 import { filterVoyages } from './filterVoyages';
@@ -37,13 +37,13 @@ function listBreakdowns(voyages: readonly VoyageSummary[], context: AnswerContex
   }
 
   return [
-    hasAny(question, 'rank') && {
+    hasAnyConcept(question, 'rank') && {
       heading: t('answers.seaTime.rank'),
       items: calculateSeaTimeBy('rank', voyages, currentDate).map((group) =>
         formatGroup(getRankName(group.key, t), group),
       ),
     },
-    hasAny(question, 'type') && {
+    hasAnyConcept(question, 'type') && {
       heading: t('answers.seaTime.vesselType'),
       items: calculateSeaTimeBy('vesselType', voyages, currentDate).map((group) =>
         formatGroup(t(`vesselTypes.${group.key}`), group),
@@ -58,7 +58,7 @@ export function answerSeaTime(context: AnswerContext): Reply {
   if (vault.voyages.length === 0) return [t('answers.voyages.empty')];
   // In "Do I have 12 months of sea time?", the duration is an amount and not a period.
   const isAmount =
-    question.durations.some(({ isOffset }) => !isOffset) && !hasAny(question, 'last');
+    question.durations.some(({ isOffset }) => !isOffset) && !hasAnyConcept(question, 'last');
   const hasPeriod = hasTime(question) && !isAmount;
   const period = hasPeriod ? resolvePastPeriod(context) : null;
   if (hasPeriod && !period) return declineUnclearDate(context);
@@ -80,6 +80,7 @@ export function answerSeaTime(context: AnswerContext): Reply {
       servedDays < totalDays &&
         t('answers.seaTime.planned', { days: t('common.days', { count: servedDays }) }),
     ),
+    question.voyageFilter.hasVesselSubtype && t('answers.seaTime.subtypeNote'),
     ...listBreakdowns(countedVoyages, context),
   ];
 }

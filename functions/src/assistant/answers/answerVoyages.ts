@@ -5,11 +5,11 @@ import {
   sortVoyagesNewestFirst,
 } from '../../../../src/lib/seaService/voyageDates';
 import { toLookupKey } from '../../../../src/lib/text/lookupKey';
-import { hasAny, hasTime } from '../parsing/parseQuestion';
+import { hasAnyConcept, hasTime } from '../parsing/parseQuestion';
 import { declineQuestion, declineUnclearDate } from './answerHelp';
 import { describePosition, describeVoyageDates } from './describeVoyage';
 import { filterVoyages } from './filterVoyages';
-import type { AnswerContext, Reply } from './reply';
+import { joinSentences, type AnswerContext, type Reply } from './reply';
 import { resolvePastPeriod } from './resolvePeriod';
 
 function listVoyages(
@@ -44,17 +44,18 @@ function describeSingleVoyages(
     ];
   }
 
-  if (hasTime(question) || !hasAny(question, 'first', 'last', 'current')) return [];
+  if (hasTime(question) || !hasAnyConcept(question, 'first', 'last', 'current')) return [];
   const begunVoyages = sortVoyagesNewestFirst(voyages).filter(
     ({ signOn }) => signOn <= currentDate,
   );
-  if (!hasAny(question, 'last', 'current')) return describeVoyage('first', begunVoyages.at(-1));
+  if (!hasAnyConcept(question, 'last', 'current'))
+    return describeVoyage('first', begunVoyages.at(-1));
   // On board, "my last vessel" can mean this one or the one before it.
   const activeVoyage = findActiveVoyage(voyages, currentDate);
   const completedVoyage = begunVoyages.find(({ signOff }) => signOff !== null);
   return [
     ...describeVoyage('current', activeVoyage),
-    ...(hasAny(question, 'last', 'before') || !activeVoyage
+    ...(hasAnyConcept(question, 'last', 'before') || !activeVoyage
       ? describeVoyage('last', completedVoyage)
       : []),
   ];
@@ -69,7 +70,10 @@ export function answerVoyages(context: AnswerContext): Reply {
 
   const { voyages, filterCaption } = filterVoyages(period, context);
   if (voyages.length === 0) return [t('answers.seaTime.noMatch', { filter: filterCaption })];
-  const scope = filterCaption && t('answers.readiness.position', { details: filterCaption });
+  const scope = joinSentences(
+    filterCaption && t('answers.readiness.position', { details: filterCaption }),
+    question.voyageFilter.hasVesselSubtype && t('answers.seaTime.subtypeNote'),
+  );
   const paragraphs = describeSingleVoyages(voyages, context);
   if (paragraphs.length > 0) return [scope, ...paragraphs];
 
@@ -77,7 +81,7 @@ export function answerVoyages(context: AnswerContext): Reply {
   return [
     scope,
     listVoyages('list', voyages, context),
-    hasAny(question, 'howMany') && t('answers.voyages.vesselCount', { value: vesselCount }),
+    hasAnyConcept(question, 'howMany') && t('answers.voyages.vesselCount', { value: vesselCount }),
   ];
 }
 

@@ -2,8 +2,10 @@ import { compareDates, type IsoDate } from '../../../../src/lib/dates/isoDate';
 import type { DocumentFields } from '../../../../src/lib/documents/documentFields';
 import { hasExpiryDate, isConfirmedDocument } from '../../../../src/lib/documents/documentStatus';
 import type { MessageValues } from '../../../../src/lib/localization/createTranslator';
+import { joinCaptionParts } from '../../../../src/lib/localization/displayNames';
 import { describeUnreviewedScans, formatDocumentItem } from './describeDocument';
-import { joinSentences, type AnswerContext, type Reply } from './reply';
+import { findSupersededDocuments } from './findSupersededDocuments';
+import type { AnswerContext, Reply } from './reply';
 
 type DatedDocument = DocumentFields & { expiryDate: IsoDate };
 
@@ -15,7 +17,7 @@ interface DocumentGroups {
 }
 
 type ListName =
-  'all' | 'valid' | 'expired' | 'noExpiry' | 'next' | 'renewalOrder' | 'inPeriod' | 'beforeSignOff';
+  'all' | 'valid' | 'noExpiry' | 'next' | 'renewalOrder' | 'inPeriod' | 'beforeSignOff';
 
 export function listDocuments(
   listName: ListName,
@@ -26,6 +28,21 @@ export function listDocuments(
   return {
     heading: context.t(`answers.documents.${listName}`, { ...values, count: documents.length }),
     items: documents.map((document) => formatDocumentItem(document, context)),
+  };
+}
+
+/** Marks each document that has a later issue, because it needs no renewal. */
+export function listExpiredDocuments(documents: readonly DocumentFields[], context: AnswerContext) {
+  const { vault, t } = context;
+  const supersededDocuments = findSupersededDocuments(vault.documents);
+  return {
+    heading: t('answers.documents.expired', { count: documents.length }),
+    items: documents.map((document) =>
+      joinCaptionParts([
+        formatDocumentItem(document, context),
+        supersededDocuments.has(document) && t('answers.documents.superseded'),
+      ]),
+    ),
   };
 }
 
@@ -53,9 +70,7 @@ export function createListAnswer(
       undated: documents.filter(({ noExpiry }) => noExpiry),
     };
     return [
-      joinSentences(
-        category && t('answers.documents.scope', { category: t(`categories.${category}`) }),
-      ),
+      category ? t('answers.documents.scope', { category: t(`categories.${category}`) }) : '',
       ...buildReply(groups, context),
       describeUnreviewedScans(context),
     ];

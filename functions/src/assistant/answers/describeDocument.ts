@@ -2,7 +2,8 @@ import { countDaysBetween } from '../../../../src/lib/dates/dateArithmetic';
 import type { IsoDate } from '../../../../src/lib/dates/isoDate';
 import type { DocumentFields } from '../../../../src/lib/documents/documentFields';
 import { hasExpiryDate, isConfirmedDocument } from '../../../../src/lib/documents/documentStatus';
-import { hasAny, type ParsedQuestion } from '../parsing/parseQuestion';
+import { asksDocumentField, asksValidity } from '../intents/commonRules';
+import { hasAnyConcept, type ParsedQuestion } from '../parsing/parseQuestion';
 import type { Concept } from '../vocabulary/vocabulary';
 import { joinSentences, type AnswerContext } from './reply';
 
@@ -11,18 +12,29 @@ const NEUTRAL_CONCEPTS: readonly Concept[] = ['stopWord', 'particle', 'document'
 
 type DetailField = (typeof DETAIL_FIELDS)[number];
 
+/** "When was my last medical?" does not say whether it means the issue date or the expiry date. */
+function asksUnspecifiedDate(question: ParsedQuestion): boolean {
+  return (
+    hasAnyConcept(question, 'when') &&
+    !asksDocumentField(question) &&
+    !hasAnyConcept(question, 'until', 'end', 'next')
+  );
+}
+
 function listRequestedFields(question: ParsedQuestion): DetailField[] {
   // A question that only names the document, such as "passport details", asks for every field.
   const namesOnlyDocument = question.concepts.every((concept) =>
     NEUTRAL_CONCEPTS.includes(concept),
   );
   if (namesOnlyDocument) return [...DETAIL_FIELDS];
+  if (asksUnspecifiedDate(question)) return ['issueDate'];
 
-  const asksIssue = hasAny(question, 'issue');
+  const asksIssue = hasAnyConcept(question, 'issue');
   const fields: DetailField[] = [];
-  if (hasAny(question, 'number')) fields.push('number');
-  if (hasAny(question, 'issuer') || (asksIssue && !hasAny(question, 'when'))) fields.push('issuer');
-  if (asksIssue && (hasAny(question, 'when') || !hasAny(question, 'issuer'))) {
+  if (hasAnyConcept(question, 'number')) fields.push('number');
+  if (hasAnyConcept(question, 'issuer') || (asksIssue && !hasAnyConcept(question, 'when')))
+    fields.push('issuer');
+  if (asksIssue && (hasAnyConcept(question, 'when') || !hasAnyConcept(question, 'issuer'))) {
     fields.push('issueDate');
   }
   return fields;
@@ -73,7 +85,8 @@ export function describeDocument(
   const includesValidity =
     fields.length === 0 ||
     fields.length === DETAIL_FIELDS.length ||
-    hasAny(question, 'expiry', 'expired', 'valid', 'renew') ||
+    asksValidity(question) ||
+    asksUnspecifiedDate(question) ||
     expiresBefore(document, currentDate);
   const fieldSentences = fields.map((field) => describeField(document, field, context));
   if (!includesValidity) return joinSentences(...fieldSentences);

@@ -8,7 +8,7 @@ import { selectCurrentRank } from '../../../../src/lib/seaService/rankSelection'
 import type { VoyageSummary } from '../../../../src/lib/seaService/voyage';
 import { getVoyageEnd } from '../../../../src/lib/seaService/voyageDates';
 import { tokenizeText } from '../lexicon/tokenizeText';
-import { hasAny } from '../parsing/parseQuestion';
+import { hasAnyConcept } from '../parsing/parseQuestion';
 import type { Period } from '../parsing/timeExpression';
 import type { AnswerContext } from './reply';
 
@@ -25,10 +25,10 @@ function allowsValue<Value>(allowedValues: readonly Value[], value: Value): bool
 /** Returns the voyages that match the question's filter and have a day in `period`. */
 export function filterVoyages(period: Period | null, context: AnswerContext): FilteredVoyages {
   const { question, vault, currentDate, t } = context;
-  const { rankTexts, vesselTypes, flags, vesselNames } = question.voyageFilter;
+  const { ranks: namedRanks, rankTexts, vesselTypes, flags, vesselNames } = question.voyageFilter;
   const currentRank =
-    hasAny(question, 'currentRank') && selectCurrentRank(vault, vault.voyages, currentDate);
-  const ranks = currentRank ? [currentRank] : question.voyageFilter.ranks;
+    hasAnyConcept(question, 'currentRank') && selectCurrentRank(vault, vault.voyages, currentDate);
+  const ranks = currentRank && namedRanks.length === 0 ? [currentRank] : namedRanks;
   const voyages = vault.voyages.filter(
     (voyage) =>
       (allowsValue(ranks, voyage.rank) ||

@@ -21,7 +21,8 @@ export type Reply = (string | ReplyList | false)[];
 const MAX_LIST_ITEM_COUNT = 40;
 
 export function joinSentences(...sentences: (string | false | null | undefined)[]): string {
-  return sentences.filter(Boolean).join(' ');
+  // No space follows the Chinese full stop.
+  return sentences.filter(Boolean).join(' ').replaceAll('。 ', '。');
 }
 
 function formatList({ heading, items }: ReplyList, maxItemCount: number, t: Translate): string {

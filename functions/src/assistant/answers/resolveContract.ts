@@ -7,8 +7,9 @@ import {
 } from '../../../../src/lib/readiness/plannedContract';
 import type { ReadinessContract } from '../../../../src/lib/readiness/readiness';
 import { findActiveVoyage } from '../../../../src/lib/seaService/voyageDates';
-import { hasAny } from '../parsing/parseQuestion';
+import { hasAnyConcept } from '../parsing/parseQuestion';
 import { addDuration, type Period } from '../parsing/timeExpression';
+import { listNamedRanks } from './listNamedRanks';
 import { joinSentences, type AnswerContext } from './reply';
 
 interface ResolvedContract {
@@ -21,8 +22,8 @@ function selectDay(
   { startDate, endDate }: Period,
   { question, currentDate }: AnswerContext,
 ): IsoDate {
-  if (hasAny(question, 'periodEnd') && question.periods.length === 1) return endDate;
-  const dayOffset = hasAny(question, 'periodMiddle')
+  if (hasAnyConcept(question, 'periodEnd') && question.periods.length === 1) return endDate;
+  const dayOffset = hasAnyConcept(question, 'periodMiddle')
     ? Math.floor((countDaysBetween(startDate, endDate) - 1) / 2)
     : 0;
   const date = addDaysToDate(startDate, Math.max(0, dayOffset));
@@ -36,8 +37,8 @@ function readContractDates(context: AnswerContext) {
   const givesOnlyEnd =
     periods.length === 1 &&
     durations.length === 0 &&
-    hasAny(question, 'until') &&
-    !hasAny(question, 'join');
+    hasAnyConcept(question, 'until') &&
+    !hasAnyConcept(question, 'join');
   const [signOnPeriod, signOffPeriod] = givesOnlyEnd ? [undefined, ...periods] : periods;
   const offset = signOnPeriod ? undefined : durations.find(({ isOffset }) => isOffset);
   const lengths = durations.filter((duration) => duration !== offset);
@@ -47,7 +48,7 @@ function readContractDates(context: AnswerContext) {
     ? selectDay(signOnPeriod, context)
     : offset && addDuration(currentDate, offset);
   return {
-    signOn: statedSignOn ?? (hasAny(question, 'today') ? currentDate : undefined),
+    signOn: statedSignOn ?? (hasAnyConcept(question, 'today') ? currentDate : undefined),
     isSignOnExact: signOnPeriod ? signOnPeriod.startDate === signOnPeriod.endDate : !offset,
     signOff: signOffPeriod?.endDate,
     length: lengths[0],
@@ -67,13 +68,14 @@ export function resolveContract(context: AnswerContext): ResolvedContract | null
   const signOff = dates.signOff ?? addDuration(signOn, length);
   if (signOff < signOn || signOff < currentDate) return null;
 
-  const { ranks, vesselTypes, flags } = question.voyageFilter;
+  const { vesselTypes, flags } = question.voyageFilter;
+  const ranks = listNamedRanks(context);
   const isSignOnAssumed = dates.signOn ? !dates.isSignOnExact : !savedContract;
   return {
     contract: {
       signOn,
       signOff,
-      rank: ranks.find((rank) => rank === defaults.rank) ?? ranks[0] ?? defaults.rank,
+      rank: ranks.find((rank) => rank === defaults.rank) ?? ranks.at(-1) ?? defaults.rank,
       vesselType: vesselTypes[0] ?? defaults.vesselType,
       flag: flags[0] ?? defaults.flag,
     },

@@ -1,6 +1,6 @@
 import { addDaysToDate } from '../../../../src/lib/dates/dateArithmetic';
 import type { IsoDate } from '../../../../src/lib/dates/isoDate';
-import { hasAny, type ParsedQuestion } from '../parsing/parseQuestion';
+import { hasAnyConcept, type ParsedQuestion } from '../parsing/parseQuestion';
 import { addDuration, type Period } from '../parsing/timeExpression';
 import type { AnswerContext } from './reply';
 
@@ -26,11 +26,15 @@ export function resolveFuturePeriod({ question, currentDate }: AnswerContext): P
   const { startDate, endDate } = period;
   if (secondPeriod) return createPeriod(startDate, secondPeriod.endDate);
 
-  if (hasAny(question, 'before') && !hasAny(question, 'periodEnd') && startDate > currentDate) {
+  if (
+    hasAnyConcept(question, 'before') &&
+    !hasAnyConcept(question, 'periodEnd') &&
+    startDate > currentDate
+  ) {
     return createPeriod(currentDate, addDaysToDate(startDate, -1));
   }
-  const isDeadline = hasAny(question, 'before', 'until', 'periodEnd');
-  if (!isDeadline && hasAny(question, 'after')) return null;
+  const isDeadline = hasAnyConcept(question, 'before', 'until', 'periodEnd');
+  if (!isDeadline && hasAnyConcept(question, 'after')) return null;
   return isDeadline || startDate === endDate ? createPeriod(currentDate, endDate) : period;
 }
 
@@ -44,6 +48,6 @@ export function resolvePastPeriod({ question, currentDate }: AnswerContext): Per
   }
   if (!period) return null;
   if (secondPeriod) return createPeriod(period.startDate, secondPeriod.endDate);
-  if (hasAny(question, 'before', 'until')) return null;
-  return hasAny(question, 'after') ? createPeriod(period.startDate, currentDate) : period;
+  if (hasAnyConcept(question, 'before', 'until')) return null;
+  return hasAnyConcept(question, 'after') ? createPeriod(period.startDate, currentDate) : period;
 }

@@ -1,8 +1,8 @@
-import { hasAny, type ParsedQuestion } from '../parsing/parseQuestion';
+import { hasAnyConcept, type ParsedQuestion } from '../parsing/parseQuestion';
 import { asksValidity, isUnsupported } from './commonRules';
 import {
   asksDocumentList,
-  asksExpired,
+  asksExpiredDocuments,
   asksExpiryBeforeSignOff,
   asksExpiryInPeriod,
   asksNamedDocument,
@@ -43,7 +43,7 @@ export type Intent =
 /** The first rule that matches applies. */
 const INTENT_RULES: readonly [Intent, (question: ParsedQuestion) => boolean][] = [
   ['unsupported', isUnsupported],
-  ['overlaps', (question) => hasAny(question, 'overlap') && !asksValidity(question)],
+  ['overlaps', (question) => hasAnyConcept(question, 'overlap') && !asksValidity(question)],
   ['revalidation', asksRevalidation],
   ['promotion', asksPromotion],
   ['unsupported', asksOutsideVault],
@@ -56,13 +56,13 @@ const INTENT_RULES: readonly [Intent, (question: ParsedQuestion) => boolean][] =
   ['voyages', asksVoyages],
   ['unknownDocument', namesUnknownDocument],
   ['expiryInPeriod', asksExpiryInPeriod],
-  ['renewalOrder', (question) => hasAny(question, 'renew', 'revalidation')],
+  ['renewalOrder', (question) => hasAnyConcept(question, 'renew', 'revalidation')],
   ['documentList', asksDocumentList],
-  ['expired', asksExpired],
+  ['expired', asksExpiredDocuments],
   ['nextExpiry', asksValidity],
   ['renewalOrder', asksPriority],
-  ['thanks', (question) => hasAny(question, 'thanks')],
-  ['help', (question) => hasAny(question, 'help')],
+  ['thanks', (question) => hasAnyConcept(question, 'thanks')],
+  ['help', (question) => hasAnyConcept(question, 'help')],
 ];
 
 export function classifyIntent(question: ParsedQuestion): Intent {

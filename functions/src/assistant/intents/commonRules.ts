@@ -1,25 +1,25 @@
-import { hasAny, hasTime, type ParsedQuestion } from '../parsing/parseQuestion';
+import { hasAnyConcept, hasTime, type ParsedQuestion } from '../parsing/parseQuestion';
 
 const MAX_UNKNOWN_TOKEN_SHARE = 0.4;
 
 export function asksValidity(question: ParsedQuestion): boolean {
-  return hasAny(question, 'expiry', 'expired', 'valid', 'noExpiry', 'renew');
+  return hasAnyConcept(question, 'expiry', 'expired', 'valid', 'noExpiry', 'renew');
 }
 
 export function asksDocumentField(question: ParsedQuestion): boolean {
-  return asksValidity(question) || hasAny(question, 'number', 'issuer', 'issue');
+  return asksValidity(question) || hasAnyConcept(question, 'number', 'issuer', 'issue');
 }
 
 export function asksDuration(question: ParsedQuestion): boolean {
   return (
-    hasAny(question, 'howLong') ||
-    (hasAny(question, 'day', 'week', 'month', 'year') &&
-      (hasAny(question, 'howMany', 'total') || !hasTime(question)))
+    hasAnyConcept(question, 'howLong') ||
+    (hasAnyConcept(question, 'day', 'week', 'month', 'year') &&
+      (hasAnyConcept(question, 'howMany', 'total') || !hasTime(question)))
   );
 }
 
 export function isUnsupported(question: ParsedQuestion): boolean {
   const { unknownTokenCount, tokenCount } = question;
   const isMostlyUnknown = unknownTokenCount > Math.max(1, tokenCount * MAX_UNKNOWN_TOKEN_SHARE);
-  return isMostlyUnknown || hasAny(question, 'outOfScope');
+  return isMostlyUnknown || hasAnyConcept(question, 'outOfScope');
 }

@@ -1,48 +1,54 @@
 import { isFilterEmpty } from '../parsing/findVoyageFilter';
-import { hasAny, hasTime, type ParsedQuestion } from '../parsing/parseQuestion';
+import { hasAnyConcept, hasTime, type ParsedQuestion } from '../parsing/parseQuestion';
 import { asksDuration, asksValidity } from './commonRules';
 
 /** "1 May, 6 months" and "a 9-month contract" describe a contract that has not begun. */
 export function statesContract(question: ParsedQuestion): boolean {
   if (
     question.durations.length === 0 ||
-    hasAny(question, 'seaTime', 'last', 'remaining', 'current', 'howMany')
+    hasAnyConcept(question, 'seaTime', 'last', 'remaining', 'current', 'howMany')
   ) {
     return false;
   }
-  return question.periods.length > 0 || hasAny(question, 'contract');
+  return question.periods.length > 0 || hasAnyConcept(question, 'contract');
 }
 
 /** Example: "Can I join on 1 July?" */
 export function asksReadiness(question: ParsedQuestion): boolean {
   if (statesContract(question)) return true;
-  const mentionsNextContract = hasAny(question, 'next') && hasAny(question, 'contract', 'vessel');
-  const mentionsJoining = hasAny(question, 'join') || mentionsNextContract;
+  const mentionsNextContract =
+    hasAnyConcept(question, 'next') && hasAnyConcept(question, 'contract', 'vessel');
+  const mentionsJoining = hasAnyConcept(question, 'join') || mentionsNextContract;
   if (
     !mentionsJoining &&
-    (asksValidity(question) || asksDuration(question) || hasAny(question, 'seaTime', 'signOff'))
+    (asksValidity(question) ||
+      asksDuration(question) ||
+      hasAnyConcept(question, 'seaTime', 'signOff'))
   ) {
     return false;
   }
-  if (hasAny(question, 'ready', 'missing')) return true;
+  if (hasAnyConcept(question, 'ready', 'missing')) return true;
 
   if (!mentionsJoining) {
     const mentionsVoyage =
-      hasAny(question, 'sail', 'contract', 'vessel', 'onBoard') ||
+      hasAnyConcept(question, 'sail', 'contract', 'vessel', 'onBoard') ||
       !isFilterEmpty(question.voyageFilter);
     const asksSufficiency =
-      hasAny(question, 'need', 'enough', 'acceptable') &&
-      hasAny(question, 'document', 'which', 'all');
+      hasAnyConcept(question, 'need', 'enough', 'acceptable') &&
+      hasAnyConcept(question, 'document', 'which', 'all');
     return (
       question.unknownTokenCount === 0 &&
-      (asksSufficiency || (mentionsVoyage && hasAny(question, 'can')))
+      (asksSufficiency || (mentionsVoyage && hasAnyConcept(question, 'can')))
     );
   }
-  if (asksValidity(question) || hasAny(question, 'document', 'need', 'acceptable', 'enough')) {
+  if (
+    asksValidity(question) ||
+    hasAnyConcept(question, 'document', 'need', 'acceptable', 'enough')
+  ) {
     return true;
   }
   return (
-    !hasAny(question, 'when', 'last', 'first', 'howMany', 'howLong', 'seaTime') &&
-    (hasTime(question) || hasAny(question, 'can') || !isFilterEmpty(question.voyageFilter))
+    !hasAnyConcept(question, 'when', 'last', 'first', 'howMany', 'howLong', 'seaTime') &&
+    (hasTime(question) || hasAnyConcept(question, 'can') || !isFilterEmpty(question.voyageFilter))
   );
 }

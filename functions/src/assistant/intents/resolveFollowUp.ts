@@ -1,5 +1,5 @@
 import { isFilterEmpty, type VoyageFilter } from '../parsing/findVoyageFilter';
-import { hasAny, hasTime, type ParsedQuestion } from '../parsing/parseQuestion';
+import { hasAnyConcept, hasTime, type ParsedQuestion } from '../parsing/parseQuestion';
 import { TOPIC_CONCEPTS, type Concept } from '../vocabulary/vocabulary';
 import { classifyIntent, type Intent } from './classifyIntent';
 import { asksDocumentField } from './commonRules';
@@ -12,7 +12,7 @@ const EXPIRY_LIST_INTENTS: readonly Intent[] = [
   'renewalOrder',
 ];
 
-function selectNonEmpty<Value>(values: Value[], fallbackValues: Value[]): Value[] {
+function selectNonEmptyList<Value>(values: Value[], fallbackValues: Value[]): Value[] {
   return values.length > 0 ? values : fallbackValues;
 }
 
@@ -25,9 +25,9 @@ function amendContract(question: ParsedQuestion, previous: ParsedQuestion): Pars
   const { ranks, vesselTypes, flags } = question.voyageFilter;
   const voyageFilter: VoyageFilter = {
     ...question.voyageFilter,
-    ranks: selectNonEmpty(ranks, previous.voyageFilter.ranks),
-    vesselTypes: selectNonEmpty(vesselTypes, previous.voyageFilter.vesselTypes),
-    flags: selectNonEmpty(flags, previous.voyageFilter.flags),
+    ranks: selectNonEmptyList(ranks, previous.voyageFilter.ranks),
+    vesselTypes: selectNonEmptyList(vesselTypes, previous.voyageFilter.vesselTypes),
+    flags: selectNonEmptyList(flags, previous.voyageFilter.flags),
   };
   const hasLength = question.durations.some(({ isOffset }) => !isOffset);
   const hasSignOn =
@@ -50,13 +50,23 @@ function amendContract(question: ParsedQuestion, previous: ParsedQuestion): Pars
 function refersToSameDocument(question: ParsedQuestion): boolean {
   const hasOwnSubject =
     question.mentions.length > 0 ||
-    hasAny(question, 'all', 'next', 'first', 'seaTime', 'sail', 'vessel', 'promotion', 'ready');
+    hasAnyConcept(
+      question,
+      'all',
+      'next',
+      'first',
+      'seaTime',
+      'sail',
+      'vessel',
+      'promotion',
+      'ready',
+    );
   if (hasOwnSubject) return false;
-  if (hasAny(question, 'number', 'issuer', 'issue')) return true;
-  if (hasAny(question, 'which', 'document') || classifyIntent(question) === 'contract') {
+  if (hasAnyConcept(question, 'number', 'issuer', 'issue')) return true;
+  if (hasAnyConcept(question, 'which', 'document') || classifyIntent(question) === 'contract') {
     return false;
   }
-  return asksDocumentField(question) || (hasTime(question) && !hasAny(question, 'join'));
+  return asksDocumentField(question) || (hasTime(question) && !hasAnyConcept(question, 'join'));
 }
 
 /** Completes an elliptical `question` from `previous`. Any other question is returned unchanged. */
@@ -65,20 +75,22 @@ export function resolveFollowUp(
   previous: ParsedQuestion,
 ): ParsedQuestion {
   const previousIntent = classifyIntent(previous);
-  const isElliptical = !hasAny(question, ...TOPIC_CONCEPTS);
+  const isElliptical = !hasAnyConcept(question, ...TOPIC_CONCEPTS);
 
   if (question.mentions.length > 0) {
     if (
       previousIntent !== 'document' ||
       !isElliptical ||
-      hasAny(question, 'possess', 'need', 'when')
+      hasAnyConcept(question, 'possess', 'need', 'when')
     ) {
       return question;
     }
     const { periods, durations } = hasTime(question) ? question : previous;
     return { ...addConcepts(question, ...previous.concepts), periods, durations };
   }
-  if (question.unknownTokenCount > 0) return question;
+  // The reply states the dates of the amended contract, so an unknown verb beside one is harmless.
+  const changesDates = previousIntent === 'readiness' && hasTime(question);
+  if (question.unknownTokenCount > 0 && !changesDates) return question;
   if (previousIntent === 'document' && isElliptical && question.countries.length > 0) {
     const mentions = previous.mentions.map((mention) => ({
       ...mention,
@@ -92,10 +104,10 @@ export function resolveFollowUp(
   if (EXPIRY_LIST_INTENTS.includes(previousIntent)) {
     const namesPeriod =
       isElliptical && hasTime(question) && classifyIntent(question) === 'unsupported';
-    const namesSignOff = hasAny(question, 'before') && hasAny(question, 'signOff');
+    const namesSignOff = hasAnyConcept(question, 'before') && hasAnyConcept(question, 'signOff');
     return namesPeriod || namesSignOff ? addConcepts(question, 'which', 'expiry') : question;
   }
-  if (!isElliptical || hasAny(question, 'which', 'when')) return question;
+  if (!isElliptical || hasAnyConcept(question, 'which', 'when')) return question;
 
   const hasArgument = hasTime(question) || !isFilterEmpty(question.voyageFilter);
   const isSelfContained = ['seaTime', 'promotion', 'voyages'].includes(classifyIntent(question));
@@ -103,7 +115,7 @@ export function resolveFollowUp(
     return amendContract(question, previous);
   }
   if (classifyIntent(question) !== 'unsupported') return question;
-  if (previousIntent === 'seaTime' && (hasArgument || hasAny(question, 'rank', 'type'))) {
+  if (previousIntent === 'seaTime' && (hasArgument || hasAnyConcept(question, 'rank', 'type'))) {
     return addConcepts(question, 'seaTime');
   }
   const namesTarget = previousIntent === 'promotion' && question.voyageFilter.ranks.length > 0;

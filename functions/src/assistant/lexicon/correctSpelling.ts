@@ -41,15 +41,16 @@ function measureStemDistance(token: string, stem: string): number {
 export function correctSpelling(token: string, lexicons: readonly Lexicon[]): string {
   // A Burmese token is one syllable, and one edit turns it into an unrelated syllable.
   if (token.length < MIN_TOKEN_LENGTH || /\p{Script=Myanmar}/u.test(token)) return token;
-  let nearest = { word: token, distance: Infinity };
+  let nearestMatch = { word: token, distance: Infinity };
   for (const { tokens } of lexicons) {
     for (const candidate of tokens) {
       if (candidate[0] !== token[0]) continue;
       const word = candidate.replace(STEM_MARKER, '');
       const measureDistance = word === candidate ? measureWordDistance : measureStemDistance;
       const candidateDistance = token === word ? 0 : measureDistance(token, word);
-      if (candidateDistance < nearest.distance) nearest = { word, distance: candidateDistance };
+      if (candidateDistance < nearestMatch.distance)
+        nearestMatch = { word, distance: candidateDistance };
     }
   }
-  return nearest.word;
+  return nearestMatch.word;
 }

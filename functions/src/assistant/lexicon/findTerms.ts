@@ -75,7 +75,9 @@ export function findTerms(tokens: readonly string[], lexicons: readonly Lexicon[
     for (const match of [...findMatches(keysByIndex, index, lexicons), UNKNOWN_TOKEN_MATCH]) {
       const matchScore = match === UNKNOWN_TOKEN_MATCH ? 0 : match.tokenCount ** 2;
       const score = matchScore + (partitions[index + match.tokenCount]?.score ?? 0);
-      if (score > partition.score) Object.assign(partition, { score, firstMatch: match });
+      if (score <= partition.score) continue;
+      partition.score = score;
+      partition.firstMatch = match;
     }
   }
 

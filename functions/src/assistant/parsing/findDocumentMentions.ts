@@ -21,7 +21,7 @@ export interface DocumentMention {
   /** The words that the document's name must contain. */
   nameTokens: string[];
   countries: string[];
-  /** Whether an adjacent word is unknown, and so may name a different document. */
+  /** Whether an unknown word, a rank ("master licence") or a vessel type may name another document. */
   hasUnknownQualifier: boolean;
 }
 
@@ -114,7 +114,8 @@ export function findDocumentMentions(questionTerms: readonly Term[]): DocumentMe
       category: listValues(specificTerms, 'category')[0] ?? null,
       nameTokens: (isGeneric ? unknownTerms : nameTerms).flatMap((term) => term?.tokens ?? []),
       countries: listValues(countryTerms, 'country'),
-      hasUnknownQualifier: unknownTerms.length > 0,
+      hasUnknownQualifier:
+        unknownTerms.length > 0 || hasKind(adjacentTerms[0], 'rank', 'vesselType'),
     };
   });
 }

@@ -1,6 +1,8 @@
 import type { Rank } from '../../../../src/lib/seaService/ranks';
-import type { VesselType } from '../../../../src/lib/seaService/voyage';
+import { VESSEL_TYPE_KEYWORDS } from '../../../../src/lib/seaService/vesselTypeKeywords';
+import { VESSEL_TYPES, type VesselType } from '../../../../src/lib/seaService/voyage';
 import { getTermText, hasConcept, hasKind, listValues, type Term } from '../lexicon/term';
+import { tokenizeText } from '../lexicon/tokenizeText';
 
 /** The voyage fields that a question names. An empty list does not restrict its field. */
 export interface VoyageFilter {
@@ -8,8 +10,22 @@ export interface VoyageFilter {
   /** The normalised words for `ranks`, which can equal a rank that the user typed into a voyage. */
   rankTexts: string[];
   vesselTypes: VesselType[];
+  /** Whether a word such as "LNG" names only a part of one of `vesselTypes`. */
+  hasVesselSubtype: boolean;
   flags: string[];
   vesselNames: string[];
+}
+
+const VESSEL_SUBTYPE_TOKENS = VESSEL_TYPES.flatMap((vesselType) =>
+  VESSEL_TYPE_KEYWORDS[vesselType].filter((keyword) => !keyword.startsWith(vesselType)),
+).flatMap(tokenizeText);
+
+function isVesselSubtype(term: Term): boolean {
+  return (
+    hasKind(term, 'vesselType') &&
+    (hasConcept(term, 'vesselSubtype') ||
+      term.tokens.some((token) => VESSEL_SUBTYPE_TOKENS.includes(token)))
+  );
 }
 
 /** Returns the vessels whose names contain the most of the typed name words. */
@@ -38,6 +54,7 @@ export function findVoyageFilter(terms: readonly Term[]): VoyageFilter {
     ranks: listValues(terms, 'rank'),
     rankTexts: terms.filter((term) => hasKind(term, 'rank')).map(getTermText),
     vesselTypes: listValues(terms, 'vesselType'),
+    hasVesselSubtype: terms.some(isVesselSubtype),
     flags: findFlags(terms),
     vesselNames: findVesselNames(terms),
   };

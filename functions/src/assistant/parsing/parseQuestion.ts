@@ -1,17 +1,11 @@
 import type { IsoDate } from '../../../../src/lib/dates/isoDate';
 import type { Language } from '../../../../src/lib/localization/languages';
-import {
-  hasConcept,
-  hasKind,
-  isNumericTerm,
-  isUnknownTerm,
-  listValues,
-  type Term,
-} from '../lexicon/term';
+import { hasConcept, hasKind, isUnknownTerm, listValues, type Term } from '../lexicon/term';
 import type { Concept } from '../vocabulary/vocabulary';
 import { findDocumentMentions, type DocumentMention } from './findDocumentMentions';
 import { findVoyageFilter, type VoyageFilter } from './findVoyageFilter';
 import { parseTimeExpressions, type TimeExpressions } from './parseTimeExpressions';
+import { listConcepts, resolveGeneralWords } from './resolveGeneralWords';
 
 export interface ParsedQuestion extends TimeExpressions {
   concepts: readonly Concept[];
@@ -20,7 +14,7 @@ export interface ParsedQuestion extends TimeExpressions {
   countries: string[];
   tokenCount: number;
   unknownTokenCount: number;
-  /** Whether an unknown word stands where a filter would, as in "sea time with Maersk". */
+  /** Whether `voyageFilter` omits a condition, as in "with Maersk" or "excluding cadet time". */
   hasUnknownFilter: boolean;
   /** Whether an unknown word stands where a document's name would, as in "my forklift card". */
   hasUnknownName: boolean;
@@ -29,7 +23,7 @@ export interface ParsedQuestion extends TimeExpressions {
 const MONTH_FIRST_LANGUAGES: readonly Language[] = ['fil', 'zh'];
 
 /** Returns whether `question` contains any of `concepts`. */
-export function hasAny(
+export function hasAnyConcept(
   question: Pick<ParsedQuestion, 'concepts'>,
   ...concepts: Concept[]
 ): boolean {
@@ -40,29 +34,9 @@ export function hasTime({ periods, durations, hasUnparsedTime }: TimeExpressions
   return periods.length > 0 || durations.length > 0 || hasUnparsedTime;
 }
 
-/** Adds the concepts that a general word has only in context. */
-function listConcepts(terms: readonly Term[]): Concept[] {
-  const concepts = listValues(terms, 'concept');
-  const hasDate =
-    hasAny({ concepts }, 'tomorrow', 'nextWeek', 'nextMonth') ||
-    terms.some((term) => isNumericTerm(term) || hasKind(term, 'month'));
-  const hasVoyageContext =
-    hasAny({ concepts }, 'contract', 'vessel', 'can', 'before') ||
-    (hasDate && !hasAny({ concepts }, 'expiry'));
-  if (hasAny({ concepts }, 'start') && hasVoyageContext) concepts.push('join');
-  if (hasAny({ concepts }, 'become') && terms.some((term) => hasKind(term, 'rank'))) {
-    concepts.push('promotion');
-  }
-  // Hindi, Bengali and Vietnamese use one word for "before" and "first".
-  const hasReference =
-    hasDate || hasAny({ concepts }, 'signOff', 'join', 'contract', 'vessel', 'sail');
-  if (hasAny({ concepts }, 'before') && !hasReference) concepts.push('first');
-  return concepts;
-}
-
 function refersToPast(question: Pick<ParsedQuestion, 'concepts'>): boolean {
   if (
-    hasAny(
+    hasAnyConcept(
       question,
       'ready',
       'acceptable',
@@ -77,26 +51,40 @@ function refersToPast(question: Pick<ParsedQuestion, 'concepts'>): boolean {
   ) {
     return false;
   }
-  return hasAny(question, 'seaTime', 'sail', 'vessel');
+  return hasAnyConcept(question, 'seaTime', 'sail', 'vessel');
+}
+
+function containsDocumentWord(terms: readonly Term[]): boolean {
+  return terms.some((term) => hasConcept(term, 'document'));
 }
 
 function containsUnknownName(terms: readonly Term[]): boolean {
-  const isDocumentWord = terms.map((term) => hasConcept(term, 'document'));
-  const hasDocumentWord = isDocumentWord.includes(true);
+  if (!containsDocumentWord(terms)) return terms.some(isUnknownTerm);
   return terms.some(
     (term, index) =>
-      isUnknownTerm(term) &&
-      (!hasDocumentWord || isDocumentWord.slice(Math.max(0, index - 2), index + 2).includes(true)),
+      isUnknownTerm(term) && containsDocumentWord(terms.slice(Math.max(0, index - 2), index + 2)),
   );
 }
 
+function containsUnknownFilter(terms: readonly Term[]): boolean {
+  const contentTerms = terms.filter((term) => !hasConcept(term, 'stopWord'));
+  return contentTerms.some((term, index) => {
+    const previousTerm = contentTerms[index - 1];
+    return (
+      hasConcept(term, 'unsupportedFilter') ||
+      (hasConcept(previousTerm, 'filterPrefix') && isUnknownTerm(term)) ||
+      (hasConcept(previousTerm, 'before') && hasKind(term, 'vesselName'))
+    );
+  });
+}
+
 export function parseQuestion(
-  terms: readonly Term[],
+  questionTerms: readonly Term[],
   language: Language,
   currentDate: IsoDate,
 ): ParsedQuestion {
+  const terms = resolveGeneralWords(questionTerms);
   const concepts = listConcepts(terms);
-  const contentTerms = terms.filter((term) => !hasConcept(term, 'stopWord'));
   const timeContext = {
     currentDate,
     isPast: false,
@@ -114,8 +102,6 @@ export function parseQuestion(
     tokenCount: terms.flatMap(({ tokens }) => tokens).length,
     unknownTokenCount: terms.filter(isUnknownTerm).length,
     hasUnknownName: containsUnknownName(terms),
-    hasUnknownFilter: contentTerms.some(
-      (term, index) => isUnknownTerm(term) && hasConcept(contentTerms[index - 1], 'filterPrefix'),
-    ),
+    hasUnknownFilter: containsUnknownFilter(terms),
   };
 }

@@ -35,12 +35,18 @@ type ContextConcept =
   | 'start'
   // A general verb that means `promotion` only before a rank.
   | 'become'
+  // A general noun that means a flag endorsement only beside a country.
+  | 'confirmation'
   | 'sail'
   | 'time'
   | 'contract'
   | 'vessel'
+  // A vessel type that voyages do not record separately, such as a chemical tanker.
+  | 'vesselSubtype'
   | 'rank'
   | 'currentRank'
+  // A general noun, such as "officer", that names several ranks only after a word such as "as".
+  | 'rankGroup'
   | 'type'
   | 'flag'
   | 'help'
@@ -68,7 +74,9 @@ type ModifierConcept =
   | 'already'
   | 'end'
   // A preposition that introduces a filter: "as bosun", "on tankers".
-  | 'filterPrefix';
+  | 'filterPrefix'
+  // A condition on voyages that the engine does not apply, such as an exclusion.
+  | 'unsupportedFilter';
 
 type TimeConcept =
   | 'before'

@@ -37,6 +37,12 @@ export const BENGALI_NAMES: Vocabulary = {
     bosun: 'বোসান* | সারেং*',
     ableSeafarer: 'এবি',
     oiler: 'অয়েলার*',
+    fitter: 'ফিটার*',
+    wiper: 'ওয়াইপার*',
+    ordinarySeafarer: 'ওএস',
+    electroTechnicalOfficer: 'ইটিও*',
+    chiefCook: 'কুক | বাবুর্চি*',
+    secondCook: 'কুক | বাবুর্চি*',
   },
   vesselTypes: {
     tanker: 'ট্যাংকার* | ট্যাঙ্কার* | তেলবাহী | tankere',

@@ -37,7 +37,10 @@ export const BENGALI_QUESTION_WORDS: Vocabulary = {
     `,
     promotion: 'পদোন্নতি* | প্রমোশন* | প্রোমোশন* | পরবর্তী পদ* | পরের র‍্যাঙ্ক*',
     revalidation: 'রিভ্যালিড* | রিভেলিড* | পুনর্বৈধ* | পুনঃবৈধ* | পুনর্নবীকরণ*',
-    overlap: 'ওভারল্যাপ* | একই সময়* | একই তারিখ* | সংঘর্ষ* | সাংঘর্ষিক | মিলে | দুইবার',
+    overlap: `
+      ওভারল্যাপ* | একই সময়* | একই তারিখ* | সংঘর্ষ* | সাংঘর্ষিক | মিলে | দুইবার | একসাথে | একসঙ্গে
+      এক সাথে | এক সঙ্গে | একটার উপর | ডাবল | দুবার | eksathe | ek sathe
+    `,
     outOfScope: `
       আবহাওয়া* | ঝড়* | দাম | খরচ* | ফি | টাকা* | বেতন* | কিভাবে | কীভাবে | কোথায় | নিয়ম*
       আইন* | ফ্লাইট* | হারি* | স্ত্রী* | কেন | মানে | কৌতুক | ক্রিকেট* | খেলা* | ফোন* | ডলার*
@@ -60,7 +63,7 @@ export const BENGALI_QUESTION_WORDS: Vocabulary = {
       চুক্তি* | কন্ট্রাক্ট* | কন্ট্র্যাক্ট* | কনট্রাক্ট* | যাত্রা* | ভয়েজ* | সমুদ্রযাত্রা* | সফর*
       chukti*
     `,
-    vessel: 'জাহাজ* | শিপ* | ভেসেল* | jahaj* | jahaz*',
+    vessel: 'জাহাজ* | শিপ* | ভেসেল* | jahaj* | jahaz* | জাহাজে আছি | jahaje achi | jahaje asi',
     rank: 'পদ | পদে | পদবি* | র‍্যাঙ্ক* | র‍্যাংক* | পদমর্যাদা*',
     type: 'ধরন* | ধরণ* | টাইপ* | প্রকার*',
     flag: 'পতাকা* | ফ্ল্যাগ*',
@@ -68,7 +71,7 @@ export const BENGALI_QUESTION_WORDS: Vocabulary = {
     thanks: 'ধন্যবাদ | dhonnobad',
     which: `
       কোন* | কী কী | কি কি | কিছু* | তালিকা* | কিসের | kon | konta* | kongul* | kono | konti
-      ki ki | kichu
+      ki ki | kichu | লিস্ট* | talika
     `,
     all: 'সব* | সকল | সমস্ত | প্রতি* | দেখা* | sob | shob | dekha*',
     when: `
@@ -102,6 +105,7 @@ export const BENGALI_QUESTION_WORDS: Vocabulary = {
     currentRank: 'বর্তমান পদ* | বর্তমান র‍্যাঙ্ক*',
     start: 'যেতে | যাওয়ার | শুরু | jete',
     become: 'হতে | হওয়ার জন্য | hote',
+    unsupportedFilter: 'ছাড়া | বাদে | বাদ দিয়ে | ব্যতীত | chara | bade',
   },
   stopWords: `
     আমি আমার আমাকে আমাদের কি কী কিনা না নাকি আর ও এবং বা যদি তাহলে তো যে এর এ র তে টা টি টার টির
@@ -120,6 +124,7 @@ export const BENGALI_QUESTION_WORDS: Vocabulary = {
     নিয়ে ধরে চলছে চলা কোম্পানি এজেন্ট অফিস বিস্তারিত স্ট্যাটাস হিসাব রেকর্ড* ভল্ট* একে অপরের
     একটার একটা একটি আরেকটার apni tumi egulo ja jokhon kintu tahole tobe shudhu khub beshi accha
     kemon hobo hoyni hoyse jay thake thakbo royeche korlam nite pabo bol janao jante chai dao diye
-    niye ektu ekta kii ফির* দুইটা দুটি দুটো করবে korbe ভিত্তিতে dekho
+    niye ektu ekta kii ফির* দুইটা দুটি দুটো করবে korbe ভিত্তিতে dekho থাকি থাকলে পিছিয়ে পড়ে
+    পড়েছে পড়ছে thaki thakle
   `,
 };

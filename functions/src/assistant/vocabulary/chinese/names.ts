@@ -2,12 +2,12 @@ import type { Vocabulary } from '../vocabulary';
 
 export const CHINESE_NAMES: Vocabulary = {
   documents: {
-    passport: '护照 | 護照',
-    seamansBook: '海员证 | 船员证 | 服务簿 | 船员服务簿 | 海员手册 | 船员手册',
+    passport: '护照 | 護照 | huzhao',
+    seamansBook: '海员证 | 船员证 | 服务簿 | 船员服务簿 | 海员手册 | 船员手册 | haiyuanzheng',
     seafarerIdentityDocument: '海员身份证',
     medicalFitness: `
       体检 | 健康证 | 健康证书 | 健康证明 | 体检证 | 医疗证 | 医疗证书 | 体检证书 | 体检证明
-      健康
+      健康 | tijian | jiankangzheng
     `,
     certificateOfCompetency:
       '适任证 | 适任证书 | 适任 | 船长证 | 大副证 | 二副证 | 三副证 | 轮机长证',
@@ -18,13 +18,13 @@ export const CHINESE_NAMES: Vocabulary = {
     firePreventionAndFireFighting: '消防',
     advancedFireFighting: '消防 | 高级消防 | 高消 | Z04',
     elementaryFirstAid: '急救',
-    medicalFirstAid: '急救',
-    medicalCare: '医护',
+    medicalFirstAid: '急救 | 精通急救 | Z05',
+    medicalCare: '医护 | 船上医护 | Z06',
     survivalCraft: '救生艇 | 艇筏 | 救生艇筏 | 精通艇筏 | 精通救生艇筏 | Z02',
     fastRescueBoats: '快速救助艇',
-    securityAwareness: '保安',
-    designatedSecurityDuties: '保安',
-    shipSecurityOfficer: '保安',
+    securityAwareness: '保安 | 保安意识 | Z07',
+    designatedSecurityDuties: '保安 | 保安职责 | 指定保安职责 | Z08',
+    shipSecurityOfficer: '保安 | 保安员 | 船舶保安员 | Z09',
     ecdisGeneric: '电子海图',
     radarArpa: '雷达',
     bridgeResourceManagement: '驾驶台资源管理',
@@ -32,9 +32,18 @@ export const CHINESE_NAMES: Vocabulary = {
     usCrewVisa: '美签',
     usVisitorVisa: '美签',
     australianCrewVisa: '澳签',
+    basicOilChemicalTanker: '油化证 | 油化 | 油化基本 | 油轮证 | 油船证 | 液货证',
+    advancedOilTanker: '高油 | 油轮证 | 油船证 | 液货证',
+    advancedChemicalTanker: '高化 | 化学品证 | 液货证',
+    basicGasTanker: '液化气证 | 液货证',
+    advancedGasTanker: '液化气证 | 液货证',
+    dangerousGoods: '危险品 | 危险货物',
+    crowdManagement: '客船证 | 客滚证',
+    shipsCook: '厨师证 | 膳食',
+    schengenVisa: '申根',
   },
   categories: {
-    visa: '签证 | 簽證',
+    visa: '签证 | 簽證 | qianzheng',
     stcw: '培训',
     flagEndorsement: `
       签注 | 背书 | 船旗国签证 | 船旗国签注 | 船旗国证书 | 承认签证 | 认可证 | 方便旗证

@@ -1,4 +1,13 @@
+import { combinePhrases } from '../combinePhrases';
 import type { Vocabulary } from '../vocabulary';
+
+const TANKER_CERTIFICATES =
+  'tanker cert* | tanker course | tanker training | tanker endorsement | tanker cop | dce';
+
+/** Without one of `qualifiers`, a phrase refers to every tanker certificate. */
+function listTankerCertificates(qualifiers: string): string {
+  return `${TANKER_CERTIFICATES} | ${combinePhrases(qualifiers, TANKER_CERTIFICATES)}`;
+}
 
 export const ENGLISH_NAMES: Vocabulary = {
   documents: {
@@ -38,21 +47,13 @@ export const ENGLISH_NAMES: Vocabulary = {
     bridgeResourceManagement: 'bridge resource | bridge team',
     ecdisGeneric: 'ecdis',
     ecdisTypeSpecific: 'ecdis',
-    basicOilChemicalTanker:
-      'tanker cert* | tanker course | tanker training | tanker endorsement | dce',
-    advancedOilTanker: `
-      tanker cert* | tanker course | tanker training | tanker endorsement | dce | advanced tanker
-      advanced tanker training
-    `,
-    advancedChemicalTanker: `
-      tanker cert* | tanker course | tanker training | tanker endorsement | dce | advanced tanker
-      advanced tanker training
-    `,
-    basicGasTanker: 'tanker cert* | tanker course | tanker training | tanker endorsement | dce',
-    advancedGasTanker: `
-      tanker cert* | tanker course | tanker training | tanker endorsement | dce | advanced tanker
-      advanced tanker training
-    `,
+    basicOilChemicalTanker: listTankerCertificates(
+      'basic | oil | chemical | basic oil | basic chemical',
+    ),
+    advancedOilTanker: `advanced tanker | ${listTankerCertificates('advanced | oil | advanced oil')}`,
+    advancedChemicalTanker: `advanced tanker | ${listTankerCertificates('advanced | chemical | advanced chemical')}`,
+    basicGasTanker: listTankerCertificates('basic | gas | lng | lpg | basic gas'),
+    advancedGasTanker: `advanced tanker | ${listTankerCertificates('advanced | gas | lng | lpg | advanced gas')}`,
     ableSeafarerDeck: 'ab cert* | ab ticket | ab cop',
     shipsCook: 'cook cert*',
     usCrewVisa: 'us visa | u s visa | usa visa | american visa | c1 | c1 d visa',
@@ -69,14 +70,18 @@ export const ENGLISH_NAMES: Vocabulary = {
     medical: 'medical document | medical doc | medical paper',
   },
   ranks: {
-    master: 'master | skipper',
-    chiefOfficer: 'co | choff | chief mate | first officer | 1st officer',
-    chiefEngineer: 'ce | cheng',
-    secondEngineer: 'second eng',
-    thirdEngineer: 'third eng',
-    fourthEngineer: 'fourth eng',
+    master: 'master | skipper | officer | deck officer',
+    chiefOfficer: `
+      co | choff | chief mate | first officer | 1st officer | officer | deck officer | chief
+    `,
+    secondOfficer: 'officer | deck officer',
+    thirdOfficer: 'officer | deck officer',
+    chiefEngineer: 'ce | cheng | chief | officer | engineer | engineer officer',
+    secondEngineer: 'second eng | officer | engineer | engineer officer',
+    thirdEngineer: 'third eng | officer | engineer | engineer officer',
+    fourthEngineer: 'fourth eng | officer | engineer | engineer officer',
     deckCadet: 'cadet | cadetship | trainee | apprentice',
-    engineCadet: 'cadet | cadetship | trainee | apprentice',
+    engineCadet: 'cadet | cadetship | trainee | apprentice | trainee engineer | cadet engineer',
     electroTechnicalCadet: 'cadet | cadetship | trainee | apprentice | cadet electrician',
     chiefCook: 'cook',
     secondCook: 'cook',
@@ -87,6 +92,7 @@ export const ENGLISH_NAMES: Vocabulary = {
     `,
     bulk: 'dry bulk | bulkcarrier',
     container: 'box ship',
+    other: 'ro ro | car carrier',
   },
   countries: {
     US: 'us | u s | america',

@@ -44,7 +44,8 @@ export const ENGLISH_QUESTION_WORDS: Vocabulary = {
     signOff: `
       sign* off | signoff | sign out | disembark* | go home | going home | get home | get off
       getting off | pay off | paying off | relief | relieved | repatriation | leave the ship
-      leave the vessel | crew change | eoc | vacation | last day
+      leave the vessel | crew change | eoc | vacation | last day | been at home | been home
+      been ashore | been on leave | been on vacation | day ashore | day at home
     `,
     onBoard: 'on board | onboard | aboard | joined | signed on',
     seaTime: `
@@ -100,6 +101,7 @@ export const ENGLISH_QUESTION_WORDS: Vocabulary = {
     possess: `
       do i have | have i got | i have | do i hold | i hold | do i own | is there | are there
       have i | got | possess | holding | on file | do i still have | do i already have
+      i have on file | have on file
     `,
     join: `
       join | joining | sign on | signing on | signon | embark* | board | boarding | deploy*
@@ -190,6 +192,12 @@ export const ENGLISH_QUESTION_WORDS: Vocabulary = {
     start: 'start | starting | begin | return | offer | offered | fly | flying',
     become: 'become | becoming | toward | sit for | progress to',
     progress: 'progress | status',
+    vesselSubtype: 'oil | oil tanker | ro ro',
+    unsupportedFilter: `
+      exclud* | except | without | other than | apart from | besides | minus | not on | not as
+      not counting | not including | second last | second to last | 2nd last | longest
+    `,
+    rankGroup: 'officer | engineer | chief',
   },
   stopWords: `
     i im ive id ill me my mine myself we our you your u it its that these those they them their
@@ -213,7 +221,8 @@ export const ENGLISH_QUESTION_WORDS: Vocabulary = {
     registered available existing original copy physical official personal professional relevant
     important hmm oh well dear boss buddy man guys ur r n b4 abt tnx because although though
     otherwise anyway gimme add adds enter profile mistake error accidentally sit hw sleep fetch
-    pull display share provide read send without thatd budget suppose supposing assuming assume
-    imagine ran usual eh mlc heading against head clock meant
+    pull display share provide read send thatd budget suppose supposing assuming assume imagine
+    ran usual eh mlc heading against head clock meant change changed move moved postponed delayed
+    shifted pushed
   `,
 };

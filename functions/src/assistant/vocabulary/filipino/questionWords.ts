@@ -113,6 +113,7 @@ export const FILIPINO_QUESTION_WORDS: Vocabulary = {
     time: 'oras',
     start: 'simula | magsisimula | babalik',
     become: 'maging',
+    unsupportedFilter: 'maliban | bukod sa | hindi kasama | di kasama',
   },
   stopWords: `
     ako akong ko kong akin aking ang yung yong iyong ung mga ba bang po ho pa pang naman nga lang
@@ -127,6 +128,7 @@ export const FILIPINO_QUESTION_WORDS: Vocabulary = {
     gagawin ginawa kunin kukunin kumuha tignan titingnan makita sabi sinabi tanong itanong alam
     nai ipinasa ilagay nilagay mangyari nangyari magiging naging nagkaroon kumpanya kompanya
     opisina ahente marino seaman iba ibang isat bagay mismong eksakto eksaktong bandang bako koba
-    pahingi pakibigay ibigay bigay patingin pakilista tinawagan tumawag
+    pahingi pakibigay ibigay bigay patingin pakilista tinawagan tumawag ilipat nalipat malipat
+    iurong naurong gawing nagpa magpa
   `,
 };

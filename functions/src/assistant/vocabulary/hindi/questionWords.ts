@@ -39,7 +39,10 @@ export const HINDI_QUESTION_WORDS: Vocabulary = {
       प्रमोशन | प्रोमोशन | पदोन्नति | तरक्की | अगल* रैंक | अगल* पद | tarakki | agl* rank
     `,
     revalidation: 'रीवैलिड* | रिवैलिड* | पुनर्वैध* | पुनर्मान्य* | पुनः सत्यापन | पुनः वैध*',
-    overlap: 'ओवरलैप* | टकरा* | दो बार | takra*',
+    overlap: `
+      ओवरलैप* | टकरा* | दो बार | takra* | एक साथ | एक ही समय | एक ही तारीख* | डबल | क्लैश
+      ek sath | ek saath
+    `,
     outOfScope: `
       मौसम | तूफान | कीमत | फीस | शुल्क | खर्च* | सैलरी | वेतन | तनख्वाह | पैस* | टैक्स | कैसे
       कहाँ | नियम | कानून | फ्लाइट | खो | पत्नी | बीवी | नौकरी | क्यों | मतलब | चुटकुला | क्रिकेट
@@ -69,7 +72,7 @@ export const HINDI_QUESTION_WORDS: Vocabulary = {
     which: `
       कौन* | क्या क्या | कोई | किस | किन | किसे | कुछ | सूची | लिस्ट | kaun* | kon | konsa | konse
       konsi | kya kya | koi | kis | kise | kuch | किसी | किन्हीं | किसका | किसकी | किनकी | kisi
-      kiska | kiski
+      kiska | kiski | फेहरिस्त | suchi
     `,
     all: 'सभी | सब | सारे | हर | दिखा* | sab | sabhi | sare | saare | har | dikha*',
     howMany: 'कितन* | kitn* | kitan* | और कितन* | aur kitn*',
@@ -105,6 +108,9 @@ export const HINDI_QUESTION_WORDS: Vocabulary = {
     currentRank: 'मौजूदा रैंक | वर्तमान रैंक | वर्तमान पद',
     start: 'जाना | जाने | जा | शुरू | jana | jaana | jane | jaane | ja | jaa | shuru',
     become: 'बनने | बन | बनूंगा | banne | ban | banunga',
+    unsupportedFilter: `
+      छोड़कर | छोड़ कर | अलावा | बिना | सिवा* | chhodkar | chodkar | chod ke | alawa | bina
+    `,
   },
   stopWords: `
     मैं मैंने मेरा मेरी मेरे मुझे हम अपना अपने अपनी का की के को से पर पे ने लिए लिये है हैं हूँ था
@@ -128,6 +134,6 @@ export const HINDI_QUESTION_WORDS: Vocabulary = {
     accha acha haan han hy hei hoge hongi hote jata jati jaega jaegi rahunga rehna dekho dekh
     dekhna pata batana bataye bolo de dena liya mila milega lagega lagenge padenge kr krna krne
     krni kru karwa karwane karaun karein baare bare hisab hisaab waqt nhi nai mene k bhej* भेज*
-    chal reh milegi मिलेगी zara जरा
+    chal reh milegi मिलेगी zara जरा रुकूं* रुकना टल हुये ruku rukna
   `,
 };

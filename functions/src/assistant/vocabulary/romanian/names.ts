@@ -32,6 +32,9 @@ export const ROMANIAN_NAMES: Vocabulary = {
     securityAwareness: 'securitate',
     designatedSecurityDuties: 'securitate',
     shipSecurityOfficer: 'securitate',
+    fastRescueBoats: 'barc* rapid* | barc* rapid* de salvare',
+    highVoltage: 'inalta tensiune',
+    dangerousGoods: 'marfuri periculoase',
   },
   categories: {
     visa: 'viza | vize* | vizei',

@@ -8,7 +8,7 @@ export const ROMANIAN_QUESTION_WORDS: Vocabulary = {
     `,
     expired: `
       expirat* | nu mai e valabil* | nu mai este valabil* | nu mai sunt valabil* | nevalabil*
-      depasit* | iesit din termen
+      depasit* | iesit* din valabilitate | iesit* din termen
     `,
     valid: `
       valabil* | valid* | in termen | la zi | acoper* | tine | tin | mai e bun* | mai este bun*
@@ -42,7 +42,10 @@ export const ROMANIAN_QUESTION_WORDS: Vocabulary = {
       grad* superior | brevet* urmator*
     `,
     revalidation: 'revalid* | reconfirm*',
-    overlap: 'suprapu* | intersect* | conflict* | de doua ori | incalec*',
+    overlap: `
+      suprapu* | intersect* | conflict* | de doua ori | incalec* | acelasi timp | aceeasi perioada
+      dubl* | coincid*
+    `,
     outOfScope: `
       vremea | meteo | furtun* | cost* | pret* | taxa | taxe | salari* | bani | castig* | platit*
       unde pot | unde se | unde fac | unde gasesc | unde imi | cum pot | cum se | cum obtin
@@ -96,12 +99,14 @@ export const ROMANIAN_QUESTION_WORDS: Vocabulary = {
     currentRank: 'functia actuala | functia curenta | gradul actual',
     start: 'incep* | merg*',
     become: 'ajung | devin | deveni',
+    vesselSubtype: 'chimic*',
+    unsupportedFilter: 'fara | except* | in afara de | penultim*',
   },
   stopWords: `
     eu mie imi mi ma m meu mea mei mele meau este e sunt era fost fi fie va vor voi o un una unui
     unei a al ai ale au are avea avut si sau dar iar daca sa se s l le il ii i isi pentru pt prin
-    despre catre spre intre fara mai inca nu da oare cumva deci doar te rog spune verifica vreau
-    vrea as stiu afla poti cel cea cei cele acel timpului perioada exact cam bun buna bune bine
+    despre catre spre intre mai inca nu da oare cumva deci doar te rog spune verifica vreau vrea
+    as stiu afla poti cel cea cei cele acel timpului perioada exact cam bun buna bune bine
     situatia starea detalii numele numeste numea cheama chema marinar marinaresc maritim maritima
     mare port portul fac face iau dat cum moment momentul aia ala acelea niste fiu respectiv
     datele ul ului uri urile ar aș ati ne ni ti tu spui spuneti zici verifici verificati stii
@@ -110,6 +115,7 @@ export const ROMANIAN_QUESTION_WORDS: Vocabulary = {
     vechi veche lung intreg intreaga intregul toata fiind avand aveam eram fii facute inregistrat
     inregistrate salvat salvate seif aplicatie compania firma agentia agentul propus oferit chemat
     posibil calitate dintre printre privind legat referitor cazul caz intr dintr lor sale ei el ea
-    ele acela aceea trimit* oara ori scrie indica mentioneaza conditi* cerint* perioad*
+    ele acela aceea trimit* oara ori scrie indica mentioneaza conditi* cerint* perioad* stau stam
+    sta muta mutat amana amanat
   `,
 };

@@ -32,6 +32,9 @@ export const UKRAINIAN_NAMES: Vocabulary = {
     designatedSecurityDuties: 'охорон*',
     shipSecurityOfficer: 'охорон*',
     schengenVisa: 'шенген*',
+    fastRescueBoats: 'швидкісн* шлюп* | швидкісн* чергов* шлюп*',
+    highVoltage: 'висок* напруг* | високовольт*',
+    dangerousGoods: 'небезпечн* вантаж*',
   },
   categories: {
     visa: 'віз* | виз*',
@@ -77,7 +80,7 @@ export const UKRAINIAN_NAMES: Vocabulary = {
     PA: 'панам*',
     LR: 'лібері*',
     MT: 'мальт*',
-    MH: 'маршал* | маршал* остров*',
+    MH: 'маршал* | маршал* остров* | маршал* острів*',
     AU: 'австралі*',
     UA: 'україн*',
     GB: 'британ*',

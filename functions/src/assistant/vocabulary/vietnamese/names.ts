@@ -6,10 +6,14 @@ export const VIETNAMESE_NAMES: Vocabulary = {
     seamansBook: 'sổ thuyền viên | hộ chiếu thuyền viên | sổ đi biển | sổ tv',
     medicalFitness: `
       sức khỏe | khám sức khỏe | giấy khám | giấy khám sức khỏe | y tế | chứng nhận sức khỏe
+      sổ sức khỏe | sổ khám | sổ khám sức khỏe
     `,
     certificateOfCompetency:
       'bằng | chuyên môn | khả năng chuyên môn | gcnkncm | chứng chỉ năng lực',
-    yellowFever: 'sốt vàng | sốt vàng da | tiêm chủng | tiêm phòng | sổ tiêm chủng | vắc xin',
+    yellowFever: `
+      sốt vàng | sốt vàng da | tiêm chủng | tiêm phòng | sổ tiêm chủng | vắc xin | sổ tiêm
+      thẻ tiêm | giấy tiêm | tiêm | sổ vàng | tiêm ngừa | chích ngừa
+    `,
     drugAndAlcoholTest: 'ma túy | xét nghiệm ma túy',
     basicTraining: 'huấn luyện cơ bản | an toàn cơ bản | nghiệp vụ cơ bản',
     firePreventionAndFireFighting: 'chữa cháy | cứu hỏa | phòng cháy',
@@ -18,13 +22,18 @@ export const VIETNAMESE_NAMES: Vocabulary = {
     elementaryFirstAid: 'sơ cứu | sơ cứu y tế',
     medicalFirstAid: 'sơ cứu | sơ cứu y tế',
     medicalCare: 'chăm sóc y tế',
-    survivalCraft: 'xuồng cứu sinh | bè cứu sinh | cứu sinh',
-    securityAwareness: 'an ninh',
+    survivalCraft: 'xuồng cứu sinh | bè cứu sinh | cứu sinh | xuồng cứu nạn',
+    securityAwareness: 'an ninh | nhận thức an ninh',
     designatedSecurityDuties: 'an ninh',
-    shipSecurityOfficer: 'an ninh',
+    shipSecurityOfficer: 'an ninh | sĩ quan an ninh',
     ecdisGeneric: 'hải đồ điện tử',
     usCrewVisa: 'visa mỹ | thị thực mỹ | visa đi mỹ',
     usVisitorVisa: 'visa mỹ | thị thực mỹ | visa đi mỹ',
+    fastRescueBoats: 'xuồng cứu nạn cao tốc | xuồng cao tốc | cứu nạn cao tốc',
+    bridgeResourceManagement: 'buồng lái | quản lý nguồn lực buồng lái',
+    engineResourceManagement: 'quản lý nguồn lực buồng máy',
+    highVoltage: 'điện cao áp | cao áp',
+    dangerousGoods: 'hàng nguy hiểm',
   },
   categories: {
     visa: 'thị thực',

@@ -63,7 +63,8 @@ export const VIETNAMESE_QUESTION_WORDS: Vocabulary = {
     `,
     contract: `
       hợp đồng | chuyến | chuyến đi | hành trình | hđ | hải trình | hết hợp đồng | hợp đồng mới
-      chuyến sau | chuyến tới | hợp đồng tới | chuyến đi tới
+      chuyến sau | chuyến tới | hợp đồng tới | chuyến đi tới | chuyến trước | chuyến đi trước
+      hợp đồng trước | chuyến vừa rồi
     `,
     end: 'hết hợp đồng | kết thúc | hết | xong | mãn',
     vessel: 'tàu | con tàu | thuyền | tàu trước',
@@ -72,8 +73,14 @@ export const VIETNAMESE_QUESTION_WORDS: Vocabulary = {
     flag: 'cờ tàu | treo cờ | quốc tịch tàu',
     help: 'trợ giúp | xin chào | chào | bạn làm được gì | giúp được gì',
     thanks: 'cảm ơn',
-    which: 'nào | gì | những gì | cái nào | liệt kê | danh sách | bằng nào | bằng gì',
-    all: 'tất cả | toàn bộ | từng | lịch sử | mọi thứ',
+    which: `
+      nào | gì | những gì | cái nào | liệt kê | danh sách | bằng nào | bằng gì | liệt kê hết
+      xem hết | kể hết | hiện hết | tất tần tật
+    `,
+    all: `
+      tất cả | toàn bộ | từng | lịch sử | mọi thứ | liệt kê hết | xem hết | kể hết | hiện hết
+      tất tần tật
+    `,
     howMany: `
       bao nhiêu | mấy | bn | số ngày | số lượng | số tháng | còn bao nhiêu | còn mấy
     `,
@@ -90,7 +97,8 @@ export const VIETNAMESE_QUESTION_WORDS: Vocabulary = {
     `,
     last: `
       cuối cùng | gần nhất | gần đây | vừa rồi | qua | trước đây | lần trước | cuối | tàu trước
-      vừa qua
+      vừa qua | chuyến trước | chuyến đi trước | hợp đồng trước | chuyến vừa rồi | đợt trước
+      trước đó | trước kia
     `,
     current: 'hiện tại | hiện nay | bây giờ | này | đang',
     soon: 'sắp | gần | sớm',
@@ -110,6 +118,8 @@ export const VIETNAMESE_QUESTION_WORDS: Vocabulary = {
     currentRank: 'chức danh hiện tại',
     start: 'bắt đầu | đi',
     become: 'lên | trở thành',
+    vesselSubtype: 'hóa chất',
+    unsupportedFilter: 'ngoại trừ | không tính | không kể',
   },
   stopWords: `
     tôi em mình tui anh tớ bạn của là có không ko k chưa và hay hoặc nhưng nếu thì mà sẽ được bị
@@ -117,6 +127,6 @@ export const VIETNAMESE_QUESTION_WORDS: Vocabulary = {
     hỏi biết muốn giúp hãy nên khoảng khi lúc tên mới thêm nhau nhất ra đầu suốt cả tính hiện vẫn
     chỉ lại còn thế cháu chị ông nhờ coi nói báo giùm dùm hộ dạ vâng ừ ờ chứ thôi luôn đây đâu đều
     cũng rất hơn dưới ngoài mỗi việc điều thứ dài định ký hông hok dc đc j r vs xếp xin gửi đọc
-    lịch
+    lịch dời lùi
   `,
 };

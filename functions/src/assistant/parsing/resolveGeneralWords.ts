@@ -1,0 +1,72 @@
+import {
+  getTermText,
+  hasConcept,
+  hasKind,
+  isNumericTerm,
+  listValues,
+  type Term,
+} from '../lexicon/term';
+import { TOPIC_CONCEPTS, type Concept } from '../vocabulary/vocabulary';
+import { parseCount } from './matchDuration';
+
+const RANK_PREFIXES = ['as', 'a', 'an', 'to', 'for', 'from', 'until', 'be', 'become', 'toward'];
+
+/** Beside a country, a word such as the Ukrainian "підтвердження" means that flag's endorsement. */
+function isEndorsementTerm(terms: readonly Term[], index: number): boolean {
+  return (
+    hasConcept(terms[index], 'confirmation') &&
+    (hasKind(terms[index - 1], 'country') || hasKind(terms[index + 1], 'country'))
+  );
+}
+
+/** "Hi chief" and "safety officer" name no rank, whereas "as chief" and "as an officer" do. */
+function lacksRankPrefix(terms: readonly Term[], index: number): boolean {
+  return (
+    hasConcept(terms[index], 'rankGroup') && !RANK_PREFIXES.includes(getTermText(terms[index - 1]))
+  );
+}
+
+/** Replaces the meanings of each term that depend on an adjacent term. */
+export function resolveGeneralWords(terms: readonly Term[]): Term[] {
+  return terms.map((term, index) => {
+    if (isEndorsementTerm(terms, index)) {
+      return { ...term, meanings: [{ kind: 'category', value: 'flagEndorsement' }] };
+    }
+    return lacksRankPrefix(terms, index) ? { ...term, meanings: [] } : term;
+  });
+}
+
+/** After a numeral, the Chinese "号" marks a day of the month instead of meaning `number`. */
+function omitDayOfMonthSuffixes(terms: readonly Term[]): Term[] {
+  return terms.filter(
+    (term, index) =>
+      !hasConcept(term, 'dayOfMonthSuffix') || parseCount(terms[index - 1]) === undefined,
+  );
+}
+
+/** Returns the concepts of `terms`, including those that a general word has only in context. */
+export function listConcepts(terms: readonly Term[]): Concept[] {
+  const concepts = listValues(omitDayOfMonthSuffixes(terms), 'concept');
+
+  function includesConcept(...candidates: Concept[]): boolean {
+    return candidates.some((candidate) => concepts.includes(candidate));
+  }
+
+  const hasDate =
+    includesConcept('tomorrow', 'nextWeek', 'nextMonth') ||
+    terms.some((term) => isNumericTerm(term) || hasKind(term, 'month'));
+  const hasVoyageContext =
+    includesConcept('contract', 'vessel', 'can', 'before') ||
+    (hasDate && !includesConcept('expiry'));
+  if (includesConcept('start') && hasVoyageContext) concepts.push('join');
+  if (includesConcept('become') && listValues(terms, 'rank').length > 0) concepts.push('promotion');
+  if (!includesConcept('before') || hasDate) return concepts;
+
+  // Hindi, Bengali and Vietnamese use one word for "before" and "first".
+  if (!includesConcept('signOff', 'join', 'contract', 'vessel', 'sail')) concepts.push('first');
+  // "Which ship was I on before?" asks for the last vessel.
+  const hasOtherSubject = includesConcept(...TOPIC_CONCEPTS, 'join', 'need', 'next');
+  if (includesConcept('which') && includesConcept('vessel') && !hasOtherSubject)
+    concepts.push('last');
+  return concepts;
+}
