@@ -5,6 +5,7 @@ import { planAlerts } from '../lib/alerts/planAlerts';
 import { buildAlertNotification } from '../services/alerts/buildAlertNotification';
 import { useAppStore } from './useAppStore';
 import { useCurrentDate } from './useCurrentDate';
+import { useDocuments } from './useDocuments';
 import { useNotificationPermission } from './useNotificationPermission';
 import { useServices } from './useServices';
 import { useVaultStore } from './useVaultStore';
@@ -14,7 +15,7 @@ export function useAlertScheduling(): void {
   const translator = useTranslator();
   const { clock } = useServices();
   const { permission } = useNotificationPermission();
-  const documents = useVaultStore('records', (state) => state.documents);
+  const documents = useDocuments();
   const applyPlan = useVaultStore('alerts', (state) => state.applyPlan);
   // The effect reads the clock; a change of any of these three values runs it again.
   const currentDate = useCurrentDate();

@@ -10,7 +10,7 @@ export function useVaultStores(): VaultStores {
   return useRequiredContext(VaultStoresContext, 'VaultStoresContext');
 }
 
-/** Subscribes to one field: `useVaultStore('records', (state) => state.documents)`. */
+/** Subscribes to one field: `useVaultStore('sync', (state) => state.status)`. */
 export function useVaultStore<Name extends keyof VaultStates, Selection>(
   storeName: Name,
   selector: (state: VaultStates[Name]) => Selection,

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { useProfile, useProfileUpdate } from '../../hooks/useProfile';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { CV_SECTION_IDS, type CvSectionId } from '../../lib/cv/cvSections';
@@ -9,7 +10,6 @@ import { ListRow } from '../../ui/ListRow';
 import { RowGroup } from '../../ui/RowGroup';
 import { Sheet } from '../../ui/Sheet';
 import { SwitchRow } from '../../ui/SwitchRow';
-import { useProfile, useProfileUpdate } from '../profile/useProfile';
 
 export function CvOptions() {
   const { t, language } = useTranslator();

@@ -1,13 +1,13 @@
 import { useMemo } from 'react';
 
 import { useCurrentDate } from '../../hooks/useCurrentDate';
-import { useVaultStore } from '../../hooks/useVaultStore';
+import { useDocuments } from '../../hooks/useDocuments';
+import { useProfile } from '../../hooks/useProfile';
+import { useVoyages } from '../../hooks/useVoyages';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { buildCvModel } from '../../lib/cv/buildCvModel';
 import { selectCvDocuments } from '../../lib/cv/documentTables';
 import { groupDocumentsByFilter } from '../../lib/documents/documentLists';
-import { useProfile } from '../profile/useProfile';
-import { useVoyages } from '../seaService/useVoyages';
 
 export type Cv = ReturnType<typeof useCv>;
 
@@ -16,7 +16,7 @@ export function useCv() {
   const currentDate = useCurrentDate();
   const profile = useProfile();
   const voyages = useVoyages();
-  const documents = useVaultStore('records', (state) => state.documents);
+  const documents = useDocuments();
 
   return useMemo(() => {
     const source = { profile, documents, voyages, currentDate, interfaceLanguage };

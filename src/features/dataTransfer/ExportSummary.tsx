@@ -1,4 +1,6 @@
 import { useAppStore } from '../../hooks/useAppStore';
+import { useDocuments } from '../../hooks/useDocuments';
+import { useImageSizes } from '../../hooks/useImageSizes';
 import { useVaultStore } from '../../hooks/useVaultStore';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { formatFileSize, joinCaptionParts } from '../../lib/localization/displayNames';
@@ -6,12 +8,11 @@ import { sumImageSizes } from '../../lib/sharing/planCopies';
 import { Banner } from '../../ui/Banner';
 import { DetailRow } from '../../ui/DetailRow';
 import { RowGroup } from '../../ui/RowGroup';
-import { useImageSizes } from '../sharing/useImageSizes';
 
 /** Shows what an export will contain, and warns of the records that it cannot contain. */
 export function ExportSummary() {
   const { t, formatNumber } = useTranslator();
-  const documents = useVaultStore('records', (state) => state.documents);
+  const documents = useDocuments();
   const voyageCount = useVaultStore('records', (state) => state.voyages.length);
   const conflictCount = useVaultStore('records', (state) => state.conflicts.length);
   const unreadableCount = useVaultStore('sync', (state) => state.unreadablePaths.length);

@@ -1,4 +1,4 @@
-import { useVaultStore } from '../../hooks/useVaultStore';
+import { useDocuments } from '../../hooks/useDocuments';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import type { VaultDocument } from '../../lib/documents/vaultDocument';
 import { ConfirmationSheet } from '../../ui/ConfirmationSheet';
@@ -12,7 +12,7 @@ interface MissingScansSheetProps {
 
 export function MissingScansSheet({ imageIds, onConfirm, onCancel }: MissingScansSheetProps) {
   const { t } = useTranslator();
-  const documents = useVaultStore('records', (state) => state.documents);
+  const documents = useDocuments();
   const missingIds = new Set(imageIds);
   const countMissingPages = (document: VaultDocument) =>
     document.imageIds.filter((imageId) => missingIds.has(imageId)).length;

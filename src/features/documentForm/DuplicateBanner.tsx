@@ -1,6 +1,6 @@
 import { useDeferredValue, useMemo } from 'react';
 
-import { useVaultStore } from '../../hooks/useVaultStore';
+import { useDocuments } from '../../hooks/useDocuments';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { findDuplicate } from '../../lib/documents/findDuplicate';
 import { Banner } from '../../ui/Banner';
@@ -13,7 +13,7 @@ interface DuplicateBannerProps {
 
 export function DuplicateBanner({ documentNumber, versionId }: DuplicateBannerProps) {
   const { t } = useTranslator();
-  const documents = useVaultStore('records', (state) => state.documents);
+  const documents = useDocuments();
   const deferredNumber = useDeferredValue(documentNumber);
   const duplicate = useMemo(
     () => findDuplicate(documents, deferredNumber, versionId),

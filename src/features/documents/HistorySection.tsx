@@ -1,4 +1,4 @@
-import { useVaultStore } from '../../hooks/useVaultStore';
+import { useDocuments } from '../../hooks/useDocuments';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { listOtherVersions } from '../../lib/documents/renewalHistory';
 import type { VaultDocument } from '../../lib/documents/vaultDocument';
@@ -12,7 +12,7 @@ interface HistorySectionProps {
 
 export function HistorySection({ document }: HistorySectionProps) {
   const { t } = useTranslator();
-  const documents = useVaultStore('records', (state) => state.documents);
+  const documents = useDocuments();
   const versions = listOtherVersions(documents, document);
   if (versions.length === 0) return null;
   return (

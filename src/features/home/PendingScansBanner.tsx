@@ -1,5 +1,5 @@
+import { useDocuments } from '../../hooks/useDocuments';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
-import { useVaultStore } from '../../hooks/useVaultStore';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { isConfirmedDocument, isCurrentDocument } from '../../lib/documents/documentStatus';
 import { Banner } from '../../ui/Banner';
@@ -8,7 +8,7 @@ import { Banner } from '../../ui/Banner';
 export function PendingScansBanner() {
   const { t } = useTranslator();
   const navigation = useRootNavigation();
-  const documents = useVaultStore('records', (state) => state.documents).filter(isCurrentDocument);
+  const documents = useDocuments().filter(isCurrentDocument);
   const readScans = documents.filter(({ extractionState }) => extractionState === 'needsReview');
   const hasReadScans = readScans.length > 0;
   const scans = hasReadScans

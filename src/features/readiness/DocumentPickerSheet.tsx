@@ -1,4 +1,4 @@
-import { useVaultStore } from '../../hooks/useVaultStore';
+import { useDocuments } from '../../hooks/useDocuments';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { groupDocumentsByCategory } from '../../lib/documents/documentLists';
 import { isConfirmedDocument, isCurrentDocument } from '../../lib/documents/documentStatus';
@@ -13,7 +13,7 @@ interface DocumentPickerSheetProps {
 }
 
 export function useLinkableDocuments() {
-  const documents = useVaultStore('records', (state) => state.documents);
+  const documents = useDocuments();
   return documents.filter(isCurrentDocument).filter(isConfirmedDocument);
 }
 

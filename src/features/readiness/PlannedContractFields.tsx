@@ -1,3 +1,4 @@
+import { useProfileUpdate } from '../../hooks/useProfile';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import type { PlannedContract } from '../../lib/profile/profile';
 import { MAX_CONTRACT_MONTHS, toReadinessContract } from '../../lib/readiness/plannedContract';
@@ -9,7 +10,6 @@ import { DateField } from '../forms/DateField';
 import { useRankOptions } from '../forms/RankField';
 import { SelectField } from '../forms/SelectField';
 import { useVesselTypeOptions } from '../forms/VesselTypeField';
-import { useProfileUpdate } from '../profile/useProfile';
 import { OptionChip } from './OptionChip';
 
 interface PlannedContractFieldsProps {

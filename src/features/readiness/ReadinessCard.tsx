@@ -1,11 +1,11 @@
 import { useCurrentDate } from '../../hooks/useCurrentDate';
+import { useProfile } from '../../hooks/useProfile';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import type { PlannedContract } from '../../lib/profile/profile';
 import { getUpcomingContract } from '../../lib/readiness/plannedContract';
 import { AppText } from '../../ui/AppText';
 import { FigureCard } from '../../ui/FigureCard';
-import { useProfile } from '../profile/useProfile';
 import { useReadinessReport } from './useReadinessReport';
 import { VERDICT_APPEARANCE } from './verdictAppearance';
 

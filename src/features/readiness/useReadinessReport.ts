@@ -1,13 +1,13 @@
 import { useMemo } from 'react';
 
-import { useVaultStore } from '../../hooks/useVaultStore';
+import { useDocuments } from '../../hooks/useDocuments';
+import { useProfile } from '../../hooks/useProfile';
 import type { PlannedContract } from '../../lib/profile/profile';
 import { checkReadiness } from '../../lib/readiness/checkReadiness';
 import { toReadinessContract } from '../../lib/readiness/plannedContract';
-import { useProfile } from '../profile/useProfile';
 
 export function useReadinessReport(plannedContract: PlannedContract) {
-  const documents = useVaultStore('records', (state) => state.documents);
+  const documents = useDocuments();
   const profile = useProfile();
   return useMemo(() => {
     const contract = toReadinessContract(plannedContract);

@@ -1,4 +1,4 @@
-import { useProfile, useProfileUpdate } from '../profile/useProfile';
+import { useProfile, useProfileUpdate } from '../../hooks/useProfile';
 
 /** Reads and edits the user's overrides of the readiness item `itemId`. */
 export function useRequirementOverrides(itemId: string) {

@@ -1,4 +1,4 @@
-import { useDocument } from '../../hooks/useDocument';
+import { useDocument } from '../../hooks/useDocuments';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useVaultStores } from '../../hooks/useVaultStore';
 import { useTranslator } from '../../i18n/TranslatorContext';

@@ -1,5 +1,6 @@
 import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useVoyages } from '../../hooks/useVoyages';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { getRankName, joinCaptionParts } from '../../lib/localization/displayNames';
 import { calculateContractCountdown } from '../../lib/seaService/contractCountdown';
@@ -10,7 +11,6 @@ import { FigureText } from '../../ui/FigureText';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { SplitRow } from '../../ui/SplitRow';
 import { OverdueContractCard } from './OverdueContractCard';
-import { useVoyages } from './useVoyages';
 
 /** Renders nothing unless the active voyage has a planned sign-off. */
 export function ContractCountdownCard() {

@@ -2,6 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 
 import { useCurrentDate } from '../../hooks/useCurrentDate';
+import { useVoyages } from '../../hooks/useVoyages';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { findOverlappingVoyages } from '../../lib/seaService/overlaps';
 import type { VoyageContent } from '../../lib/seaService/voyage';
@@ -12,7 +13,6 @@ import { SPACING } from '../../theme/tokens';
 import { CONTENT_CONTAINER_STYLE } from '../../ui/ScreenLayout';
 import { SectionHeading } from '../../ui/SectionHeading';
 import { RowIssueBanner } from './RowIssueBanner';
-import { useVoyages } from './useVoyages';
 import { VoyageCard } from './VoyageCard';
 
 interface ImportPlanListProps {

@@ -4,6 +4,7 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useVaultStore } from '../../hooks/useVaultStore';
+import { useVoyages } from '../../hooks/useVoyages';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import type { DateOrder } from '../../lib/voyageCsv/dateCells';
 import { planVoyageImport } from '../../lib/voyageCsv/planVoyageImport';
@@ -16,7 +17,6 @@ import { ScreenLayout } from '../../ui/ScreenLayout';
 import { useToasts } from '../../ui/useToasts';
 import { DateOrderQuestion } from './DateOrderQuestion';
 import { ImportPlanList } from './ImportPlanList';
-import { useVoyages } from './useVoyages';
 
 interface ImportPreviewProps {
   file: VoyageFile;

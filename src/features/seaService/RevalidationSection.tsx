@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 
 import { useCurrentDate } from '../../hooks/useCurrentDate';
+import { useVoyages } from '../../hooks/useVoyages';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { calculateRevalidationStanding } from '../../lib/seaService/revalidation';
 import { AppText } from '../../ui/AppText';
@@ -8,7 +9,6 @@ import { ListRow } from '../../ui/ListRow';
 import { RowGroup } from '../../ui/RowGroup';
 import { SectionHeading } from '../../ui/SectionHeading';
 import { RequirementBar } from './RequirementBar';
-import { useVoyages } from './useVoyages';
 
 export function RevalidationSection() {
   const { t } = useTranslator();

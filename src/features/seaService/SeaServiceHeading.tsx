@@ -4,13 +4,14 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useServices } from '../../hooks/useServices';
+import { useVoyages } from '../../hooks/useVoyages';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { joinCaptionParts } from '../../lib/localization/displayNames';
 import { shareVoyageCsv } from '../../services/seaService/voyageCsvFiles';
 import { IconButton } from '../../ui/IconButton';
 import { MenuSheet } from '../../ui/MenuSheet';
 import { ScreenHeading } from '../../ui/ScreenHeading';
-import { useSeaTime, useVoyages } from './useVoyages';
+import { useSeaTime } from './useSeaTime';
 
 export function SeaServiceHeading() {
   const { t } = useTranslator();

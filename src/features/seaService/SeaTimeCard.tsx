@@ -3,7 +3,7 @@ import { useTranslator } from '../../i18n/TranslatorContext';
 import { formatMonthsAndDays } from '../../lib/seaService/seaTime';
 import { FigureCard } from '../../ui/FigureCard';
 import { FigureText } from '../../ui/FigureText';
-import { useSeaTime } from './useVoyages';
+import { useSeaTime } from './useSeaTime';
 
 export function SeaTimeCard() {
   const { t } = useTranslator();

@@ -1,13 +1,13 @@
 import { useMemo } from 'react';
 
 import { useCurrentDate } from '../../hooks/useCurrentDate';
+import { useVoyages } from '../../hooks/useVoyages';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { getRankName, joinCaptionParts } from '../../lib/localization/displayNames';
 import { calculateSeaTimeBy, formatMonthsAndDays } from '../../lib/seaService/seaTime';
 import { AppText } from '../../ui/AppText';
 import { RowGroup } from '../../ui/RowGroup';
 import { DayCountBar } from './DayCountBar';
-import { useVoyages } from './useVoyages';
 
 interface SeaTimeTotalsProps {
   groupField: 'rank' | 'vesselType';

@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 
+import { useVoyages } from '../../hooks/useVoyages';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { indexVoyagesByVessel, searchVessels } from '../../lib/seaService/vesselParticulars';
 import type { Voyage } from '../../lib/seaService/voyage';
@@ -8,7 +9,6 @@ import type { VoyageFormValues } from '../../lib/seaService/voyageForm';
 import { Banner } from '../../ui/Banner';
 import { Chip } from '../../ui/Chip';
 import { ChipGroup } from '../../ui/ChipGroup';
-import { useVoyages } from './useVoyages';
 
 interface VesselSuggestionsProps {
   control: Control<VoyageFormValues>;

@@ -3,6 +3,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 
 import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { useSyncRefreshControl } from '../../hooks/useSyncRefreshControl';
+import { useVoyages } from '../../hooks/useVoyages';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { findOverlappingVoyages } from '../../lib/seaService/overlaps';
 import { sortVoyagesNewestFirst } from '../../lib/seaService/voyageDates';
@@ -14,7 +15,6 @@ import { CvLink } from './CvLink';
 import { PromotionLink } from './PromotionLink';
 import { SeaServiceHeading } from './SeaServiceHeading';
 import { SeaTimeTotals } from './SeaTimeTotals';
-import { useVoyages } from './useVoyages';
 import { VoyageCard } from './VoyageCard';
 
 const VIEWS = ['voyages', 'rank', 'vesselType'] as const;

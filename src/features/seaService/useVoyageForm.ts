@@ -4,8 +4,10 @@ import { useForm, useWatch } from 'react-hook-form';
 
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
+import { useProfile } from '../../hooks/useProfile';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useVaultStore } from '../../hooks/useVaultStore';
+import { useVoyages } from '../../hooks/useVoyages';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { findOverlaps, type Overlap } from '../../lib/seaService/overlaps';
 import { selectCurrentRank } from '../../lib/seaService/rankSelection';
@@ -20,7 +22,6 @@ import {
   type VoyageFormValues,
 } from '../../lib/seaService/voyageForm';
 import { useToasts } from '../../ui/useToasts';
-import { useVoyages } from './useVoyages';
 
 /** Holds the state of the form that edits `openedVoyage`, or creates a voyage when it is `null`. */
 export function useVoyageForm(openedVoyage: Voyage | null) {
@@ -28,7 +29,7 @@ export function useVoyageForm(openedVoyage: Voyage | null) {
   const { showSuccess } = useToasts();
   const navigation = useRootNavigation();
   const currentDate = useCurrentDate();
-  const profile = useVaultStore('records', (state) => state.profile);
+  const profile = useProfile();
   const createRecord = useVaultStore('records', (state) => state.createRecord);
   const updateRecord = useVaultStore('records', (state) => state.updateRecord);
   const otherVoyages = useVoyages().filter((voyage) => voyage.id !== openedVoyage?.id);

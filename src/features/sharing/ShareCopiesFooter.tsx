@@ -1,6 +1,7 @@
 import { useContext, useEffect, useMemo, useRef, useState } from 'react';
 
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useProfile } from '../../hooks/useProfile';
 import { useServices } from '../../hooks/useServices';
 import { useVaultStore } from '../../hooks/useVaultStore';
 import { useTranslator } from '../../i18n/TranslatorContext';
@@ -14,7 +15,6 @@ import { ConcealmentContext } from '../../ui/ConcealmentContext';
 import { ConfirmationSheet } from '../../ui/ConfirmationSheet';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { SplitRow } from '../../ui/SplitRow';
-import { useProfile } from '../profile/useProfile';
 import { DocumentWarningList } from './DocumentWarningList';
 
 interface ShareCopiesFooterProps {

@@ -1,5 +1,6 @@
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useVaultStore } from '../../hooks/useVaultStore';
+import { useVoyages } from '../../hooks/useVoyages';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { findUncoveredSignOff } from '../../lib/subscription/describeEntitlement';
 import { Banner } from '../../ui/Banner';
@@ -10,7 +11,7 @@ export function SubscriptionBanner() {
   const { t, formatDate } = useTranslator();
   const navigation = useRootNavigation();
   const { entitlement, statusText } = useSubscriptionStatus();
-  const voyages = useVaultStore('records', (state) => state.voyages);
+  const voyages = useVoyages();
   const isPending = useVaultStore(
     'billing',
     (state) => state.isRequestRunning || state.isAwaitingConfirmation,

@@ -6,7 +6,7 @@ import { HistorySection } from '../../features/documents/HistorySection';
 import { MissingDocumentContent } from '../../features/documents/MissingDocumentContent';
 import { ExtractionStatusBanner } from '../../features/scan/ExtractionStatusBanner';
 import { ScanPreview } from '../../features/scan/ScanPreview';
-import { useDocument } from '../../hooks/useDocument';
+import { useDocument } from '../../hooks/useDocuments';
 import { isCurrentDocument } from '../../lib/documents/documentStatus';
 import type { ScreenProps } from '../../navigation/routeParams';
 import { ScreenLayout } from '../../ui/ScreenLayout';

@@ -3,9 +3,9 @@ import { useLayoutEffect, useState } from 'react';
 import { DocumentForm } from '../../features/documentForm/DocumentForm';
 import { MissingDocumentContent } from '../../features/documents/MissingDocumentContent';
 import { LockedFeatureContent } from '../../features/subscription/LockedFeatureContent';
-import { useDocument } from '../../hooks/useDocument';
+import { useDocument } from '../../hooks/useDocuments';
 import { useArePaidFeaturesLocked } from '../../hooks/useEntitlement';
-import { useVaultStore } from '../../hooks/useVaultStore';
+import { useProfile } from '../../hooks/useProfile';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { createBlankDocument } from '../../lib/documents/createBlankDocument';
 import { pickDocumentFields } from '../../lib/documents/documentFields';
@@ -23,7 +23,7 @@ function getTitleKey(document: VaultDocument | undefined): TranslationKey {
 
 export function DocumentFormScreen({ navigation, route: { params } }: ScreenProps<'DocumentForm'>) {
   const { t } = useTranslator();
-  const profile = useVaultStore('records', (state) => state.profile);
+  const profile = useProfile();
   const predecessor = useDocument(params?.predecessorId);
   const currentDocument = useDocument(params?.documentId);
   // Typed values survive a deletion on another device and the end of the trial.

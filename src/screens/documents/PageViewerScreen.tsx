@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { MissingDocumentContent } from '../../features/documents/MissingDocumentContent';
 import { ZoomablePage } from '../../features/scan/ZoomablePage';
-import { useDocument } from '../../hooks/useDocument';
+import { useDocument } from '../../hooks/useDocuments';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import type { ScreenProps } from '../../navigation/routeParams';
 import { AppText } from '../../ui/AppText';

@@ -4,9 +4,9 @@ import { DocumentFilterChips } from '../../features/documents/DocumentFilterChip
 import { DocumentRow } from '../../features/documents/DocumentRow';
 import { EmptyVaultContent } from '../../features/documents/EmptyVaultContent';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
+import { useDocuments } from '../../hooks/useDocuments';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useSyncRefreshControl } from '../../hooks/useSyncRefreshControl';
-import { useVaultStore } from '../../hooks/useVaultStore';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import {
   groupDocumentsByCategory,
@@ -27,7 +27,7 @@ export function VaultScreen() {
   const navigation = useRootNavigation();
   const currentDate = useCurrentDate();
   const refreshControl = useSyncRefreshControl();
-  const documents = useVaultStore('records', (state) => state.documents);
+  const documents = useDocuments();
   const [filter, setFilter] = useState<DocumentFilter>('all');
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);

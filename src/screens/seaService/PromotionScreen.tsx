@@ -3,8 +3,7 @@ import { SelectField } from '../../features/forms/SelectField';
 import { PromotionDetails } from '../../features/seaService/PromotionDetails';
 import { RevalidationSection } from '../../features/seaService/RevalidationSection';
 import { usePromotionProgress } from '../../features/seaService/usePromotionProgress';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useVaultStore } from '../../hooks/useVaultStore';
+import { useProfileUpdate } from '../../hooks/useProfile';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { isTargetRank } from '../../lib/seaService/rankRequirements';
 import { AppText } from '../../ui/AppText';
@@ -14,8 +13,7 @@ export function PromotionScreen() {
   const { t } = useTranslator();
   const progress = usePromotionProgress();
   const targetOptions = useRankOptions().filter((option) => isTargetRank(option.value));
-  const updateProfile = useVaultStore('records', (state) => state.updateProfile);
-  const [saveProfile] = useAsyncAction(updateProfile, 'errors.saveFailed');
+  const updateProfile = useProfileUpdate();
 
   return (
     <ScreenLayout>
@@ -23,7 +21,7 @@ export function PromotionScreen() {
         label={t('promotion.targetRank')}
         options={targetOptions}
         value={progress?.targetRank ?? null}
-        onChange={(targetRank) => saveProfile({ targetRank })}
+        onChange={(targetRank) => updateProfile({ targetRank })}
       />
       {progress ? (
         <PromotionDetails progress={progress} />

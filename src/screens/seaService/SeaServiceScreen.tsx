@@ -1,6 +1,6 @@
 import { EmptySeaService } from '../../features/seaService/EmptySeaService';
-import { useVoyages } from '../../features/seaService/useVoyages';
 import { VoyageList } from '../../features/seaService/VoyageList';
+import { useVoyages } from '../../hooks/useVoyages';
 import { ScreenLayout } from '../../ui/ScreenLayout';
 
 export function SeaServiceScreen() {

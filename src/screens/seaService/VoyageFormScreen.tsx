@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
-import { useVoyages } from '../../features/seaService/useVoyages';
 import { VoyageForm } from '../../features/seaService/VoyageForm';
 import { LockedFeatureContent } from '../../features/subscription/LockedFeatureContent';
 import { useArePaidFeaturesLocked } from '../../hooks/useEntitlement';
+import { useVoyages } from '../../hooks/useVoyages';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import type { ScreenProps } from '../../navigation/routeParams';
 import { Button } from '../../ui/Button';

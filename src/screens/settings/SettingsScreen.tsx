@@ -1,9 +1,9 @@
-import { useProfile } from '../../features/profile/useProfile';
 import { AccountSection } from '../../features/settings/AccountSection';
 import { AppSettingsSection } from '../../features/settings/AppSettingsSection';
 import { PrivacySection } from '../../features/settings/PrivacySection';
 import { useSubscriptionStatus } from '../../features/subscription/useSubscriptionStatus';
 import { useAppStore } from '../../hooks/useAppStore';
+import { useProfile } from '../../hooks/useProfile';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { getRankName, joinCaptionParts } from '../../lib/localization/displayNames';

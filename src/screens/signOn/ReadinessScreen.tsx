@@ -1,12 +1,12 @@
 import { useMemo } from 'react';
 
-import { useProfile } from '../../features/profile/useProfile';
 import { PlannedContractFields } from '../../features/readiness/PlannedContractFields';
 import { ReadinessList } from '../../features/readiness/ReadinessList';
 import { useReadinessReport } from '../../features/readiness/useReadinessReport';
 import { VERDICT_APPEARANCE } from '../../features/readiness/verdictAppearance';
-import { useVoyages } from '../../features/seaService/useVoyages';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
+import { useProfile } from '../../hooks/useProfile';
+import { useVoyages } from '../../hooks/useVoyages';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { createDefaultContract, getUpcomingContract } from '../../lib/readiness/plannedContract';
 import type { ScreenProps } from '../../navigation/routeParams';

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 
 import { ShareCopiesForm } from '../../features/sharing/ShareCopiesForm';
-import { useImageSizes } from '../../features/sharing/useImageSizes';
-import { useVaultStore } from '../../hooks/useVaultStore';
+import { useDocuments } from '../../hooks/useDocuments';
+import { useImageSizes } from '../../hooks/useImageSizes';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { isCurrentDocument } from '../../lib/documents/documentStatus';
 import type { ScreenProps } from '../../navigation/routeParams';
@@ -14,7 +14,7 @@ import { ScreenLayout } from '../../ui/ScreenLayout';
 
 export function ShareCopiesScreen({ route, navigation }: ScreenProps<'ShareCopies'>) {
   const { t } = useTranslator();
-  const allDocuments = useVaultStore('records', (state) => state.documents);
+  const allDocuments = useDocuments();
   const { imageSizes, hasFailed, retryRead } = useImageSizes();
   const initialIds = useMemo(() => new Set(route.params.documentIds), [route.params]);
   const documents = useMemo(

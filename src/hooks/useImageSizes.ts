@@ -1,15 +1,16 @@
 import { useEffect, useState } from 'react';
 
-import { useServices } from '../../hooks/useServices';
-import { useVaultStore } from '../../hooks/useVaultStore';
-import type { ImageSizes } from '../../lib/sharing/planCopies';
+import { useDocuments } from './useDocuments';
+import { useServices } from './useServices';
+import { useVaultStore } from './useVaultStore';
+import type { ImageSizes } from '../lib/sharing/planCopies';
 
 /** `imageSizes` is `null` until the first read completes. It is read again after each download. */
 export function useImageSizes() {
   const { logger } = useServices();
   const listImageSizes = useVaultStore('images', (state) => state.listImageSizes);
   const downloadCount = useVaultStore('images', (state) => state.downloadCount);
-  const documents = useVaultStore('records', (state) => state.documents);
+  const documents = useDocuments();
   const [imageSizes, setImageSizes] = useState<ImageSizes | null>(null);
   const [hasFailed, setHasFailed] = useState(false);
 

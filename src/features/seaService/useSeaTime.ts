@@ -1,13 +1,8 @@
 import { useMemo } from 'react';
 
 import { useCurrentDate } from '../../hooks/useCurrentDate';
-import { useVaultStore } from '../../hooks/useVaultStore';
+import { useVoyages } from '../../hooks/useVoyages';
 import { calculateSeaTime, type SeaTime } from '../../lib/seaService/seaTime';
-import type { Voyage } from '../../lib/seaService/voyage';
-
-export function useVoyages(): readonly Voyage[] {
-  return useVaultStore('records', (state) => state.voyages);
-}
 
 export function useSeaTime(): SeaTime {
   const voyages = useVoyages();

@@ -1,6 +1,6 @@
-import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useVaultStore } from '../../hooks/useVaultStore';
-import type { Profile, ProfileContent } from '../../lib/profile/profile';
+import { useAsyncAction } from './useAsyncAction';
+import { useVaultStore } from './useVaultStore';
+import type { Profile, ProfileContent } from '../lib/profile/profile';
 
 export function useProfile(): Profile {
   return useVaultStore('records', (state) => state.profile);
