@@ -1,8 +1,8 @@
 import { useRankOptions } from '../../features/forms/RankField';
 import { SelectField } from '../../features/forms/SelectField';
-import { PromotionDetails } from '../../features/seaService/PromotionDetails';
-import { RevalidationSection } from '../../features/seaService/RevalidationSection';
-import { usePromotionProgress } from '../../features/seaService/usePromotionProgress';
+import { PromotionDetails } from '../../features/promotion/PromotionDetails';
+import { RevalidationSection } from '../../features/promotion/RevalidationSection';
+import { usePromotionProgress } from '../../features/promotion/usePromotionProgress';
 import { useProfileUpdate } from '../../hooks/useProfile';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { isTargetRank } from '../../lib/seaService/rankRequirements';

@@ -1,4 +1,4 @@
-import { EmptySeaService } from '../../features/seaService/EmptySeaService';
+import { EmptySeaServiceContent } from '../../features/seaService/EmptySeaServiceContent';
 import { VoyageList } from '../../features/seaService/VoyageList';
 import { useVoyages } from '../../hooks/useVoyages';
 import { ScreenLayout } from '../../ui/ScreenLayout';
@@ -7,7 +7,7 @@ export function SeaServiceScreen() {
   const isEmpty = useVoyages().length === 0;
   return (
     <ScreenLayout isScrollable={isEmpty}>
-      {isEmpty ? <EmptySeaService /> : <VoyageList />}
+      {isEmpty ? <EmptySeaServiceContent /> : <VoyageList />}
     </ScreenLayout>
   );
 }

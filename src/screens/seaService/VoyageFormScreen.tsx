@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { VoyageForm } from '../../features/seaService/VoyageForm';
 import { LockedFeatureContent } from '../../features/subscription/LockedFeatureContent';
+import { VoyageForm } from '../../features/voyageForm/VoyageForm';
 import { useArePaidFeaturesLocked } from '../../hooks/useEntitlement';
 import { useVoyages } from '../../hooks/useVoyages';
 import { useTranslator } from '../../i18n/TranslatorContext';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { ImportPreview } from '../../features/seaService/ImportPreview';
 import { LockedFeatureContent } from '../../features/subscription/LockedFeatureContent';
+import { VoyageImportPreview } from '../../features/voyageImport/VoyageImportPreview';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useArePaidFeaturesLocked } from '../../hooks/useEntitlement';
 import { useServices } from '../../hooks/useServices';
@@ -62,5 +62,5 @@ export function VoyageImportScreen() {
       </ScreenLayout>
     );
   }
-  return <ImportPreview file={pickResult} onChooseAnotherFile={chooseFile} />;
+  return <VoyageImportPreview file={pickResult} onChooseAnotherFile={chooseFile} />;
 }

@@ -13,9 +13,9 @@ import { SPACING } from '../../theme/tokens';
 import { CONTENT_CONTAINER_STYLE } from '../../ui/ScreenLayout';
 import { SectionHeading } from '../../ui/SectionHeading';
 import { RowIssueBanner } from './RowIssueBanner';
-import { VoyageCard } from './VoyageCard';
+import { VoyageCard } from '../seaService/VoyageCard';
 
-interface ImportPlanListProps {
+interface VoyageImportPlanListProps {
   plan: VoyageImportPlan;
   headers: VoyageCells;
   /** Shown above the first section. */
@@ -24,7 +24,7 @@ interface ImportPlanListProps {
 
 const SECTION_KEYS = ['rejections', 'warnings', 'voyages'] as const;
 
-export function ImportPlanList({ plan, headers, summary }: ImportPlanListProps) {
+export function VoyageImportPlanList({ plan, headers, summary }: VoyageImportPlanListProps) {
   const { t } = useTranslator();
   const currentDate = useCurrentDate();
   const existingVoyages = useVoyages();

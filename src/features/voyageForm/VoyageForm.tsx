@@ -17,7 +17,7 @@ import { useToasts } from '../../ui/useToasts';
 import { FormTextField } from '../forms/FormTextField';
 import { InvalidFormNotice } from '../forms/InvalidFormNotice';
 import { UnsavedChangesGuard } from '../forms/UnsavedChangesGuard';
-import { EndDateButton } from './EndDateButton';
+import { EndDateButton } from '../seaService/EndDateButton';
 import { OverlapSheet } from './OverlapSheet';
 import { useVoyageForm } from './useVoyageForm';
 import { VesselParticularsFields } from './VesselParticularsFields';

@@ -5,7 +5,7 @@ import { EmptyContent } from '../../ui/EmptyContent';
 import { ScreenHeading } from '../../ui/ScreenHeading';
 import { CvLink } from './CvLink';
 
-export function EmptySeaService() {
+export function EmptySeaServiceContent() {
   const { t } = useTranslator();
   const navigation = useRootNavigation();
   return (

@@ -16,14 +16,14 @@ import { RowGroup } from '../../ui/RowGroup';
 import { ScreenLayout } from '../../ui/ScreenLayout';
 import { useToasts } from '../../ui/useToasts';
 import { DateOrderQuestion } from './DateOrderQuestion';
-import { ImportPlanList } from './ImportPlanList';
+import { VoyageImportPlanList } from './VoyageImportPlanList';
 
-interface ImportPreviewProps {
+interface VoyageImportPreviewProps {
   file: VoyageFile;
   onChooseAnotherFile: () => void;
 }
 
-export function ImportPreview({ file, onChooseAnotherFile }: ImportPreviewProps) {
+export function VoyageImportPreview({ file, onChooseAnotherFile }: VoyageImportPreviewProps) {
   const { t, language } = useTranslator();
   const { showSuccess } = useToasts();
   const navigation = useRootNavigation();
@@ -91,7 +91,7 @@ export function ImportPreview({ file, onChooseAnotherFile }: ImportPreviewProps)
 
   return (
     <ScreenLayout isScrollable={false} footer={footer}>
-      <ImportPlanList plan={plan} headers={file.headers} summary={summary} />
+      <VoyageImportPlanList plan={plan} headers={file.headers} summary={summary} />
     </ScreenLayout>
   );
 }

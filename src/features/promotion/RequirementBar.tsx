@@ -1,5 +1,5 @@
 import { useTranslator } from '../../i18n/TranslatorContext';
-import { DayCountBar } from './DayCountBar';
+import { DayCountBar } from '../seaService/DayCountBar';
 
 interface RequirementBarProps {
   label: string;
