@@ -52,3 +52,29 @@ it('lists five documents and counts the others that expire before the planned si
   expect(app.getAllByText('Crew visa')).toHaveLength(5);
   expect(app.getByText('2 more documents expire before sign-off.')).toBeVisible();
 });
+
+describe('with six expired documents', () => {
+  const documents = [
+    ...[1, 2, 3, 4, 5, 6].map((month) => ({
+      name: `Visa ${month}`,
+      expiryDate: `2025-0${month}-15`,
+    })),
+    { name: 'Passport', expiryDate: '2025-09-20' },
+  ];
+
+  it('still lists the document that expires next', async () => {
+    const app = await renderScanReadyHome({ documents });
+
+    expect(app.getByText('Passport')).toBeVisible();
+  });
+
+  it('lists the two that expired last and counts the others', async () => {
+    const app = await renderScanReadyHome({ documents });
+
+    expect(app.getAllByText(/^Visa/).map(({ props }) => props.children)).toEqual([
+      'Visa 5',
+      'Visa 6',
+    ]);
+    expect(app.getByText('4 more documents have expired.')).toBeVisible();
+  });
+});

@@ -6,7 +6,7 @@ import { useVaultStore } from '../../hooks/useVaultStore';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { countDaysBetween } from '../../lib/dates/dateArithmetic';
 import type { IsoDate } from '../../lib/dates/isoDate';
-import { expiresBeforeSignOff, listDocumentsByExpiry } from '../../lib/documents/documentLists';
+import { expiresBeforeSignOff, partitionByExpiry } from '../../lib/documents/documentLists';
 import { findActiveVoyage } from '../../lib/seaService/voyageDates';
 import { AppText } from '../../ui/AppText';
 import { Banner } from '../../ui/Banner';
@@ -14,7 +14,8 @@ import { RowGroup } from '../../ui/RowGroup';
 import { SectionHeading } from '../../ui/SectionHeading';
 import { DocumentRow } from '../documents/DocumentRow';
 
-const MAX_ROW_COUNT = 5;
+const MAX_EXPIRED_ROW_COUNT = 2;
+const MAX_UNEXPIRED_ROW_COUNT = 5;
 
 export function ExpiringNextSection() {
   const { t, formatDate } = useTranslator();
@@ -25,9 +26,17 @@ export function ExpiringNextSection() {
     'records',
     (state) => findActiveVoyage(state.voyages, currentDate)?.plannedSignOff ?? null,
   );
-  const expiringDocuments = useMemo(() => listDocumentsByExpiry(documents), [documents]);
-  const unlistedExpiryCount = expiringDocuments
-    .slice(MAX_ROW_COUNT)
+  const { expiredDocuments, unexpiredDocuments } = useMemo(
+    () => partitionByExpiry(documents, currentDate),
+    [documents, currentDate],
+  );
+  const listedDocuments = [
+    ...expiredDocuments.slice(-MAX_EXPIRED_ROW_COUNT),
+    ...unexpiredDocuments.slice(0, MAX_UNEXPIRED_ROW_COUNT),
+  ];
+  const unlistedExpiredCount = expiredDocuments.length - MAX_EXPIRED_ROW_COUNT;
+  const unlistedDuringContractCount = unexpiredDocuments
+    .slice(MAX_UNEXPIRED_ROW_COUNT)
     .filter(({ expiryDate }) =>
       expiresBeforeSignOff(expiryDate, plannedSignOff, currentDate),
     ).length;
@@ -49,9 +58,9 @@ export function ExpiringNextSection() {
           onPress: () => navigation.navigate('Tabs', { screen: 'Vault' }),
         }}
       />
-      {expiringDocuments.length === 0 && <AppText color="muted">{t('home.noExpiryDates')}</AppText>}
+      {listedDocuments.length === 0 && <AppText color="muted">{t('home.noExpiryDates')}</AppText>}
       <RowGroup>
-        {expiringDocuments.slice(0, MAX_ROW_COUNT).map((document) => (
+        {listedDocuments.map((document) => (
           <DocumentRow
             key={document.id}
             document={document}
@@ -64,10 +73,13 @@ export function ExpiringNextSection() {
           />
         ))}
       </RowGroup>
-      {unlistedExpiryCount > 0 && (
+      {unlistedExpiredCount > 0 && (
+        <Banner tone="danger" message={t('home.moreExpired', { count: unlistedExpiredCount })} />
+      )}
+      {unlistedDuringContractCount > 0 && (
         <Banner
           tone="warning"
-          message={t('home.moreDuringContract', { count: unlistedExpiryCount })}
+          message={t('home.moreDuringContract', { count: unlistedDuringContractCount })}
         />
       )}
     </>

@@ -65,6 +65,15 @@ export function listDocumentsByExpiry(documents: readonly VaultDocument[]) {
   return documents.filter(isCurrentDocument).filter(hasExpiryDate).sort(compareByExpiry);
 }
 
+/** Divides the result of `listDocumentsByExpiry` at `currentDate`. */
+export function partitionByExpiry(documents: readonly VaultDocument[], currentDate: IsoDate) {
+  const datedDocuments = listDocumentsByExpiry(documents);
+  return {
+    expiredDocuments: datedDocuments.filter(({ expiryDate }) => expiryDate < currentDate),
+    unexpiredDocuments: datedDocuments.filter(({ expiryDate }) => expiryDate >= currentDate),
+  };
+}
+
 /** A document is valid on its expiry date, so one that expires on `plannedSignOff` is excluded. */
 export function expiresBeforeSignOff(
   expiryDate: IsoDate,
