@@ -18,8 +18,8 @@ export function useAlertNavigation(
 
     const openPendingDocument = () => {
       // A tap can arrive before the lifecycle event that engages the lock.
-      const isActive = environment.getState().lifecycleState === 'active';
-      if (pendingDocumentId === null || !isActive || lock.getState().isLocked) return;
+      const isForeground = environment.getState().lifecycleState === 'active';
+      if (pendingDocumentId === null || !isForeground || lock.getState().isLocked) return;
       navigation.navigate('DocumentDetail', { documentId: pendingDocumentId });
       pendingDocumentId = null;
     };

@@ -2,12 +2,12 @@ import { DEFAULT_ALERT_WINDOW_DAYS } from '../../../src/lib/documents/documentFi
 import {
   documentFormSchema,
   toDocumentFields,
-  toFormValues,
+  toDocumentFormValues,
 } from '../../../src/lib/documents/documentForm';
 import { buildDocument } from '../../support/builders';
 
 function buildValues(overrides = {}) {
-  return { ...toFormValues(buildDocument(), DEFAULT_ALERT_WINDOW_DAYS), ...overrides };
+  return { ...toDocumentFormValues(buildDocument(), DEFAULT_ALERT_WINDOW_DAYS), ...overrides };
 }
 
 describe('documentFormSchema', () => {
@@ -60,7 +60,10 @@ describe('toDocumentFields', () => {
   ])(
     'converts the %i-day window of a medical to %i days for a visa',
     (alertWindowDays, expectedDays) => {
-      const values = toFormValues(buildDocument({ alertWindowDays }), DEFAULT_ALERT_WINDOW_DAYS);
+      const values = toDocumentFormValues(
+        buildDocument({ alertWindowDays }),
+        DEFAULT_ALERT_WINDOW_DAYS,
+      );
 
       const fields = toDocumentFields({ ...values, category: 'visa' }, DEFAULT_ALERT_WINDOW_DAYS);
 

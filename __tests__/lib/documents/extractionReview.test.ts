@@ -1,5 +1,5 @@
 import { createBlankDocument } from '../../../src/lib/documents/createBlankDocument';
-import { toFormValues } from '../../../src/lib/documents/documentForm';
+import { toDocumentFormValues } from '../../../src/lib/documents/documentForm';
 import {
   fillBlankFields,
   findExtractionFailure,
@@ -21,7 +21,7 @@ const VISA_FIELDS = {
 function buildValues(overrides = {}) {
   const profile = buildProfile();
   return {
-    ...toFormValues(createBlankDocument(profile), profile.defaultAlertWindowDays),
+    ...toDocumentFormValues(createBlankDocument(profile), profile.defaultAlertWindowDays),
     ...overrides,
   };
 }

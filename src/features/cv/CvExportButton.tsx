@@ -23,7 +23,7 @@ export function CvExportButton({ cv }: CvExportButtonProps) {
   const { t } = useTranslator();
   const { pdfPrinter, fileSharer } = useServices();
   const navigation = useRootNavigation();
-  const isLocked = useArePaidFeaturesLocked();
+  const arePaidFeaturesLocked = useArePaidFeaturesLocked();
   const [openSheet, setOpenSheet] = useState<'locked' | 'expiredDocuments' | null>(null);
 
   const [exportPdf, isExporting] = useAsyncAction(async (model: CvModel) => {
@@ -36,7 +36,7 @@ export function CvExportButton({ cv }: CvExportButtonProps) {
   }, 'cv.exportFailed');
 
   function startExport() {
-    if (isLocked) setOpenSheet('locked');
+    if (arePaidFeaturesLocked) setOpenSheet('locked');
     else if (cv.expiredDocuments.length > 0) setOpenSheet('expiredDocuments');
     else exportPdf(cv.model);
   }
@@ -50,7 +50,7 @@ export function CvExportButton({ cv }: CvExportButtonProps) {
     <>
       <Button
         label={t('cv.export')}
-        icon={isLocked ? 'lock' : 'picture-as-pdf'}
+        icon={arePaidFeaturesLocked ? 'lock' : 'picture-as-pdf'}
         isDisabled={cv.model.tables.length === 0 && cv.model.personalDetails === null}
         isBusy={isExporting}
         onPress={startExport}

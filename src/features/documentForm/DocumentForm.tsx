@@ -8,8 +8,8 @@ import { UnsavedChangesGuard } from '../forms/UnsavedChangesGuard';
 import { ExtractionStatusBanner } from '../scan/ExtractionStatusBanner';
 import { ScanPreview } from '../scan/ScanPreview';
 import { DescriptionFields } from './DescriptionFields';
+import { DocumentFormNotice } from './DocumentFormNotice';
 import { DuplicateBanner } from './DuplicateBanner';
-import { FormNotice } from './FormNotice';
 import { ScanDifferencesBanner } from './ScanDifferencesBanner';
 import { useDocumentForm } from './useDocumentForm';
 import { useDocumentSaving } from './useDocumentSaving';
@@ -36,7 +36,7 @@ export function DocumentForm({ document }: DocumentFormProps) {
 
   const footer = (
     <>
-      <FormNotice formState={formState} isSubmitted={isSubmitted} />
+      <DocumentFormNotice formState={formState} isSubmitted={isSubmitted} />
       <Button
         label={t('common.save')}
         isDisabled={hasUnconfirmedDate}

@@ -8,7 +8,7 @@ import type { IsoDate } from '../../lib/dates/isoDate';
 import {
   documentFormSchema,
   toDocumentFields,
-  toFormValues,
+  toDocumentFormValues,
   type DocumentFormValues,
 } from '../../lib/documents/documentForm';
 import {
@@ -27,7 +27,7 @@ export function useDocumentForm(document: DocumentContent) {
     'records',
     (state) => state.profile.defaultAlertWindowDays,
   );
-  const storedValues = toFormValues(document, defaultWindowDays);
+  const storedValues = toDocumentFormValues(document, defaultWindowDays);
   const form = useForm({
     resolver: yupResolver(documentFormSchema),
     defaultValues: result ? fillBlankFields(storedValues, result.fields) : storedValues,

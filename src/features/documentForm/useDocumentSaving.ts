@@ -7,7 +7,7 @@ import { isConfirmedDocument } from '../../lib/documents/documentStatus';
 import type { DocumentContent, VaultDocument } from '../../lib/documents/vaultDocument';
 import { saveDocumentFields } from '../../store/documents/saveDocumentFields';
 import { useToasts } from '../../ui/useToasts';
-import { useArchiving } from '../documents/useArchiving';
+import { useDocumentArchiving } from '../documents/useDocumentArchiving';
 
 /** Returns a function that saves the form and opens the saved document. */
 export function useDocumentSaving(document: VaultDocument | DocumentContent) {
@@ -16,7 +16,7 @@ export function useDocumentSaving(document: VaultDocument | DocumentContent) {
   const { showSuccess, showError } = useToasts();
   const navigation = useRootNavigation();
   const stores = useVaultStores();
-  const setArchived = useArchiving();
+  const setArchived = useDocumentArchiving();
 
   /** Does not reject: the renewal is already saved, and a second submission would duplicate it. */
   async function archivePredecessor(predecessorId: string) {

@@ -11,7 +11,7 @@ import { IconButton } from '../../ui/IconButton';
 import { MenuSheet, type MenuItem } from '../../ui/MenuSheet';
 import { useToasts } from '../../ui/useToasts';
 import { DeleteDocumentSheet } from './DeleteDocumentSheet';
-import { useArchiving } from './useArchiving';
+import { useDocumentArchiving } from './useDocumentArchiving';
 
 interface DocumentHeaderActionsProps {
   document: VaultDocument;
@@ -22,7 +22,7 @@ export function DocumentHeaderActions({ document }: DocumentHeaderActionsProps) 
   const { t } = useTranslator();
   const { showSuccess } = useToasts();
   const navigation = useRootNavigation();
-  const setArchived = useArchiving();
+  const setArchived = useDocumentArchiving();
   const [openSheet, setOpenSheet] = useState<'menu' | 'delete' | null>(null);
   const documentId = document.id;
   const title = getDocumentTitle(document, t);

@@ -4,15 +4,17 @@ import { useTranslator } from '../../i18n/TranslatorContext';
 import { isConfirmedDocument, isCurrentDocument } from '../../lib/documents/documentStatus';
 import { Banner } from '../../ui/Banner';
 
-/** Asks for the review of scans that were read, or else for the details of unread ones. */
+/** Links to a scan in the `needsReview` state, or else to any unconfirmed scan. */
 export function PendingScansBanner() {
   const { t } = useTranslator();
   const navigation = useRootNavigation();
   const documents = useDocuments().filter(isCurrentDocument);
-  const readScans = documents.filter(({ extractionState }) => extractionState === 'needsReview');
-  const hasReadScans = readScans.length > 0;
-  const scans = hasReadScans
-    ? readScans
+  const extractedScans = documents.filter(
+    ({ extractionState }) => extractionState === 'needsReview',
+  );
+  const hasExtractedScans = extractedScans.length > 0;
+  const scans = hasExtractedScans
+    ? extractedScans
     : documents.filter((document) => !isConfirmedDocument(document));
   const [firstScan] = scans;
   if (!firstScan) return null;
@@ -21,9 +23,11 @@ export function PendingScansBanner() {
     <Banner
       tone="primary"
       icon="document-scanner"
-      message={t(hasReadScans ? 'home.scansToReview' : 'home.unreadScans', { count: scans.length })}
+      message={t(hasExtractedScans ? 'home.scansToReview' : 'home.unreadScans', {
+        count: scans.length,
+      })}
       action={{
-        label: t(hasReadScans ? 'home.review' : 'documentDetail.enterDetails'),
+        label: t(hasExtractedScans ? 'home.review' : 'documentDetail.enterDetails'),
         onPress: () => navigation.navigate('DocumentForm', { documentId: firstScan.id }),
       }}
     />

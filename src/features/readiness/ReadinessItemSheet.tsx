@@ -30,7 +30,7 @@ export function ReadinessItemSheet({ item, contract, onClose }: ReadinessItemShe
   const title = getRequirementTitle(item, contract, t);
   const { document } = item;
 
-  function closeAndRun(action: () => void) {
+  function runMenuAction(action: () => void) {
     onClose();
     action();
   }
@@ -40,7 +40,7 @@ export function ReadinessItemSheet({ item, contract, onClose }: ReadinessItemShe
       <DocumentPickerSheet
         title={title}
         value={document?.id ?? null}
-        onSelect={(documentId) => closeAndRun(() => linkDocument(documentId))}
+        onSelect={(documentId) => runMenuAction(() => linkDocument(documentId))}
         onClose={onClose}
       />
     );
@@ -52,7 +52,7 @@ export function ReadinessItemSheet({ item, contract, onClose }: ReadinessItemShe
           icon={document ? 'description' : 'add-a-photo'}
           title={t(document ? 'readiness.actions.open' : 'readiness.actions.scan')}
           subtitle={document?.name === title ? undefined : document?.name}
-          onPress={() => closeAndRun(() => openItem(item))}
+          onPress={() => runMenuAction(() => openItem(item))}
         />
         {isLinkable && (
           <ListRow
@@ -66,7 +66,7 @@ export function ReadinessItemSheet({ item, contract, onClose }: ReadinessItemShe
             icon="link-off"
             title={t('readiness.actions.unlink')}
             trailing={null}
-            onPress={() => closeAndRun(unlinkDocument)}
+            onPress={() => runMenuAction(unlinkDocument)}
           />
         )}
         {isDismissible(item) && (
@@ -74,7 +74,7 @@ export function ReadinessItemSheet({ item, contract, onClose }: ReadinessItemShe
             icon="remove-circle-outline"
             title={t('readiness.actions.dismiss')}
             trailing={null}
-            onPress={() => closeAndRun(dismissItem)}
+            onPress={() => runMenuAction(dismissItem)}
           />
         )}
       </View>

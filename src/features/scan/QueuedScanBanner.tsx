@@ -35,8 +35,8 @@ export function QueuedScanBanner({ document }: QueuedScanBannerProps) {
     );
   }
 
-  const readNowAction = { label: t('extraction.readNow'), onPress: () => extractNow(document) };
-  const retryAction = { ...readNowAction, label: t('common.retry') };
+  const extractAction = { label: t('extraction.readNow'), onPress: () => extractNow(document) };
+  const retryAction = { ...extractAction, label: t('common.retry') };
   const actions: Partial<Record<QueuedScanStatus, LabelledAction>> = {
     noEntitlement: {
       label: t('locked.subscribe'),
@@ -47,8 +47,8 @@ export function QueuedScanBanner({ document }: QueuedScanBannerProps) {
       label: t('screenTitles.renewSignIn'),
       onPress: () => navigation.navigate('RenewSignIn'),
     },
-    dataSaver: readNowAction,
-    otherDevice: readNowAction,
+    dataSaver: extractAction,
+    otherDevice: extractAction,
     imageUnavailable: retryAction,
     rateLimited: retryAction,
     requestFailed: retryAction,

@@ -15,7 +15,7 @@ interface BiometricUnlockButtonProps {
 export function BiometricUnlockButton({ onVerified }: BiometricUnlockButtonProps) {
   const { t } = useTranslator();
   const authenticateUser = useDeviceAuthentication('lock.unlockPrompt');
-  const isActive = useAppStore('environment', (state) => state.lifecycleState === 'active');
+  const isForeground = useAppStore('environment', (state) => state.lifecycleState === 'active');
   const [isUnavailable, setIsUnavailable] = useState(false);
   const hasPromptedRef = useRef(false);
 
@@ -27,10 +27,10 @@ export function BiometricUnlockButton({ onVerified }: BiometricUnlockButtonProps
 
   useEffect(() => {
     // The prompt itself changes the lifecycle state, so prompting on each change would loop.
-    if (!isActive || hasPromptedRef.current) return;
+    if (!isForeground || hasPromptedRef.current) return;
     hasPromptedRef.current = true;
     showPrompt();
-  }, [isActive, showPrompt]);
+  }, [isForeground, showPrompt]);
 
   return (
     <>

@@ -53,9 +53,9 @@ export function useVoyageForm(openedVoyage: Voyage | null) {
 
   async function saveValues(values: VoyageFormValues, isOverlapAccepted: boolean) {
     const content = toVoyageContent(values, currentDate);
-    const skipsOverlapCheck =
+    const shouldSkipOverlapCheck =
       isOverlapAccepted || (openedVoyage && haveSameDates(openedVoyage, content));
-    const unacceptedOverlaps = skipsOverlapCheck
+    const unacceptedOverlaps = shouldSkipOverlapCheck
       ? []
       : findOverlaps(content, sortVoyagesNewestFirst(otherVoyages), currentDate);
     setOverlaps(unacceptedOverlaps);

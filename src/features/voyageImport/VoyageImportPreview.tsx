@@ -20,10 +20,10 @@ import { VoyageImportPlanList } from './VoyageImportPlanList';
 
 interface VoyageImportPreviewProps {
   file: VoyageFile;
-  onChooseAnotherFile: () => void;
+  onPickAnotherFile: () => void;
 }
 
-export function VoyageImportPreview({ file, onChooseAnotherFile }: VoyageImportPreviewProps) {
+export function VoyageImportPreview({ file, onPickAnotherFile }: VoyageImportPreviewProps) {
   const { t, language } = useTranslator();
   const { showSuccess } = useToasts();
   const navigation = useRootNavigation();
@@ -84,7 +84,7 @@ export function VoyageImportPreview({ file, onChooseAnotherFile }: VoyageImportP
         label={t('voyageImport.chooseAnotherFile')}
         variant="secondary"
         isDisabled={isImporting}
-        onPress={onChooseAnotherFile}
+        onPress={onPickAnotherFile}
       />
     </>
   );

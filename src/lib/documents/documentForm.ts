@@ -56,7 +56,7 @@ export const documentFormSchema: ObjectSchema<DocumentFormValues> = object({
   alertWindowDays: alertWindowDaysSchema.nullable(),
 });
 
-export function toFormValues(
+export function toDocumentFormValues(
   document: DocumentFields,
   defaultWindowDays: DefaultWindowDays,
 ): DocumentFormValues {

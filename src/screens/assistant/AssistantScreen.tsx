@@ -11,18 +11,18 @@ import { ScreenLayout } from '../../ui/ScreenLayout';
 export function AssistantScreen() {
   const { t } = useTranslator();
   const navigation = useRootNavigation();
-  const isLocked = useArePaidFeaturesLocked();
+  const arePaidFeaturesLocked = useArePaidFeaturesLocked();
   const hasConsent = useVaultStore('consent', (state) => state.aiConsent === 'granted');
 
   function leaveIfDeclined(aiConsent: 'granted' | 'declined') {
     if (aiConsent === 'declined') navigation.navigate('Tabs', { screen: 'Home' });
   }
 
-  if (hasConsent && !isLocked) return <ChatLayout />;
+  if (hasConsent && !arePaidFeaturesLocked) return <ChatLayout />;
   return (
     <ScreenLayout>
       <ScreenHeading title={t('tabs.assistant')} />
-      {isLocked ? (
+      {arePaidFeaturesLocked ? (
         <LockedFeatureContent feature="assistant" />
       ) : (
         <AiConsentContent onDecided={leaveIfDeclined} />

@@ -28,7 +28,7 @@ export function DocumentFormScreen({ navigation, route: { params } }: ScreenProp
   const currentDocument = useDocument(params?.documentId);
   // Typed values survive a deletion on another device and the end of the trial.
   const [openedDocument] = useState(currentDocument);
-  const [wasLockedOnOpen] = useState(useArePaidFeaturesLocked());
+  const [werePaidFeaturesLockedOnOpen] = useState(useArePaidFeaturesLocked());
 
   const title = t(getTitleKey(openedDocument));
   useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
@@ -43,7 +43,7 @@ export function DocumentFormScreen({ navigation, route: { params } }: ScreenProp
     return <DocumentForm document={document} />;
   }
   if (params?.documentId) return <MissingDocumentContent />;
-  if (!wasLockedOnOpen)
+  if (!werePaidFeaturesLockedOnOpen)
     return <DocumentForm document={createBlankDocument(profile, predecessor)} />;
   return (
     <ScreenLayout>

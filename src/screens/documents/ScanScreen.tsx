@@ -17,7 +17,7 @@ import { ScreenLayout } from '../../ui/ScreenLayout';
 export function ScanScreen({ navigation, route: { params } }: ScreenProps<'Scan'>) {
   const { t } = useTranslator();
   const { filePicker } = useServices();
-  const isLocked = useArePaidFeaturesLocked();
+  const arePaidFeaturesLocked = useArePaidFeaturesLocked();
   const saveScan = useScanSaving(params);
   const scanPages = useScanPages();
   const { pages, acceptedPageCount, addPages } = scanPages;
@@ -36,7 +36,7 @@ export function ScanScreen({ navigation, route: { params } }: ScreenProps<'Scan'
   }, 'errors.saveFailed');
 
   // Pages captured just before the trial ended can still be saved.
-  if (isLocked && !hasPages) {
+  if (arePaidFeaturesLocked && !hasPages) {
     return (
       <ScreenLayout>
         <LockedFeatureContent feature="scan" />

@@ -12,7 +12,7 @@ import { ScreenLayout } from '../../ui/ScreenLayout';
 
 export function VoyageFormScreen({ route, navigation }: ScreenProps<'VoyageForm'>) {
   const { t } = useTranslator();
-  const isLocked = useArePaidFeaturesLocked();
+  const arePaidFeaturesLocked = useArePaidFeaturesLocked();
   const voyages = useVoyages();
   const voyageId = route.params?.voyageId;
   // The edit derives from the copy that the user opened, even if a sync replaces it meanwhile.
@@ -31,7 +31,7 @@ export function VoyageFormScreen({ route, navigation }: ScreenProps<'VoyageForm'
       </ScreenLayout>
     );
   }
-  if (!openedVoyage && isLocked) {
+  if (!openedVoyage && arePaidFeaturesLocked) {
     return (
       <ScreenLayout>
         <LockedFeatureContent feature="newRecords" />

@@ -16,10 +16,10 @@ import { ScreenLayout } from '../../ui/ScreenLayout';
 export function VoyageImportScreen() {
   const { t, language } = useTranslator();
   const { filePicker } = useServices();
-  const isLocked = useArePaidFeaturesLocked();
+  const arePaidFeaturesLocked = useArePaidFeaturesLocked();
   const [pickResult, setPickResult] = useState<VoyageFile | CsvFileError | null>(null);
 
-  const [chooseFile, isReading] = useAsyncAction(async () => {
+  const [pickFile, isReading] = useAsyncAction(async () => {
     try {
       setPickResult((await pickVoyageFile(filePicker, language)) ?? pickResult);
     } catch (error) {
@@ -28,10 +28,14 @@ export function VoyageImportScreen() {
     }
   });
 
-  if (isLocked || isReading) {
+  if (arePaidFeaturesLocked || isReading) {
     return (
       <ScreenLayout>
-        {isLocked ? <LockedFeatureContent feature="newRecords" /> : <LoadingIndicator />}
+        {arePaidFeaturesLocked ? (
+          <LockedFeatureContent feature="newRecords" />
+        ) : (
+          <LoadingIndicator />
+        )}
       </ScreenLayout>
     );
   }
@@ -43,7 +47,7 @@ export function VoyageImportScreen() {
           title={t('voyageImport.introTitle')}
           message={t('voyageImport.introMessage')}
         >
-          <Button label={t('voyageImport.chooseFile')} onPress={chooseFile} />
+          <Button label={t('voyageImport.chooseFile')} onPress={pickFile} />
         </EmptyContent>
       </ScreenLayout>
     );
@@ -57,10 +61,10 @@ export function VoyageImportScreen() {
           title={t('voyageImport.errorTitle')}
           message={t(`voyageImport.fileErrors.${pickResult.reason}`, pickResult.values)}
         >
-          <Button label={t('voyageImport.chooseAnotherFile')} onPress={chooseFile} />
+          <Button label={t('voyageImport.chooseAnotherFile')} onPress={pickFile} />
         </EmptyContent>
       </ScreenLayout>
     );
   }
-  return <VoyageImportPreview file={pickResult} onChooseAnotherFile={chooseFile} />;
+  return <VoyageImportPreview file={pickResult} onPickAnotherFile={pickFile} />;
 }

@@ -5,7 +5,7 @@ import { AppText } from '../../ui/AppText';
 import { InvalidFormNotice } from '../forms/InvalidFormNotice';
 import type { DocumentFormState } from './useDocumentForm';
 
-interface FormNoticeProps {
+interface DocumentFormNoticeProps {
   formState: DocumentFormState;
   isSubmitted: boolean;
 }
@@ -20,7 +20,7 @@ function isExpiryUncertain({ values, result, getWarning }: DocumentFormState): b
 }
 
 /** Shown beside Save, because the field concerned can be scrolled out of view. */
-export function FormNotice({ formState, isSubmitted }: FormNoticeProps) {
+export function DocumentFormNotice({ formState, isSubmitted }: DocumentFormNoticeProps) {
   const { t } = useTranslator();
   const { values, hasUnconfirmedDate } = formState;
   if (isSubmitted && !documentFormSchema.isValidSync(values)) return <InvalidFormNotice />;

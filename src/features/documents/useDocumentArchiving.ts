@@ -1,7 +1,7 @@
 import { useServices } from '../../hooks/useServices';
 import { useVaultStore } from '../../hooks/useVaultStore';
 
-export function useArchiving(): (documentId: string, isArchived: boolean) => Promise<void> {
+export function useDocumentArchiving(): (documentId: string, isArchived: boolean) => Promise<void> {
   const { clock } = useServices();
   const updateCurrentDocument = useVaultStore('records', (state) => state.updateCurrentDocument);
   return (documentId, isArchived) =>
