@@ -67,12 +67,12 @@ it('does not send a scan that another device queued', async () => {
   expect(vault.callFunction).not.toHaveBeenCalled();
 });
 
-it('overrides the data saver on extractNow', async () => {
+it('overrides the data saver on forceExtraction', async () => {
   const vault = await createQueuedScan();
   await vault.preferences.getState().updatePreferences({ isDataSaverEnabled: true });
   await runQueue(vault);
 
-  vault.extraction.getState().extractNow(vault.getDocument());
+  vault.extraction.getState().forceExtraction(vault.getDocument());
   await jest.runAllTimersAsync();
 
   expect(vault.getDocument().extractionResult).toEqual(RESULT);

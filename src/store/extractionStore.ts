@@ -28,7 +28,7 @@ export interface ExtractionQueueState {
   attempts: Partial<Record<string, AttemptState>>;
   getScanStatus: (queuedDocument: VaultDocument) => QueuedScanStatus;
   /** Overrides the data saver and the backoff delay for one scan. */
-  extractNow: (queuedDocument: VaultDocument) => void;
+  forceExtraction: (queuedDocument: VaultDocument) => void;
   startExtractionQueue: () => Unsubscribe;
 }
 
@@ -59,7 +59,7 @@ export function createExtractionStore(
 
   return createStore<ExtractionQueueState>((set, get) => {
     const retryTimers = new Map<string, ReturnType<typeof setTimeout>>();
-    let stopSignal: AbortSignal | null = null;
+    let abortSignal: AbortSignal | null = null;
     let isExtracting = false;
 
     function getAttempt(document: VaultDocument): AttemptState {
@@ -98,7 +98,7 @@ export function createExtractionStore(
 
     async function processQueue(): Promise<void> {
       set({ conditions: readConditions() });
-      const signal = stopSignal;
+      const signal = abortSignal;
       if (isExtracting || !signal || signal.aborted) return;
       const document = records
         .getState()
@@ -124,12 +124,12 @@ export function createExtractionStore(
         return findExtractionBlocker(get().conditions, origin) ?? failureReason ?? 'inProgress';
       },
 
-      extractNow: (document) => retryScan(document, { isRequestedByUser: true }),
+      forceExtraction: (document) => retryScan(document, { isRequestedByUser: true }),
 
       startExtractionQueue: () => {
         const abortController = new AbortController();
-        stopSignal = abortController.signal;
-        const subscriptions = [
+        abortSignal = abortController.signal;
+        const unsubscribeFunctions = [
           environment.subscribe(({ isOnline }, previousState) => {
             if (isOnline && !previousState.isOnline) set({ attempts: {} });
           }),
@@ -141,7 +141,7 @@ export function createExtractionStore(
         void processQueue();
         return () => {
           abortController.abort();
-          subscriptions.forEach((unsubscribe) => unsubscribe());
+          unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
           retryTimers.forEach((timer) => clearTimeout(timer));
         };
       },

@@ -20,7 +20,7 @@ export function QueuedScanBanner({ document }: QueuedScanBannerProps) {
   const palette = usePalette();
   const navigation = useRootNavigation();
   const status = useVaultStore('extraction', (state) => state.getScanStatus(document));
-  const extractNow = useVaultStore('extraction', (state) => state.extractNow);
+  const forceExtraction = useVaultStore('extraction', (state) => state.forceExtraction);
 
   if (status === 'inProgress') {
     return (
@@ -35,7 +35,10 @@ export function QueuedScanBanner({ document }: QueuedScanBannerProps) {
     );
   }
 
-  const extractAction = { label: t('extraction.readNow'), onPress: () => extractNow(document) };
+  const extractAction = {
+    label: t('extraction.readNow'),
+    onPress: () => forceExtraction(document),
+  };
   const retryAction = { ...extractAction, label: t('common.retry') };
   const actions: Partial<Record<QueuedScanStatus, LabelledAction>> = {
     noEntitlement: {
