@@ -7,7 +7,7 @@ import {
   type QueuedScanStatus,
   type TransientFailureReason,
 } from '../lib/documents/extractionQueue';
-import type { VaultDocument } from '../lib/documents/vaultDocument';
+import { getScanKey, type VaultDocument } from '../lib/documents/vaultDocument';
 import { getCachedEntitlement } from '../lib/subscription/getCachedEntitlement';
 import type { Unsubscribe } from '../services/interfaces/device';
 import type { VaultStores } from './createVaultStores';
@@ -63,12 +63,12 @@ export function createExtractionStore(
     let isExtracting = false;
 
     function getAttempt(document: VaultDocument): AttemptState {
-      return get().attempts[document.imageIds.join()] ?? FIRST_ATTEMPT;
+      return get().attempts[getScanKey(document)] ?? FIRST_ATTEMPT;
     }
 
     function updateAttempt(document: VaultDocument, changes: Partial<AttemptState>) {
       const attempt = { ...getAttempt(document), ...changes };
-      set({ attempts: { ...get().attempts, [document.imageIds.join()]: attempt } });
+      set({ attempts: { ...get().attempts, [getScanKey(document)]: attempt } });
     }
 
     function recordFailure(document: VaultDocument, failureReason: TransientFailureReason) {

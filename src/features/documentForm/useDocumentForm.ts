@@ -17,7 +17,7 @@ import {
   type DateFieldName,
   type ExtractedFieldName,
 } from '../../lib/documents/extractionReview';
-import type { DocumentContent } from '../../lib/documents/vaultDocument';
+import { getScanKey, type DocumentContent } from '../../lib/documents/vaultDocument';
 
 /** The form's state. An extraction result fills the blank fields whenever it arrives. */
 export function useDocumentForm(document: DocumentContent) {
@@ -44,7 +44,7 @@ export function useDocumentForm(document: DocumentContent) {
     form.reset(filledValues, { keepDefaultValues: formState.isDirty, keepFieldsRef: true });
   });
   // A sync replaces `result` with an equal object, which must not refill a cleared field.
-  const extractedScanKey = result && document.imageIds.join();
+  const extractedScanKey = result && getScanKey(document);
   useEffect(() => prefillFields(), [extractedScanKey]);
 
   function selectDate(fieldName: DateFieldName, date: IsoDate | null) {

@@ -26,3 +26,8 @@ export interface DocumentContent extends DocumentFields {
 }
 
 export type VaultDocument = VaultRecord<DocumentContent>;
+
+/** The key changes when the document's scan is replaced. */
+export function getScanKey({ imageIds }: Pick<DocumentContent, 'imageIds'>): string {
+  return imageIds.join();
+}

@@ -3,7 +3,11 @@ import {
   findPermanentFailureReason,
   type TransientFailureReason,
 } from '../../lib/documents/extractionQueue';
-import type { DocumentContent, VaultDocument } from '../../lib/documents/vaultDocument';
+import {
+  getScanKey,
+  type DocumentContent,
+  type VaultDocument,
+} from '../../lib/documents/vaultDocument';
 import { encodePageBase64 } from '../../lib/images/encodePageBase64';
 import type { AppServices } from '../../services/AppServices';
 import type { VaultStores } from '../createVaultStores';
@@ -45,7 +49,7 @@ export async function extractScan(
     const outcome = await requestExtraction(services, scanMimeType, files);
     if (signal.aborted) return null;
     await records.getState().updateCurrentDocument(id, (document) => {
-      const isSameScan = document.imageIds.join() === imageIds.join();
+      const isSameScan = getScanKey(document) === getScanKey({ imageIds });
       if (!isSameScan || document.extractionState !== 'queued') return null;
       return { ...outcome, extractionState: 'needsReview' };
     });
