@@ -28,8 +28,8 @@ export async function drawDemoScan(document: DocumentFields): Promise<Uint8Array
       <g fill="none" stroke="#1c4966">
         <rect x="50" y="50" width="1140" height="1654" stroke-width="10"/>
         <rect x="72" y="72" width="1096" height="1610" stroke-width="2"/>
-        <circle cx="620" cy="440" r="18" stroke-width="9"/>
-        <path d="M620 458v132M580 490h80M545 535q15 55 75 55t75-55" stroke-width="9" stroke-linecap="round"/>
+        <circle cx="620" cy="470" r="18" stroke-width="9"/>
+        <path d="M620 488v132M580 520h80M545 565q15 55 75 55t75-55" stroke-width="9" stroke-linecap="round"/>
       </g>
       <g text-anchor="middle">
         <text x="620" y="190" font-size="36">${document.issuer}</text>

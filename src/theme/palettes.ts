@@ -19,6 +19,8 @@ export interface Palette {
   /** Text and icons on a `primary` or `tones.danger.foreground` fill. */
   onPrimary: string;
   scrim: string;
+  /** Drawn over a scan's thumbnail, so that white paper does not dazzle. */
+  thumbnailTint: string;
   tones: Record<Tone, ToneColors>;
 }
 
@@ -33,6 +35,7 @@ export const PALETTES: Record<Exclude<ThemePreference, 'system'>, Palette> = {
     primary: '#0073ad',
     onPrimary: '#ffffff',
     scrim: '#0b162299',
+    thumbnailTint: '#00000000',
     tones: {
       neutral: { foreground: '#3e5a75', background: '#e7edf5', border: '#c3d0de' },
       primary: { foreground: '#00679b', background: '#e1f0f9', border: '#a9d3ea' },
@@ -51,6 +54,7 @@ export const PALETTES: Record<Exclude<ThemePreference, 'system'>, Palette> = {
     primary: '#4dabf7',
     onPrimary: '#0b1622',
     scrim: '#000000b3',
+    thumbnailTint: '#0b162226',
     tones: {
       neutral: { foreground: '#bcccdc', background: '#1f3246', border: '#3d5268' },
       primary: { foreground: '#63b6f8', background: '#16344f', border: '#2a5a82' },
@@ -70,6 +74,7 @@ export const PALETTES: Record<Exclude<ThemePreference, 'system'>, Palette> = {
     primary: '#ff5347',
     onPrimary: '#000000',
     scrim: '#000000cc',
+    thumbnailTint: '#400000d9',
     tones: {
       neutral: { foreground: '#e5564a', background: '#1c0606', border: '#451212' },
       primary: { foreground: '#ff5347', background: '#280808', border: '#5e1717' },

@@ -3,7 +3,7 @@ import { Text, type TextProps } from 'react-native';
 import { useTranslator } from '../i18n/TranslatorContext';
 import { usePalette } from '../theme/PaletteContext';
 import type { Palette, Tone } from '../theme/palettes';
-import { TYPOGRAPHY, type TextVariant } from '../theme/tokens';
+import { getMaxFontScale, TYPOGRAPHY, type TextVariant } from '../theme/tokens';
 
 export type ForegroundColor = 'text' | 'muted' | 'onPrimary' | Tone;
 
@@ -20,8 +20,6 @@ const LINE_HEIGHT_RATIOS: Partial<Record<string, number>> = {
   hi: 1.55,
 };
 const DEFAULT_LINE_HEIGHT_RATIO = 1.3;
-const LARGE_FONT_SIZE = 24;
-const LARGE_FONT_MAX_SCALE = 1.4;
 
 export function getForegroundColor(palette: Palette, color: ForegroundColor): string {
   if (color === 'text' || color === 'muted' || color === 'onPrimary') return palette[color];
@@ -38,7 +36,7 @@ export function AppText({ variant = 'body', color = 'text', style, ...textProps 
 
   return (
     <Text
-      maxFontSizeMultiplier={fontSize >= LARGE_FONT_SIZE ? LARGE_FONT_MAX_SCALE : undefined}
+      maxFontSizeMultiplier={getMaxFontScale(fontSize)}
       {...textProps}
       style={[
         TYPOGRAPHY[variant],

@@ -2,7 +2,7 @@ import type { Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { usePalette } from '../theme/PaletteContext';
-import { MIN_TOUCH_SIZE, SPACING, TYPOGRAPHY } from '../theme/tokens';
+import { getMaxFontScale, MIN_TOUCH_SIZE, SPACING, TYPOGRAPHY } from '../theme/tokens';
 
 export interface BareTextInputProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -16,6 +16,7 @@ export function BareTextInput({ style, ...inputProps }: BareTextInputProps) {
       placeholderTextColor={palette.muted}
       cursorColor={palette.primary}
       keyboardAppearance={palette.colorScheme}
+      maxFontSizeMultiplier={getMaxFontScale(TYPOGRAPHY.input.fontSize)}
       {...inputProps}
       style={[styles.input, { color: palette.text }, style]}
     />

@@ -27,6 +27,8 @@ interface ListRowProps
   onPress?: () => void;
 }
 
+const BADGE_WIDTH_RATIOS = { si: 1.15, uk: 1.1, my: 1.1 };
+
 export function ListRow({
   title,
   subtitle,
@@ -38,7 +40,7 @@ export function ListRow({
   onPress,
   ...pressableProps
 }: ListRowProps) {
-  const isNarrowLayout = useIsNarrowLayout();
+  const isNarrowLayout = useIsNarrowLayout(BADGE_WIDTH_RATIOS);
   const hasChevron = onPress && !badge && trailing === undefined;
   const content = (
     <>

@@ -1,36 +1,8 @@
-import { renderApp } from '../../support/renderApp';
-import { loadDeviceVault, provisionDevice, uploadDeviceVault } from '../../support/renderHome';
+import { loadRecordState, renderConflictReview } from '../../support/renderConflictReview';
 import { pressButton } from '../../support/userActions';
 
-async function loadRecordState(device) {
-  return (await loadDeviceVault(device)).records.getState();
-}
-
-/** One device sets the number to "EARLIER", then the other runs `applyLaterEdit`. */
-async function renderConflictReview(applyLaterEdit) {
-  const { device, account } = await provisionDevice({ documents: [{ name: 'Yellow fever' }] });
-  const { device: otherDevice } = await provisionDevice({ account });
-  await uploadDeviceVault(device);
-  await uploadDeviceVault(otherDevice);
-
-  const records = await loadRecordState(device);
-  await records.updateRecord('document', records.documents[0], { number: 'EARLIER' });
-  otherDevice.services.clock.advanceTime(60_000);
-  await applyLaterEdit(await loadRecordState(otherDevice));
-  await uploadDeviceVault(otherDevice);
-
-  const app = await renderApp(device);
-  await pressButton(app, 'Review');
-  await pressButton(app, /Yellow fever/);
-  return app;
-}
-
-function changeNumber({ updateRecord, documents }) {
-  return updateRecord('document', documents[0], { number: 'LATER' });
-}
-
 it('shows both copies and marks only the differing field', async () => {
-  const app = await renderConflictReview(changeNumber);
+  const app = await renderConflictReview();
 
   const markedRows = await app.findAllByLabelText(/The versions differ here/);
 
@@ -43,7 +15,7 @@ it.each([
   ['Keep the version in use', 'LATER'],
   ['Keep the other version', 'EARLIER'],
 ])('resolves the conflict on "%s"', async (buttonName, number) => {
-  const app = await renderConflictReview(changeNumber);
+  const app = await renderConflictReview();
 
   await pressButton(app, buttonName);
   await pressButton(app, 'Discard it');

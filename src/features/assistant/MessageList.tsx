@@ -19,6 +19,9 @@ interface MessageListProps {
   onRetry: () => void;
 }
 
+// The height of a one-line question and the gaps around it.
+const VISIBLE_QUESTION_HEIGHT = 64;
+
 export function MessageList({ messages, onRetry }: MessageListProps) {
   const listRef = useRef<FlatList<ChatMessage>>(null);
   const listHeightRef = useRef(0);
@@ -31,7 +34,8 @@ export function MessageList({ messages, onRetry }: MessageListProps) {
 
   // A reply starts with its verdict, so one that is taller than the list is shown from its top.
   function scrollToReplyStart({ nativeEvent }: LayoutChangeEvent) {
-    const offset = nativeEvent.layout.height + 2 * SPACING.lg - listHeightRef.current;
+    const offset =
+      nativeEvent.layout.height + SPACING.lg + VISIBLE_QUESTION_HEIGHT - listHeightRef.current;
     if (listHeightRef.current > 0 && offset > 0) listRef.current?.scrollToOffset({ offset });
   }
 

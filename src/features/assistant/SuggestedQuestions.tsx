@@ -5,6 +5,7 @@ import { useTranslator } from '../../i18n/TranslatorContext';
 import { SUGGESTED_QUESTION_KEYS } from '../../lib/assistant/suggestedQuestions';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../../ui/AppText';
+import type { IconName } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
 import { RowGroup } from '../../ui/RowGroup';
 import { CONTENT_CONTAINER_STYLE } from '../../ui/ScreenLayout';
@@ -14,6 +15,14 @@ interface SuggestedQuestionsProps {
   isDisabled: boolean;
   onSend: (question: string) => Promise<void>;
 }
+
+const QUESTION_ICONS: Record<(typeof SUGGESTED_QUESTION_KEYS)[number], IconName> = {
+  'assistant.suggestions.readiness': 'fact-check',
+  'assistant.suggestions.expiring': 'event',
+  'assistant.suggestions.renewal': 'autorenew',
+  'assistant.suggestions.seaTime': 'directions-boat',
+  'assistant.suggestions.promotion': 'trending-up',
+};
 
 export function SuggestedQuestions({ isDisabled, onSend }: SuggestedQuestionsProps) {
   const { t } = useTranslator();
@@ -31,6 +40,7 @@ export function SuggestedQuestions({ isDisabled, onSend }: SuggestedQuestionsPro
         {SUGGESTED_QUESTION_KEYS.map((key) => (
           <ListRow
             key={key}
+            icon={QUESTION_ICONS[key]}
             title={t(key)}
             disabled={isDisabled}
             onPress={() => sendSuggestion(t(key))}

@@ -6,6 +6,7 @@ import type { PlannedContract } from '../../lib/profile/profile';
 import { getUpcomingContract } from '../../lib/readiness/plannedContract';
 import { AppText } from '../../ui/AppText';
 import { FigureCard } from '../../ui/FigureCard';
+import { FigureText } from '../../ui/FigureText';
 import { useReadinessReport } from './useReadinessReport';
 import { VERDICT_APPEARANCE } from './verdictAppearance';
 
@@ -16,10 +17,14 @@ interface VerdictTextProps {
 function VerdictText({ plannedContract }: VerdictTextProps) {
   const { t } = useTranslator();
   const { verdict, blockingCount, warningCount } = useReadinessReport(plannedContract).report;
+  const count = blockingCount || warningCount;
   return (
-    <AppText variant="smallFigure" color={VERDICT_APPEARANCE[verdict].tone}>
-      {t(`readiness.card.${verdict}`, { count: blockingCount || warningCount })}
-    </AppText>
+    <FigureText
+      variant="smallFigure"
+      tone={VERDICT_APPEARANCE[verdict].tone}
+      figure={count}
+      text={t(`readiness.card.${verdict}`, { count })}
+    />
   );
 }
 
@@ -36,7 +41,7 @@ export function ReadinessCard() {
       {plannedContract ? (
         <VerdictText plannedContract={plannedContract} />
       ) : (
-        <AppText variant="smallFigure" color="primary">
+        <AppText variant="section" color="primary">
           {t('readiness.card.unplanned')}
         </AppText>
       )}

@@ -1,8 +1,9 @@
 import { Image } from 'expo-image';
 import { useMemo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { encodePageBase64 } from '../../lib/images/encodePageBase64';
+import { usePalette } from '../../theme/PaletteContext';
 
 export interface JpegImageProps {
   bytes: Uint8Array;
@@ -12,19 +13,25 @@ export interface JpegImageProps {
 
 /** Fills its parent. The image is decoded from memory and is never written to a cache. */
 export function JpegImage({ bytes, contentFit }: JpegImageProps) {
+  const { thumbnailTint } = usePalette();
   const source = useMemo(
     () => ({ uri: `data:image/jpeg;base64,${encodePageBase64(bytes)}` }),
     [bytes],
   );
   return (
-    <Image
-      source={source}
-      cachePolicy="none"
-      contentFit={contentFit}
-      contentPosition={contentFit === 'cover' ? 'top' : 'center'}
-      // A zoomed page needs its full resolution.
-      allowDownscaling={contentFit === 'cover'}
-      style={StyleSheet.absoluteFill}
-    />
+    <>
+      <Image
+        source={source}
+        cachePolicy="none"
+        contentFit={contentFit}
+        contentPosition={contentFit === 'cover' ? 'top' : 'center'}
+        // A zoomed page needs its full resolution.
+        allowDownscaling={contentFit === 'cover'}
+        style={StyleSheet.absoluteFill}
+      />
+      {contentFit === 'cover' && (
+        <View style={[StyleSheet.absoluteFill, { backgroundColor: thumbnailTint }]} />
+      )}
+    </>
   );
 }

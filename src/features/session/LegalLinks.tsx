@@ -16,8 +16,10 @@ export function LegalLinks() {
   return (
     <View style={styles.row}>
       <AppText color="muted">{t('welcome.trial')}</AppText>
-      <TextButton label={t('screenTitles.privacy')} onPress={() => setOpenPage('privacy')} />
-      <TextButton label={t('screenTitles.terms')} onPress={() => setOpenPage('terms')} />
+      <View style={styles.links}>
+        <TextButton label={t('screenTitles.privacy')} onPress={() => setOpenPage('privacy')} />
+        <TextButton label={t('screenTitles.terms')} onPress={() => setOpenPage('terms')} />
+      </View>
       {openPage && (
         <Sheet title={t(`screenTitles.${openPage}`)} onClose={() => setOpenPage(null)}>
           <LegalContent page={openPage} />
@@ -36,5 +38,12 @@ const styles = StyleSheet.create({
     columnGap: SPACING.lg,
     // The links' touch targets extend into the footer's padding.
     marginBottom: -SPACING.sm,
+  },
+  links: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: SPACING.lg,
   },
 });

@@ -37,7 +37,7 @@ export function HomeScreen() {
       <PendingScansBanner />
       <ContractCountdownCard />
       {(hasDocuments || hasVoyages) && (
-        <Columns>
+        <Columns canTextWrap>
           <SeaTimeCard />
           <ReadinessCard />
         </Columns>
