@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { GetAccountResponse } from '../lib/callables/callables';
+import { getAccountPath } from '../lib/records/vaultPaths';
 import { parseStoredJson } from '../services/vault/parseStoredJson';
 import type { VaultContext } from './VaultContext';
 
@@ -13,7 +14,7 @@ export interface AccountState {
 }
 
 export function createAccountStore({ services, vaultSession }: VaultContext) {
-  const storageKey = `users/${vaultSession.uid}/account`;
+  const storageKey = `${getAccountPath(vaultSession.uid)}/account`;
 
   return createStore<AccountState>((set) => ({
     account: null,

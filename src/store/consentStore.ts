@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
+import { getAccountPath } from '../lib/records/vaultPaths';
 import type { VaultContext } from './VaultContext';
 
 /** The user's consent, on this phone, to send scans and questions to the AI functions. */
@@ -10,7 +11,7 @@ export interface ConsentState {
 }
 
 export function createConsentStore({ services, vaultSession }: VaultContext) {
-  const storageKey = `users/${vaultSession.uid}/aiConsent`;
+  const storageKey = `${getAccountPath(vaultSession.uid)}/aiConsent`;
 
   return createStore<ConsentState>((set) => ({
     aiConsent: 'undecided',

@@ -1,8 +1,10 @@
-import { millisecondsInDay, millisecondsInSecond } from 'date-fns/constants';
+import { millisecondsInSecond } from 'date-fns/constants';
 import { Timestamp } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import { onSchedule } from 'firebase-functions/scheduler';
 
+import { COLLECTION_NAMES } from '../../../src/lib/records/vaultPaths';
+import { TOMBSTONE_RETENTION_MS } from '../../../src/lib/sync/syncTiming';
 import { ACCOUNT_COLLECTION } from '../account/accountDocument';
 import { completeAccountDeletion } from '../account/completeAccountDeletion';
 import { DELETION_TIMEOUT_SECONDS } from '../account/deleteAccount';
@@ -11,12 +13,11 @@ import { getAdminFirestore } from '../firebaseAdmin';
 import { SIGN_IN_CODE_COLLECTION } from '../signIn/signInCodes';
 import { deleteMatchingDocuments } from './deleteMatchingDocuments';
 
-const TOMBSTONE_RETENTION_MS = 30 * millisecondsInDay;
 // A more recent deletion may still be running in deleteAccount.
 const MAX_DELETION_DURATION_MS = DELETION_TIMEOUT_SECONDS * millisecondsInSecond;
 
 /** Each requires a collection-group index in firestore.indexes.json. */
-export const RECORD_COLLECTIONS = ['documents', 'voyages', 'vault'];
+export const RECORD_COLLECTIONS = Object.values(COLLECTION_NAMES);
 
 async function purgeTombstones(collectionId: string): Promise<void> {
   const deletedCount = await deleteMatchingDocuments(

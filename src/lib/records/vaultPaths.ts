@@ -4,10 +4,19 @@ import { RECORD_TYPES, type RecordType } from './recordTypes';
 
 export const PROFILE_ID = 'profile';
 
-const COLLECTION_NAMES = { document: 'documents', voyage: 'voyages', profile: 'vault' } as const;
+export const COLLECTION_NAMES = {
+  document: 'documents',
+  voyage: 'voyages',
+  profile: 'vault',
+} as const;
+
+/** Every server document, storage key and file of an account is below this path. */
+export function getAccountPath(uid: string): string {
+  return `users/${uid}`;
+}
 
 export function getCollectionPath(uid: string, type: RecordType): string {
-  return `users/${uid}/${COLLECTION_NAMES[type]}`;
+  return `${getAccountPath(uid)}/${COLLECTION_NAMES[type]}`;
 }
 
 export function getRecordPath(uid: string, type: RecordType, id: string): string {
@@ -15,15 +24,15 @@ export function getRecordPath(uid: string, type: RecordType, id: string): string
 }
 
 export function getVaultKeyPath(uid: string): string {
-  return `users/${uid}/vault/key`;
+  return `${getAccountPath(uid)}/vault/key`;
 }
 
 export function getCommitLogPath(uid: string, deviceId: string): string {
-  return `users/${uid}/vault/${deviceId}`;
+  return `${getAccountPath(uid)}/vault/${deviceId}`;
 }
 
 export function getImageDirectory(uid: string): string {
-  return `users/${uid}/images`;
+  return `${getAccountPath(uid)}/images`;
 }
 
 export function getImagePath(uid: string, imageId: string): string {

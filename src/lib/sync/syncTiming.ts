@@ -3,7 +3,9 @@ import { MILLISECONDS_PER_DAY, type IsoInstant } from '../dates/isoDate';
 
 const PULL_OVERLAP_MS = 5 * 60_000;
 const MAX_INCREMENTAL_PULL_AGE_MS = 14 * MILLISECONDS_PER_DAY;
-const RETENTION_MS = 30 * MILLISECONDS_PER_DAY;
+
+/** Unreferenced images are retained for the same duration. */
+export const TOMBSTONE_RETENTION_MS = 30 * MILLISECONDS_PER_DAY;
 
 /** Allows for a page of documents and a page of voyages at once at 32 kbit/s. */
 export const RECORD_REQUEST_TIMEOUT_MS = 90_000;
@@ -25,5 +27,5 @@ export function isFullPullRequired(lastPull: IsoInstant | null, serverTime: IsoI
 
 /** Tombstones and unreferenced images that are older than the result are removed. */
 export function getRetentionCutoff(serverTime: IsoInstant): IsoInstant {
-  return subtractDuration(serverTime, RETENTION_MS);
+  return subtractDuration(serverTime, TOMBSTONE_RETENTION_MS);
 }

@@ -1,5 +1,6 @@
 import type { ChatMessage } from '../../lib/assistant/chatMessage';
 import { decryptJson, encryptJson } from '../../lib/crypto/envelope';
+import { getAccountPath } from '../../lib/records/vaultPaths';
 import type { VaultSession } from '../../lib/records/VaultSession';
 import type { AppServices } from '../AppServices';
 
@@ -8,7 +9,7 @@ export function createChatStorage(
   { keyValueStorage, random }: Pick<AppServices, 'keyValueStorage' | 'random'>,
   { uid, dataKey }: VaultSession,
 ) {
-  const envelopeContext = { key: dataKey, path: `users/${uid}/chatHistory` };
+  const envelopeContext = { key: dataKey, path: `${getAccountPath(uid)}/chatHistory` };
 
   return {
     readMessages: async (): Promise<ChatMessage[]> => {

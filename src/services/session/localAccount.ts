@@ -2,6 +2,7 @@ import { base64 } from '@scure/base';
 import { maxTime } from 'date-fns/constants';
 
 import { createUuid } from '../../lib/crypto/createUuid';
+import { getAccountPath } from '../../lib/records/vaultPaths';
 import type { VaultSession } from '../../lib/records/VaultSession';
 import type { Session } from '../../lib/session/Session';
 import type { AppServices } from '../AppServices';
@@ -9,7 +10,7 @@ import { getAccountEntries } from './sessionEntries';
 
 async function listAccountKeys({ keyValueStorage }: AppServices, uid: string): Promise<string[]> {
   const storageKeys = await keyValueStorage.getAllKeys();
-  return storageKeys.filter((storageKey) => storageKey.startsWith(`users/${uid}/`));
+  return storageKeys.filter((storageKey) => storageKey.startsWith(`${getAccountPath(uid)}/`));
 }
 
 /** Removes the data key, the recovery code and the lock. Recovery attempts remain counted. */
@@ -64,6 +65,6 @@ export async function deleteLocalData(services: AppServices, uid: string): Promi
   const entries = getAccountEntries(services, uid);
   await entries.deviceId.removeValue();
   await entries.recoveryCodeAttempts.removeValue();
-  await services.fileStorage.deleteDirectory(`users/${uid}`);
+  await services.fileStorage.deleteDirectory(getAccountPath(uid));
   await services.keyValueStorage.multiRemove(await listAccountKeys(services, uid));
 }

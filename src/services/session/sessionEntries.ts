@@ -1,4 +1,5 @@
 import type { VaultKey } from '../../lib/crypto/VaultKey';
+import { getAccountPath } from '../../lib/records/vaultPaths';
 import type { LockSettings } from '../../lib/session/lockSettings';
 import type { Session } from '../../lib/session/Session';
 import type { AppServices } from '../AppServices';
@@ -34,7 +35,7 @@ export function getAccountEntries(
 
   return {
     /** A copy of the server's key. It stays with the ciphertext that it opens. */
-    cachedVaultKey: createJsonEntry<VaultKey>(keyValueStorage, `users/${uid}/vaultKey`),
+    cachedVaultKey: createJsonEntry<VaultKey>(keyValueStorage, `${getAccountPath(uid)}/vaultKey`),
     secrets: createSecureEntry<VaultSecrets>('secrets'),
     deviceId: createSecureEntry<string>('deviceId'),
     lock: createSecureEntry<LockSettings>('lock'),
