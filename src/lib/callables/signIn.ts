@@ -7,6 +7,7 @@ import { encodeValidationMessage } from '../validation/validationMessage';
 
 export const SIGN_IN_CODE_LENGTH = 6;
 export const SIGN_IN_CODE_LIFETIME_MINUTES = 10;
+export const SIGN_IN_TIMEOUT_MS = 20_000;
 
 // The limit of RFC 5321.
 const MAX_EMAIL_LENGTH = 254;

@@ -1,3 +1,5 @@
+export const TAG_BYTE_COUNT = 16;
+
 export interface AesGcmParameters {
   key: Uint8Array;
   iv: Uint8Array;

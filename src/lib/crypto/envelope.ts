@@ -2,12 +2,11 @@ import { gcm } from '@noble/ciphers/aes.js';
 import { concatBytes } from '@noble/ciphers/utils.js';
 import { base64, utf8 } from '@scure/base';
 
-import type { AesGcmCipher } from './AesGcmCipher';
+import { TAG_BYTE_COUNT, type AesGcmCipher } from './AesGcmCipher';
 import type { RandomSource } from './RandomSource';
 
 const ENVELOPE_VERSION = 1;
 const IV_BYTE_COUNT = 12;
-const TAG_BYTE_COUNT = 16;
 const HEADER_BYTE_COUNT = 1 + IV_BYTE_COUNT;
 
 export const ENVELOPE_OVERHEAD_BYTE_COUNT = HEADER_BYTE_COUNT + TAG_BYTE_COUNT;

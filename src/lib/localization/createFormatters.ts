@@ -1,5 +1,5 @@
 import type { IsoDate } from '../dates/isoDate';
-import type { Language } from './languages';
+import { getFormattingLocale, type Language } from './languages';
 
 export interface Formatters {
   /** Example: 1,080 */
@@ -21,8 +21,7 @@ function getDateOptions(language: Language, month: 'short' | 'long'): Intl.DateT
 }
 
 export function createFormatters(language: Language): Formatters {
-  // Maritime English writes the day before the month.
-  const locale = language === 'en' ? 'en-GB' : language;
+  const locale = getFormattingLocale(language);
   const numberFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 1 });
   const dateOptions = getDateOptions(language, 'short');
   // `new Date(isoDate)` is midnight UTC, so calendar dates are formatted in UTC.

@@ -27,3 +27,8 @@ export function selectLanguage(languageTags: readonly string[]): Language {
   }
   return 'en';
 }
+
+/** Maritime English writes the day before the month. */
+export function getFormattingLocale(language: Language): string {
+  return language === 'en' ? 'en-GB' : language;
+}

@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
 import { toUtcIsoDate } from '../../lib/dates/isoDate';
+import { getFormattingLocale } from '../../lib/localization/languages';
 import type { DatePicker, DatePickerProps } from '../interfaces/DatePicker';
 
 // After a change of time zone, Hermes and the native picker would disagree on the local date.
@@ -35,7 +36,7 @@ function DateSpinner({ value, language, colorScheme, textColor, onChange }: Date
       display="spinner"
       value={new Date(value)}
       timeZoneName={PICKER_TIME_ZONE}
-      locale={language === 'en' ? 'en-GB' : language}
+      locale={getFormattingLocale(language)}
       themeVariant={colorScheme}
       textColor={textColor}
       onValueChange={(_event, date) => onChange(toUtcIsoDate(date))}

@@ -1,8 +1,6 @@
 import { aesDecryptAsync, aesEncryptAsync, AESEncryptionKey, AESSealedData } from 'expo-crypto';
 
-import type { AesGcmCipher } from '../../lib/crypto/AesGcmCipher';
-
-const TAG_BYTE_COUNT = 16;
+import { TAG_BYTE_COUNT, type AesGcmCipher } from '../../lib/crypto/AesGcmCipher';
 
 export const expoImageCipher: AesGcmCipher = {
   encryptBytes: async (plaintext, { key, iv, associatedData }) => {

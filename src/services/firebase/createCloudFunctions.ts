@@ -2,8 +2,8 @@ import { httpsCallableFromURL } from 'firebase/functions';
 
 import { runWithTimeout } from '../../lib/async/runWithTimeout';
 import type { Callables } from '../../lib/callables/callables';
+import { SIGN_IN_TIMEOUT_MS } from '../../lib/callables/signIn';
 import type { Authentication, CloudFunctions } from '../interfaces/backend';
-import { SIGN_IN_TIMEOUT_MS } from './createFirebaseAuthentication';
 import type { FirebaseClients } from './initializeFirebase';
 import { toCallableError } from './toCallableError';
 

@@ -1,10 +1,9 @@
 import { signInWithCustomToken, signOut, type Auth } from 'firebase/auth';
 
 import { runWithTimeout } from '../../lib/async/runWithTimeout';
+import { SIGN_IN_TIMEOUT_MS } from '../../lib/callables/signIn';
 import type { Authentication } from '../interfaces/backend';
 import { toCallableError } from './toCallableError';
-
-export const SIGN_IN_TIMEOUT_MS = 20_000;
 
 export function createFirebaseAuthentication(auth: Auth): Authentication {
   return {

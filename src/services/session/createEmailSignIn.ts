@@ -1,4 +1,5 @@
 import { runWithTimeout } from '../../lib/async/runWithTimeout';
+import { SIGN_IN_TIMEOUT_MS } from '../../lib/callables/signIn';
 import type { Language } from '../../lib/localization/languages';
 import type { AppServices } from '../AppServices';
 
@@ -8,8 +9,6 @@ export interface EmailSignIn {
   /** Signs in to Firebase Authentication and resolves to the uid. */
   verifyCode: (code: string) => Promise<string>;
 }
-
-const SIGN_IN_TIMEOUT_MS = 20_000;
 
 export function createEmailSignIn(
   { cloudFunctions, authentication }: Pick<AppServices, 'cloudFunctions' | 'authentication'>,
