@@ -2,8 +2,8 @@ import { useState } from 'react';
 
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { MAX_ALERT_WINDOW_DAYS, MIN_ALERT_WINDOW_DAYS } from '../../lib/documents/documentFields';
-import { alertWindowDaysSchema } from '../../lib/documents/documentForm';
 import { normalizeDigits } from '../../lib/text/normalizeText';
+import { alertWindowDaysSchema } from '../../lib/validation/recordFieldSchemas';
 import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
 import { ChipGroup } from '../../ui/ChipGroup';

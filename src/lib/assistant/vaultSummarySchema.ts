@@ -1,7 +1,6 @@
 import { array, boolean, mixed, number, object, string } from 'yup';
 
 import {
-  DOCUMENT_CATEGORIES,
   MAX_ALERT_WINDOW_DAYS,
   MAX_ISSUER_LENGTH,
   MAX_NAME_LENGTH,
@@ -9,15 +8,19 @@ import {
   MIN_ALERT_WINDOW_DAYS,
 } from '../documents/documentFields';
 import { MAX_DOCUMENT_COUNT } from '../documents/vaultDocument';
-import { MAX_CONTRACT_MONTHS } from '../readiness/plannedContract';
 import { MAX_RANK_LENGTH } from '../seaService/ranks';
-import { MAX_VOYAGE_COUNT, MAX_VOYAGE_TEXT_LENGTH, VESSEL_TYPES } from '../seaService/voyage';
+import { MAX_VOYAGE_COUNT, MAX_VOYAGE_TEXT_LENGTH } from '../seaService/voyage';
 import {
   createOptionalTextSchema,
   createRequiredTextSchema,
   optionalDateSchema,
   requiredDateSchema,
 } from '../validation/fieldSchemas';
+import {
+  categorySchema,
+  contractMonthsSchema,
+  vesselTypeSchema,
+} from '../validation/recordFieldSchemas';
 
 function isStringRecord(value: unknown): value is Record<string, string> {
   return (
@@ -29,16 +32,12 @@ function isStringRecord(value: unknown): value is Record<string, string> {
 
 const optionalRankSchema = createOptionalTextSchema(MAX_RANK_LENGTH);
 const flagSchema = createOptionalTextSchema(2);
-const vesselTypeSchema = string().oneOf(VESSEL_TYPES);
 
 // Each extraction field is `null` for a scan that has not been read.
 const documentSchema = object({
   id: string(),
   name: string().max(MAX_NAME_LENGTH).ensure(),
-  category: string()
-    .oneOf(DOCUMENT_CATEGORIES)
-    .transform((category: unknown) => category ?? 'other')
-    .required(),
+  category: categorySchema.transform((category: unknown) => category ?? 'other').required(),
   number: createOptionalTextSchema(MAX_NUMBER_LENGTH),
   issuer: createOptionalTextSchema(MAX_ISSUER_LENGTH),
   issueDate: optionalDateSchema,
@@ -61,7 +60,7 @@ const voyageSchema = object({
 
 const plannedContractSchema = object({
   signOn: requiredDateSchema,
-  contractMonths: number().integer().min(1).max(MAX_CONTRACT_MONTHS).required(),
+  contractMonths: contractMonthsSchema,
   rank: optionalRankSchema,
   vesselType: vesselTypeSchema.nullable().default(null),
   flag: flagSchema,

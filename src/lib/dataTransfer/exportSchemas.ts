@@ -8,13 +8,17 @@ import {
   MAX_NAME_LENGTH,
   MAX_NUMBER_LENGTH,
 } from '../documents/documentFields';
-import { alertWindowDaysSchema } from '../documents/documentForm';
 import { LANGUAGES } from '../localization/languages';
-import { MAX_CONTRACT_MONTHS } from '../readiness/plannedContract';
 import { RECORD_ID_PATTERN } from '../records/vaultRecord';
 import { MAX_RANK_LENGTH } from '../seaService/ranks';
-import { MAX_VOYAGE_TEXT_LENGTH, VESSEL_TYPES } from '../seaService/voyage';
+import { MAX_VOYAGE_TEXT_LENGTH } from '../seaService/voyage';
 import { optionalDateSchema, requiredDateSchema } from '../validation/fieldSchemas';
+import {
+  alertWindowDaysSchema,
+  categorySchema,
+  contractMonthsSchema,
+  vesselTypeSchema,
+} from '../validation/recordFieldSchemas';
 
 // An id becomes a file name and a Firestore path segment.
 const idSchema = string().required().matches(RECORD_ID_PATTERN);
@@ -23,8 +27,6 @@ const instantSchema = string()
   .test({ skipAbsent: true, test: (text) => !Number.isNaN(Date.parse(text ?? '')) });
 const textSchema = string().nullable();
 const quantitySchema = number().min(0).nullable();
-const categorySchema = string().oneOf(DOCUMENT_CATEGORIES);
-const vesselTypeSchema = string().oneOf(VESSEL_TYPES);
 
 function createDictionarySchema(valueSchema: typeof textSchema | typeof quantitySchema) {
   return lazy((dictionary?: object | null) =>
@@ -126,7 +128,7 @@ const exportedProfileSchema = object({
   targetRank: textSchema,
   plannedContract: object({
     signOn: requiredDateSchema,
-    contractMonths: number().integer().min(1).max(MAX_CONTRACT_MONTHS).required(),
+    contractMonths: contractMonthsSchema,
     rank: textSchema.defined(),
     vesselType: vesselTypeSchema.nullable().defined(),
     flag: textSchema.defined(),

@@ -1,4 +1,4 @@
-import { boolean, number, object, string, type ObjectSchema } from 'yup';
+import { boolean, object, type ObjectSchema } from 'yup';
 
 import { findCatalogueEntry } from '../catalogue/findCatalogueEntry';
 import {
@@ -6,14 +6,12 @@ import {
   createRequiredTextSchema,
   optionalDateSchema,
 } from '../validation/fieldSchemas';
+import { alertWindowDaysSchema, categorySchema } from '../validation/recordFieldSchemas';
 import { encodeValidationMessage } from '../validation/validationMessage';
 import {
-  DOCUMENT_CATEGORIES,
-  MAX_ALERT_WINDOW_DAYS,
   MAX_ISSUER_LENGTH,
   MAX_NAME_LENGTH,
   MAX_NUMBER_LENGTH,
-  MIN_ALERT_WINDOW_DAYS,
   type DocumentCategory,
   type DocumentFields,
 } from './documentFields';
@@ -26,12 +24,6 @@ export interface DocumentFormValues extends Omit<DocumentFields, 'category' | 'a
 }
 
 type DefaultWindowDays = Record<DocumentCategory, number>;
-
-export const alertWindowDaysSchema = number()
-  .required()
-  .integer()
-  .min(MIN_ALERT_WINDOW_DAYS)
-  .max(MAX_ALERT_WINDOW_DAYS);
 
 const expiryDateSchema = optionalDateSchema
   .required(encodeValidationMessage('documentForm.expiryRequired'))
@@ -47,7 +39,7 @@ const expiryDateSchema = optionalDateSchema
 
 export const documentFormSchema: ObjectSchema<DocumentFormValues> = object({
   name: createRequiredTextSchema(MAX_NAME_LENGTH),
-  category: string().oneOf(DOCUMENT_CATEGORIES).nullable().default(null),
+  category: categorySchema.nullable().default(null),
   number: createOptionalTextSchema(MAX_NUMBER_LENGTH),
   issuer: createOptionalTextSchema(MAX_ISSUER_LENGTH),
   issueDate: optionalDateSchema,

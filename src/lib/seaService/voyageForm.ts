@@ -8,15 +8,11 @@ import {
   REQUIRED_MESSAGE,
   requiredDateSchema,
 } from '../validation/fieldSchemas';
+import { vesselTypeSchema } from '../validation/recordFieldSchemas';
 import { encodeValidationMessage } from '../validation/validationMessage';
 import { MAX_RANK_LENGTH } from './ranks';
 import { MAX_VESSEL_QUANTITY, parseImoNumber, parseVesselQuantity } from './vesselParticulars';
-import {
-  MAX_VOYAGE_TEXT_LENGTH,
-  VESSEL_TYPES,
-  type VoyageContent,
-  type VoyageSummary,
-} from './voyage';
+import { MAX_VOYAGE_TEXT_LENGTH, type VoyageContent, type VoyageSummary } from './voyage';
 import {
   findActiveVoyage,
   isVoyageActive,
@@ -65,7 +61,7 @@ const signOffSchema = optionalDateSchema
 export const voyageFormSchema = object({
   vesselName: createRequiredTextSchema(MAX_VOYAGE_TEXT_LENGTH),
   imo: createParsableTextSchema(parseImoNumber, encodeValidationMessage('voyageErrors.invalidImo')),
-  vesselType: string().oneOf(VESSEL_TYPES).required(REQUIRED_MESSAGE),
+  vesselType: vesselTypeSchema.required(REQUIRED_MESSAGE),
   flag: string().required(REQUIRED_MESSAGE),
   rank: createRequiredTextSchema(MAX_RANK_LENGTH),
   signOn: requiredDateSchema,
