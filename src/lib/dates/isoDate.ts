@@ -6,6 +6,10 @@ export type IsoInstant = string;
 
 export const MILLISECONDS_PER_DAY = 86_400_000;
 
+/** Sort keys that precede and follow every real date. */
+export const MIN_DATE: IsoDate = '0000-01-01';
+export const MAX_DATE: IsoDate = '9999-12-31';
+
 const ISO_DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
 
 /** Returns the number of days since 1970-01-01. The result is independent of the time zone. */

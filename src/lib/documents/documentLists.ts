@@ -1,4 +1,4 @@
-import { compareDates, type IsoDate } from '../dates/isoDate';
+import { compareDates, MAX_DATE, type IsoDate } from '../dates/isoDate';
 import { DOCUMENT_CATEGORIES, type DocumentCategory } from './documentFields';
 import { getDocumentStatus, hasExpiryDate, isCurrentDocument } from './documentStatus';
 import type { VaultDocument } from './vaultDocument';
@@ -23,7 +23,6 @@ export interface DocumentSection {
 }
 
 const SECTION_KEYS = ['newScans', ...DOCUMENT_CATEGORIES] as const;
-const MAX_DATE = '9999-12-31';
 
 function compareByExpiry(first: VaultDocument, second: VaultDocument): number {
   const dateOrder = compareDates(first.expiryDate ?? MAX_DATE, second.expiryDate ?? MAX_DATE);

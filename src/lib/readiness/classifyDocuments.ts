@@ -4,7 +4,7 @@ import {
   type CatalogueId,
 } from '../catalogue/documentCatalogue';
 import { findCatalogueEntry } from '../catalogue/findCatalogueEntry';
-import { compareDates, type IsoDate } from '../dates/isoDate';
+import { compareDates, MAX_DATE, MIN_DATE, type IsoDate } from '../dates/isoDate';
 import type { DocumentCategory, DocumentFields } from '../documents/documentFields';
 import { normalizeForSearch } from '../text/normalizeText';
 import { createIssuingCountryFinder } from './createIssuingCountryFinder';
@@ -45,9 +45,6 @@ const REVALIDATED_CATEGORIES: readonly DocumentCategory[] = ['coc', 'flagEndorse
 
 /** The parts of a name that prevent an abbreviation from matching, as in "H.V." and "PP (new)". */
 const NAME_QUALIFIER_PATTERN = /\.|\(.*?\)|\b(?:new|old|\d{4})\b/gi;
-
-const MIN_DATE = '0000-01-01';
-const MAX_DATE = '9999-12-31';
 
 function isEntryPlausible(entry: CatalogueEntry, { name, category }: DocumentFields): boolean {
   if (entry.category === category) return true;
