@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { VaultKey } from '../lib/crypto/VaultKey';
-import { UserFacingError } from '../lib/localization/getErrorMessageKey';
+import { UserFacingError } from '../lib/localization/UserFacingError';
 import type { VaultSession } from '../lib/records/VaultSession';
 import type { ProgressListener } from '../lib/session/deriveWrappingKey';
 import { getLaunchStep, requiresDataKey, type Session } from '../lib/session/Session';

@@ -1,9 +1,7 @@
 import { TimeoutError } from '../../../src/lib/async/runWithTimeout';
 import { CallableError } from '../../../src/lib/callables/CallableError';
-import {
-  getErrorMessageKey,
-  UserFacingError,
-} from '../../../src/lib/localization/getErrorMessageKey';
+import { getErrorMessageKey } from '../../../src/lib/localization/getErrorMessageKey';
+import { UserFacingError } from '../../../src/lib/localization/UserFacingError';
 
 it.each([
   [new UserFacingError('Write failed', 'errors.saveFailed'), 'errors.saveFailed'],

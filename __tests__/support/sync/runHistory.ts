@@ -1,5 +1,5 @@
 import { MILLISECONDS_PER_DAY } from '../../../src/lib/dates/isoDate';
-import { UserFacingError } from '../../../src/lib/localization/getErrorMessageKey';
+import { UserFacingError } from '../../../src/lib/localization/UserFacingError';
 import { createEditModel } from './createEditModel';
 import { createMemoryServer } from './createMemoryServer';
 import { syncInOrder } from './memoryDevices';

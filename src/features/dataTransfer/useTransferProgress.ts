@@ -1,8 +1,8 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 
 import type { TransferProgressListener } from '../../lib/dataTransfer/processScans';
-import { UserFacingError } from '../../lib/localization/getErrorMessageKey';
 import type { TranslationKey } from '../../lib/localization/messages';
+import { UserFacingError } from '../../lib/localization/UserFacingError';
 
 interface TransferProgress {
   labelKey: TranslationKey;

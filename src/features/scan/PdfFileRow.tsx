@@ -2,7 +2,7 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useServices } from '../../hooks/useServices';
 import { useVaultStore } from '../../hooks/useVaultStore';
 import { useTranslator } from '../../i18n/TranslatorContext';
-import { UserFacingError } from '../../lib/localization/getErrorMessageKey';
+import { UserFacingError } from '../../lib/localization/UserFacingError';
 import type { ScanFile } from '../../lib/sharing/listScanFiles';
 import { ListRow } from '../../ui/ListRow';
 

@@ -1,17 +1,7 @@
 import { TimeoutError } from '../async/runWithTimeout';
 import { CallableError } from '../callables/CallableError';
 import type { TranslationKey } from './messages';
-
-/** An error that has its own explanation for the user. */
-export class UserFacingError extends Error {
-  readonly messageKey: TranslationKey;
-
-  constructor(message: string, messageKey: TranslationKey, options?: ErrorOptions) {
-    super(message, options);
-    this.name = 'UserFacingError';
-    this.messageKey = messageKey;
-  }
-}
+import { UserFacingError } from './UserFacingError';
 
 /** Returns the message for an expected failure, or `null` for an unexpected one. */
 export function getErrorMessageKey(error: unknown): TranslationKey | null {

@@ -1,5 +1,5 @@
 import type { IsoDate } from '../dates/isoDate';
-import { UserFacingError } from '../localization/getErrorMessageKey';
+import { UserFacingError } from '../localization/UserFacingError';
 import type { VoyageDates } from './voyageDates';
 
 export type EndDateAction = 'signOff' | 'extend';

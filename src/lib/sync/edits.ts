@@ -1,6 +1,6 @@
 // Sync rule 1: edits. See docs/sync.md.
 import type { IsoInstant } from '../dates/isoDate';
-import { UserFacingError } from '../localization/getErrorMessageKey';
+import { UserFacingError } from '../localization/UserFacingError';
 import { getContent, pickChangedFields } from '../records/recordContent';
 import type { AnyRecord, RecordType } from '../records/recordTypes';
 import { createConflictEntry } from './conflicts';

@@ -1,5 +1,5 @@
 import { MAX_EXTRACTION_BYTE_COUNT } from '../../lib/callables/extractDocument';
-import { UserFacingError } from '../../lib/localization/getErrorMessageKey';
+import { UserFacingError } from '../../lib/localization/UserFacingError';
 import type { FilePicker } from '../interfaces/fileExchange';
 
 const PDF_SIGNATURE = '%PDF-';

@@ -2,7 +2,8 @@ import { base64 } from '@scure/base';
 
 import { runWithTimeout } from '../../lib/async/runWithTimeout';
 import type { VaultKey } from '../../lib/crypto/VaultKey';
-import { getErrorMessageKey, UserFacingError } from '../../lib/localization/getErrorMessageKey';
+import { getErrorMessageKey } from '../../lib/localization/getErrorMessageKey';
+import { UserFacingError } from '../../lib/localization/UserFacingError';
 import type { ProgressListener } from '../../lib/session/deriveWrappingKey';
 import { generateDataKey, unwrapDataKey, wrapDataKey } from '../../lib/session/keyWrapping';
 import { generateRecoveryCode } from '../../lib/session/recoveryCode';

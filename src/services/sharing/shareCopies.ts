@@ -1,4 +1,4 @@
-import { UserFacingError } from '../../lib/localization/getErrorMessageKey';
+import { UserFacingError } from '../../lib/localization/UserFacingError';
 import { createZipWriter } from '../../lib/sharing/createZipWriter';
 import type { ScanFile } from '../../lib/sharing/listScanFiles';
 import type { CopiesPlan } from '../../lib/sharing/planCopies';

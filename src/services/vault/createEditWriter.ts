@@ -1,6 +1,6 @@
 import { createUuid } from '../../lib/crypto/createUuid';
 import { MAX_DOCUMENT_COUNT } from '../../lib/documents/vaultDocument';
-import { UserFacingError } from '../../lib/localization/getErrorMessageKey';
+import { UserFacingError } from '../../lib/localization/UserFacingError';
 import type { RecordCopy } from '../../lib/records/recordCodec';
 import { DEFAULT_CONTENT, type AnyRecord } from '../../lib/records/recordTypes';
 import { RECORD_ID_PATTERN } from '../../lib/records/vaultRecord';

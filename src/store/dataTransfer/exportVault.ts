@@ -4,7 +4,7 @@ import {
   writeExportArchive,
 } from '../../lib/dataTransfer/writeExportArchive';
 import { toLocalIsoDate } from '../../lib/dates/localDate';
-import { UserFacingError } from '../../lib/localization/getErrorMessageKey';
+import { UserFacingError } from '../../lib/localization/UserFacingError';
 import { ZIP_MIME_TYPE } from '../../lib/sharing/createZipWriter';
 import { sumImageSizes } from '../../lib/sharing/planCopies';
 import type { AppServices } from '../../services/AppServices';
