@@ -1,9 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { ProgressListener } from '../lib/async/ProgressListener';
 import type { VaultKey } from '../lib/crypto/VaultKey';
 import { UserFacingError } from '../lib/localization/UserFacingError';
 import type { VaultSession } from '../lib/records/VaultSession';
-import type { ProgressListener } from '../lib/session/deriveWrappingKey';
 import { getLaunchStep, requiresDataKey, type Session } from '../lib/session/Session';
 import type { AppServices } from '../services/AppServices';
 import {

@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 
-import type { TransferProgressListener } from '../../lib/dataTransfer/processScans';
+import type { ProgressListener } from '../../lib/async/ProgressListener';
 import type { TranslationKey } from '../../lib/localization/messages';
 import { UserFacingError } from '../../lib/localization/UserFacingError';
 
@@ -23,7 +23,7 @@ export function useTransferProgress(cancellationMessageKey: TranslationKey) {
     await transfer().finally(() => setProgress(null));
   }
 
-  function createProgressListener(labelKey: TranslationKey): TransferProgressListener {
+  function createProgressListener(labelKey: TranslationKey): ProgressListener {
     let previousPercent = -1;
     return (fraction) => {
       if (isCancelledRef.current) {

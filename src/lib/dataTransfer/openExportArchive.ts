@@ -1,8 +1,9 @@
+import type { ProgressListener } from '../async/ProgressListener';
 import { MANIFEST_FILE_NAME, type ExportedScan, type ExportManifest } from './exportManifest';
 import { ImportFileError } from './ImportFileError';
 import { listZipEntries, type ByteSource, type ZipEntry } from './listZipEntries';
 import { parseManifest } from './parseManifest';
-import { processScans, type TransferProgressListener } from './processScans';
+import { processScans } from './processScans';
 import { readZipEntry } from './readZipEntry';
 
 export interface ExportArchive {
@@ -28,7 +29,7 @@ function getContentKey({ byteCount, crc32 }: ZipEntry | ExportedScan): string {
 /** Validates the manifest and every scan. Rejects with `ImportFileError` if any is damaged. */
 export async function openExportArchive(
   source: ByteSource,
-  onProgress: TransferProgressListener,
+  onProgress: ProgressListener,
 ): Promise<ExportArchive> {
   onProgress(0);
   const entries = await listZipEntries(source);

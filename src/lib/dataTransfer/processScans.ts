@@ -1,13 +1,11 @@
+import type { ProgressListener } from '../async/ProgressListener';
 import { yieldToEventLoop } from '../async/yieldToEventLoop';
 
-/** Receives the completed fraction, from 0 to 1. It cancels the transfer by throwing. */
-export type TransferProgressListener = (fraction: number) => void;
-
-/** Processes `scans` one at a time, so that only one is in memory. */
+/** Holds one of `scans` in memory at a time. `onProgress` cancels the transfer by throwing. */
 export async function processScans<Scan>(
   scans: readonly Scan[],
   processScan: (scan: Scan) => Promise<unknown>,
-  onProgress: TransferProgressListener,
+  onProgress: ProgressListener,
 ): Promise<void> {
   for (const [index, scan] of scans.entries()) {
     onProgress(index / scans.length);

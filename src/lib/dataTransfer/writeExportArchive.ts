@@ -1,4 +1,5 @@
 import type { ChatMessage } from '../assistant/chatMessage';
+import type { ProgressListener } from '../async/ProgressListener';
 import { DecryptionError } from '../crypto/envelope';
 import type { IsoInstant } from '../dates/isoDate';
 import type { VaultSnapshot } from '../records/createRecordIndex';
@@ -12,7 +13,7 @@ import {
   type ExportManifest,
 } from './exportManifest';
 import { formatExportTables } from './exportTables';
-import { processScans, type TransferProgressListener } from './processScans';
+import { processScans } from './processScans';
 
 /** Leaves room for the headers and tables within the 4 GiB of an archive without ZIP64. */
 export const MAX_EXPORTED_SCAN_BYTE_COUNT = 4_000_000_000;
@@ -32,7 +33,7 @@ function ignoreDecryptionError(error: unknown): null {
 export async function writeExportArchive(
   sink: ByteSink,
   source: ExportSource,
-  onProgress: TransferProgressListener,
+  onProgress: ProgressListener,
 ): Promise<ExportManifest> {
   const zipWriter = createZipWriter(sink);
   const manifest: ExportManifest = {

@@ -1,10 +1,8 @@
 import { pbkdf2Async } from '@noble/hashes/pbkdf2.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 
+import type { ProgressListener } from '../async/ProgressListener';
 import { yieldToEventLoop } from '../async/yieldToEventLoop';
-
-/** Receives an estimate from 0 to 1. */
-export type ProgressListener = (fraction: number) => void;
 
 interface DerivationParameters {
   recoveryCode: string;

@@ -1,10 +1,11 @@
 import { base64 } from '@scure/base';
 
+import type { ProgressListener } from '../async/ProgressListener';
 import { decryptEnvelope, DecryptionError, encryptEnvelope } from '../crypto/envelope';
 import type { RandomSource } from '../crypto/RandomSource';
 import type { VaultKey } from '../crypto/VaultKey';
 import { getVaultKeyPath } from '../records/vaultPaths';
-import { deriveWrappingKey, type ProgressListener } from './deriveWrappingKey';
+import { deriveWrappingKey } from './deriveWrappingKey';
 
 export const KDF_ITERATION_COUNT = 310_000;
 

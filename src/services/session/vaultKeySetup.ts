@@ -1,10 +1,10 @@
 import { base64 } from '@scure/base';
 
+import type { ProgressListener } from '../../lib/async/ProgressListener';
 import { runWithTimeout } from '../../lib/async/runWithTimeout';
 import type { VaultKey } from '../../lib/crypto/VaultKey';
 import { getErrorMessageKey } from '../../lib/localization/getErrorMessageKey';
 import { UserFacingError } from '../../lib/localization/UserFacingError';
-import type { ProgressListener } from '../../lib/session/deriveWrappingKey';
 import { generateDataKey, unwrapDataKey, wrapDataKey } from '../../lib/session/keyWrapping';
 import { generateRecoveryCode } from '../../lib/session/recoveryCode';
 import type { AppServices } from '../AppServices';

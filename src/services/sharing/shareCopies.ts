@@ -1,3 +1,4 @@
+import type { ProgressListener } from '../../lib/async/ProgressListener';
 import { UserFacingError } from '../../lib/localization/UserFacingError';
 import { createZipWriter } from '../../lib/sharing/createZipWriter';
 import type { ScanFile } from '../../lib/sharing/listScanFiles';
@@ -8,8 +9,7 @@ import { writeAndShareFile } from './writeAndShareFile';
 interface ShareOptions {
   fileSharer: FileSharer;
   readImage: (imageId: string) => Promise<Uint8Array | null>;
-  /** Receives the written fraction of the pages, from 0 to 1. */
-  onProgress: (fraction: number) => void;
+  onProgress: ProgressListener;
   signal: AbortSignal;
 }
 

@@ -1,4 +1,4 @@
-import type { TransferProgressListener } from '../../lib/dataTransfer/processScans';
+import type { ProgressListener } from '../../lib/async/ProgressListener';
 import {
   MAX_EXPORTED_SCAN_BYTE_COUNT,
   writeExportArchive,
@@ -12,7 +12,7 @@ import { writeAndShareFile } from '../../services/sharing/writeAndShareFile';
 import type { VaultStores } from '../createVaultStores';
 
 interface ExportCallbacks {
-  onProgress: TransferProgressListener;
+  onProgress: ProgressListener;
   /** Resolves to whether the archive may be shared without these images. */
   confirmMissingImages: (imageIds: readonly string[]) => Promise<boolean>;
 }

@@ -1,7 +1,8 @@
+import type { ProgressListener } from '../../lib/async/ProgressListener';
 import type { ExportedScan, ExportManifest } from '../../lib/dataTransfer/exportManifest';
 import type { ExportArchive } from '../../lib/dataTransfer/openExportArchive';
 import { planImport, type ImportOptions, type ImportPlan } from '../../lib/dataTransfer/planImport';
-import { processScans, type TransferProgressListener } from '../../lib/dataTransfer/processScans';
+import { processScans } from '../../lib/dataTransfer/processScans';
 import type { Clock } from '../../services/interfaces/device';
 import type { VaultStores } from '../createVaultStores';
 
@@ -26,7 +27,7 @@ export async function createImportPlanner(
 export async function importArchive(
   context: ImportContext,
   { manifest, readScan }: ExportArchive,
-  options: ImportOptions & { onProgress: TransferProgressListener },
+  options: ImportOptions & { onProgress: ProgressListener },
 ): Promise<void> {
   const { imageVault, discardImages, transferImages } = context.images.getState();
   const createPlan = await createImportPlanner(context, manifest);
