@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
 
+import type { ImageSizes } from '../lib/images/imageSizes';
 import { useDocuments } from './useDocuments';
 import { useServices } from './useServices';
 import { useVaultStore } from './useVaultStore';
-import type { ImageSizes } from '../lib/sharing/planCopies';
 
 /** `imageSizes` is `null` until the first read completes. It is read again after each download. */
 export function useImageSizes() {

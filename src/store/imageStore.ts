@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createUuid } from '../lib/crypto/createUuid';
+import type { ImageSizes } from '../lib/images/imageSizes';
 import { listIntactImageSizes, listKnownImageIds } from '../lib/sync/planImageTasks';
 import {
   createImageQueue,
@@ -22,7 +23,7 @@ export interface ImageState extends ImageQueue, ImageQueueCounts {
   /** Resolves to the decrypted bytes, or to `null` when the image is not on this phone. */
   readImage: (imageId: string) => Promise<Uint8Array | null>;
   /** Resolves to the plaintext size of each image on this phone, by id, without decrypting. */
-  listImageSizes: () => Promise<ReadonlyMap<string, number>>;
+  listImageSizes: () => Promise<ImageSizes>;
   /** Deletes images that `saveImage` wrote for a record whose save then failed. */
   discardImages: (imageIds: readonly string[]) => Promise<void>;
   /** Removes every image of this account from the `MediaStore`, then runs `deleteAccount`. */

@@ -1,9 +1,9 @@
 import {
-  getVesselKey,
   hasValidImoCheckDigit,
   parseImoNumber,
   parseVesselQuantity,
 } from '../../../src/lib/seaService/vesselParticulars';
+import { getVesselKey } from '../../../src/lib/seaService/voyageKeys';
 
 it.each([
   ['IMO 9319466', '9319466'],

@@ -5,8 +5,10 @@ import { useTranslator } from '../../i18n/TranslatorContext';
 import { getDocumentStatus } from '../../lib/documents/documentStatus';
 import { getDocumentTitle } from '../../lib/documents/getDocumentTitle';
 import type { VaultDocument } from '../../lib/documents/vaultDocument';
+import type { ImageSizes } from '../../lib/images/imageSizes';
 import { joinCaptionParts } from '../../lib/localization/displayNames';
-import { describeScan, hasCompleteScan, type ImageSizes } from '../../lib/sharing/planCopies';
+import { describeScan } from '../../lib/sharing/describeScan';
+import { hasCompleteScan } from '../../lib/sharing/planCopies';
 import { ChoiceRow } from '../../ui/ChoiceRow';
 import { CATEGORY_ICONS } from '../documents/categoryIcons';
 

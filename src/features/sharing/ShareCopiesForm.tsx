@@ -4,7 +4,7 @@ import { useTranslator } from '../../i18n/TranslatorContext';
 import { groupDocumentsByCategory } from '../../lib/documents/documentLists';
 import { searchDocuments } from '../../lib/documents/searchDocuments';
 import type { VaultDocument } from '../../lib/documents/vaultDocument';
-import type { ImageSizes } from '../../lib/sharing/planCopies';
+import type { ImageSizes } from '../../lib/images/imageSizes';
 import { AppText } from '../../ui/AppText';
 import { RowSectionList } from '../../ui/RowSectionList';
 import { ScreenLayout } from '../../ui/ScreenLayout';

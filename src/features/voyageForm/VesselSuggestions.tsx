@@ -3,7 +3,7 @@ import { useWatch, type Control } from 'react-hook-form';
 
 import { useVoyages } from '../../hooks/useVoyages';
 import { useTranslator } from '../../i18n/TranslatorContext';
-import { indexVoyagesByVessel, searchVessels } from '../../lib/seaService/vesselParticulars';
+import { indexVoyagesByVessel, searchVessels } from '../../lib/seaService/searchVessels';
 import type { Voyage } from '../../lib/seaService/voyage';
 import type { VoyageFormValues } from '../../lib/seaService/voyageForm';
 import { Banner } from '../../ui/Banner';

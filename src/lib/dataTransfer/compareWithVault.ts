@@ -2,8 +2,8 @@ import { DEFAULT_PROFILE_CONTENT, type Profile } from '../profile/profile';
 import type { VaultSnapshot } from '../records/createRecordIndex';
 import { pickChangedFields } from '../records/recordContent';
 import type { AnyRecord, RecordOfType, RecordType } from '../records/recordTypes';
+import { getVoyageKey } from '../seaService/voyageKeys';
 import { toLookupKey } from '../text/lookupKey';
-import { getDuplicateKey as getVoyageKey } from '../voyageCsv/planVoyageImport';
 import { toExportedRecord, type ExportedRecord, type ExportManifest } from './exportManifest';
 import {
   hasContentChanges,

@@ -1,6 +1,6 @@
 import type { IsoInstant } from '../dates/isoDate';
+import type { ImageSizes } from '../images/imageSizes';
 import type { RecordType } from '../records/recordTypes';
-import type { ImageSizes } from '../sharing/planCopies';
 import { compareWithVault, type ImportTarget } from './compareWithVault';
 import type { ExportedRecord, ExportedScan, ExportManifest } from './exportManifest';
 import type { ImportAction, ImportItem } from './importActions';

@@ -1,12 +1,8 @@
 import type { VaultDocument } from '../documents/vaultDocument';
-import type { Translate } from '../localization/createTranslator';
-import { formatFileSize, joinCaptionParts } from '../localization/displayNames';
+import { sumImageSizes, type ImageSizes } from '../images/imageSizes';
 import { ZIP_MIME_TYPE } from './createZipWriter';
 import { listScanFiles, type ScanFile } from './listScanFiles';
 import { sanitizeFileName } from './sanitizeFileName';
-
-/** The plaintext size of each image on this phone, by image id. */
-export type ImageSizes = ReadonlyMap<string, number>;
 
 export interface CopiesPlan {
   /** The pages that are on this phone. */
@@ -17,10 +13,6 @@ export interface CopiesPlan {
   byteCount: number;
   /** The documents that have no scan, or have a page that is not on this phone. */
   incompleteDocuments: VaultDocument[];
-}
-
-export function sumImageSizes(imageIds: readonly string[], imageSizes: ImageSizes): number {
-  return imageIds.reduce((sum, imageId) => sum + (imageSizes.get(imageId) ?? 0), 0);
 }
 
 export function hasCompleteScan({ imageIds }: VaultDocument, imageSizes: ImageSizes): boolean {
@@ -44,22 +36,4 @@ export function planCopies(
     ),
     incompleteDocuments: documents.filter((document) => !hasCompleteScan(document, imageSizes)),
   };
-}
-
-/** Returns the page count and size of a document's scan, or the reason why it is incomplete. */
-export function describeScan(
-  { imageIds, scanMimeType }: VaultDocument,
-  imageSizes: ImageSizes,
-  t: Translate,
-): string {
-  if (imageIds.length === 0) return t('shareCopies.noScan');
-  const unavailableCount = imageIds.filter((imageId) => !imageSizes.has(imageId)).length;
-  if (unavailableCount === imageIds.length) return t('shareCopies.scanUnavailable');
-  if (unavailableCount > 0) return t('shareCopies.pagesUnavailable', { count: unavailableCount });
-  return joinCaptionParts([
-    scanMimeType === 'application/pdf'
-      ? t('shareCopies.pdf')
-      : t('shareCopies.pageCount', { count: imageIds.length }),
-    formatFileSize(sumImageSizes(imageIds, imageSizes), t),
-  ]);
 }

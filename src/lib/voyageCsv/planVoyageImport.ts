@@ -1,8 +1,8 @@
 import type { IsoDate } from '../dates/isoDate';
 import type { Language } from '../localization/languages';
-import { getVesselKey } from '../seaService/vesselParticulars';
 import type { VoyageContent, VoyageSummary } from '../seaService/voyage';
 import { findActiveVoyage, findLatestVoyage, isVoyageActive } from '../seaService/voyageDates';
+import { getVoyageKey } from '../seaService/voyageKeys';
 import { createRowParser, type ParsedRow, type RowParserOptions } from './createRowParser';
 import { analyzeDateOrder, type AmbiguousDate, type DateOrder } from './dateCells';
 import type { VoyageRow } from './parseVoyageTable';
@@ -45,18 +45,13 @@ function parseRows(rows: readonly VoyageRow[], options: RowParserOptions): RowSe
   return selection;
 }
 
-// The end date is not part of the key: the user may have signed off since saving the file.
-export function getDuplicateKey({ vesselName, signOn, rank }: VoyageSummary): string {
-  return `${signOn} ${getVesselKey(vesselName)} ${rank.toLowerCase()}`;
-}
-
 function removeDuplicates(
   rows: readonly ParsedRow[],
   existingVoyages: readonly VoyageSummary[],
 ): ParsedRow[] {
-  const knownKeys = new Set(existingVoyages.map(getDuplicateKey));
+  const knownKeys = new Set(existingVoyages.map(getVoyageKey));
   return rows.filter(({ voyage }) => {
-    const key = getDuplicateKey(voyage);
+    const key = getVoyageKey(voyage);
     const isNew = !knownKeys.has(key);
     knownKeys.add(key);
     return isNew;

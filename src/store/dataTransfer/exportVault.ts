@@ -4,9 +4,9 @@ import {
   writeExportArchive,
 } from '../../lib/dataTransfer/writeExportArchive';
 import { toLocalIsoDate } from '../../lib/dates/localDate';
+import { sumImageSizes } from '../../lib/images/imageSizes';
 import { UserFacingError } from '../../lib/localization/UserFacingError';
 import { ZIP_MIME_TYPE } from '../../lib/sharing/createZipWriter';
-import { sumImageSizes } from '../../lib/sharing/planCopies';
 import type { AppServices } from '../../services/AppServices';
 import { writeAndShareFile } from '../../services/sharing/writeAndShareFile';
 import type { VaultStores } from '../createVaultStores';
