@@ -1,4 +1,4 @@
-import { calculatePageSize, encodePage } from '../../src/lib/images/pageCompression';
+import { calculatePageDimensions, encodePage } from '../../src/lib/images/pageCompression';
 import type { FilePicker } from '../../src/services/interfaces/fileExchange';
 
 function openFileInput(accept: string, multiple: boolean): Promise<File[]> {
@@ -16,7 +16,7 @@ async function readBlob(blob: Blob): Promise<Uint8Array> {
 
 async function compressImage(file: File): Promise<Uint8Array> {
   const bitmap = await createImageBitmap(file);
-  const { width, height } = calculatePageSize(bitmap);
+  const { width, height } = calculatePageDimensions(bitmap);
   const canvas = new OffscreenCanvas(width, height);
   canvas.getContext('2d')?.drawImage(bitmap, 0, 0, width, height);
   return encodePage((quality) =>

@@ -1,4 +1,4 @@
-import { calculatePageSize, encodePage } from '../../../src/lib/images/pageCompression';
+import { calculatePageDimensions, encodePage } from '../../../src/lib/images/pageCompression';
 
 function createEncoder(byteCountAtFullQuality) {
   return async (quality) => new Uint8Array(byteCountAtFullQuality * quality);
@@ -18,7 +18,7 @@ it.each([
     { width: 2000, height: 1 },
   ],
 ])('stores an image of %j at %j', (sourceSize, expectedSize) => {
-  expect(calculatePageSize(sourceSize)).toEqual(expectedSize);
+  expect(calculatePageDimensions(sourceSize)).toEqual(expectedSize);
 });
 
 it('uses the highest quality whose output fits 300 KB', async () => {

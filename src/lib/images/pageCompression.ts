@@ -1,4 +1,4 @@
-export interface ImageSize {
+export interface ImageDimensions {
   width: number;
   height: number;
 }
@@ -9,8 +9,8 @@ const TARGET_BYTE_COUNT = 300_000;
 const PREFERRED_JPEG_QUALITIES = [0.75, 0.6];
 const MIN_JPEG_QUALITY = 0.45;
 
-/** Returns the size at which a page is stored. A small image is not enlarged. */
-export function calculatePageSize({ width, height }: ImageSize): ImageSize {
+/** Returns the dimensions at which a page is stored. A small image is not enlarged. */
+export function calculatePageDimensions({ width, height }: ImageDimensions): ImageDimensions {
   const scale = Math.min(1, MAX_SIDE_PIXELS / Math.max(width, height));
   const scaleSide = (pixelCount: number) => Math.max(1, Math.round(pixelCount * scale));
   return { width: scaleSide(width), height: scaleSide(height) };

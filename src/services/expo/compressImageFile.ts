@@ -1,6 +1,6 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
-import { calculatePageSize, encodePage } from '../../lib/images/pageCompression';
+import { calculatePageDimensions, encodePage } from '../../lib/images/pageCompression';
 import { readAndDeleteFile } from './temporaryFiles';
 
 /** Resolves to an upright JPEG without the source's metadata. The caller deletes the source. */
@@ -12,7 +12,7 @@ export async function compressImageFile(uri: string): Promise<Uint8Array> {
     // The decoded image has its EXIF rotation applied, unlike the size that a picker may report.
     const sourceImage = await context.renderAsync();
     nativeObjects.push(sourceImage);
-    const pageImage = await context.resize(calculatePageSize(sourceImage)).renderAsync();
+    const pageImage = await context.resize(calculatePageDimensions(sourceImage)).renderAsync();
     nativeObjects.push(pageImage);
     return await encodePage(async (quality) => {
       const jpegFile = await pageImage.saveAsync({ format: SaveFormat.JPEG, compress: quality });
