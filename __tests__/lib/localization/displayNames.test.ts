@@ -1,11 +1,11 @@
 import { ENGLISH_COUNTRY_NAMES } from '../../../src/lib/localization/countries';
 import { createTranslator } from '../../../src/lib/localization/createTranslator';
 import {
-  formatFileSize,
   getCountryName,
   getRankName,
   joinCaptionParts,
 } from '../../../src/lib/localization/displayNames';
+import { formatFileSize } from '../../../src/lib/localization/formatFileSize';
 import { loadMessages } from '../../../src/lib/localization/messages';
 
 const { t } = createTranslator('en');

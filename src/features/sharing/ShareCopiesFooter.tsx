@@ -7,7 +7,7 @@ import { useVaultStore } from '../../hooks/useVaultStore';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import type { VaultDocument } from '../../lib/documents/vaultDocument';
 import type { ImageSizes } from '../../lib/images/imageSizes';
-import { formatFileSize } from '../../lib/localization/displayNames';
+import { formatFileSize } from '../../lib/localization/formatFileSize';
 import { describeScan } from '../../lib/sharing/describeScan';
 import { planCopies } from '../../lib/sharing/planCopies';
 import { shareCopies } from '../../services/sharing/shareCopies';

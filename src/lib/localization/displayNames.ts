@@ -12,12 +12,6 @@ export function getCountryName(countryCode: string, t: Translate): string {
   return isCountryCode(countryCode) ? t(`countries.${countryCode}`) : countryCode;
 }
 
-export function formatFileSize(byteCount: number, t: Translate): string {
-  return byteCount < 1_000_000
-    ? t('common.kilobytes', { size: Math.ceil(byteCount / 1000) })
-    : t('common.megabytes', { size: byteCount / 1_000_000 });
-}
-
 /** Joins the non-empty `parts` of a caption: "Second Officer · Tanker · Liberia". */
 export function joinCaptionParts(parts: readonly (string | null | undefined | false)[]): string {
   return parts.filter(Boolean).join(' · ');

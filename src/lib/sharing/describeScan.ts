@@ -1,7 +1,8 @@
 import type { VaultDocument } from '../documents/vaultDocument';
 import { sumImageSizes, type ImageSizes } from '../images/imageSizes';
 import type { Translate } from '../localization/createTranslator';
-import { formatFileSize, joinCaptionParts } from '../localization/displayNames';
+import { joinCaptionParts } from '../localization/displayNames';
+import { formatFileSize } from '../localization/formatFileSize';
 
 /** Returns the page count and size of a document's scan, or the reason why it is incomplete. */
 export function describeScan(
