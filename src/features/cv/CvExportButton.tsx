@@ -9,7 +9,7 @@ import { buildCvModel, omitExpiredDocuments } from '../../lib/cv/buildCvModel';
 import type { CvModel } from '../../lib/cv/cvModel';
 import { renderCvHtml } from '../../lib/cv/renderCvHtml';
 import { sanitizeFileName } from '../../lib/sharing/sanitizeFileName';
-import { writeAndShareFile } from '../../services/sharing/writeAndShareFile';
+import { writeAndShareFile } from '../../services/sharing/outgoingFiles';
 import { Button } from '../../ui/Button';
 import { ConfirmationSheet } from '../../ui/ConfirmationSheet';
 import { ExpiredDocumentsSheet } from './ExpiredDocumentsSheet';

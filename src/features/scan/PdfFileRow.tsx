@@ -4,6 +4,7 @@ import { useVaultStore } from '../../hooks/useVaultStore';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { UserFacingError } from '../../lib/localization/UserFacingError';
 import type { ScanFile } from '../../lib/sharing/listScanFiles';
+import { runWithOutgoingFile } from '../../services/sharing/outgoingFiles';
 import { ListRow } from '../../ui/ListRow';
 
 interface PdfFileRowProps {
@@ -18,14 +19,10 @@ export function PdfFileRow({ scanFile: { imageId, fileName, mimeType } }: PdfFil
   const [openPdf, isOpening] = useAsyncAction(async () => {
     const bytes = await readImage(imageId);
     if (!bytes) throw new UserFacingError(`Image ${imageId} has no local file`, 'scan.notOnPhone');
-    const file = await fileSharer.createOutgoingFile(fileName, mimeType);
-    try {
+    await runWithOutgoingFile(fileSharer, { fileName, mimeType }, async (file) => {
       await file.appendBytes(bytes);
       await file.openInViewer();
-    } catch (error) {
-      await file.deleteFile();
-      throw error;
-    }
+    });
   }, 'scan.pdfViewerFailed');
 
   return (

@@ -6,7 +6,7 @@ import type { VoyageContent } from '../../lib/seaService/voyage';
 import { formatVoyageCsv } from '../../lib/voyageCsv/formatVoyageCsv';
 import { parseVoyageTable, type VoyageTable } from '../../lib/voyageCsv/parseVoyageTable';
 import type { FilePicker, FileSharer } from '../interfaces/fileExchange';
-import { writeAndShareFile } from '../sharing/writeAndShareFile';
+import { writeAndShareFile } from '../sharing/outgoingFiles';
 
 export interface VoyageFile extends VoyageTable {
   fileName: string;

@@ -4,7 +4,7 @@ import { createZipWriter } from '../../lib/sharing/createZipWriter';
 import type { ScanFile } from '../../lib/sharing/listScanFiles';
 import type { CopiesPlan } from '../../lib/sharing/planCopies';
 import type { FileSharer, OutgoingFile } from '../interfaces/fileExchange';
-import { writeAndShareFile } from './writeAndShareFile';
+import { writeAndShareFile } from './outgoingFiles';
 
 interface ShareOptions {
   fileSharer: FileSharer;

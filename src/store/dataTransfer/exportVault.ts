@@ -8,7 +8,7 @@ import { sumImageSizes } from '../../lib/images/imageSizes';
 import { UserFacingError } from '../../lib/localization/UserFacingError';
 import { ZIP_MIME_TYPE } from '../../lib/sharing/createZipWriter';
 import type { AppServices } from '../../services/AppServices';
-import { writeAndShareFile } from '../../services/sharing/writeAndShareFile';
+import { writeAndShareFile } from '../../services/sharing/outgoingFiles';
 import type { VaultStores } from '../createVaultStores';
 
 interface ExportCallbacks {
