@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
+import { createSerialQueue } from '../lib/async/createSerialQueue';
 import {
   reconcileNotifications,
   type NotificationPlan,
@@ -19,7 +20,7 @@ export interface AlertState {
 }
 
 export function createAlertStore({ services: { notifications, logger } }: VaultContext) {
-  let lastReconciliation = Promise.resolve();
+  const enqueueOperation = createSerialQueue();
   let shouldRescheduleAll = notifications.canLoseAlarms;
 
   async function reconcilePlan(plan: NotificationPlan, signal: AbortSignal) {
@@ -45,12 +46,13 @@ export function createAlertStore({ services: { notifications, logger } }: VaultC
         set({ permission: await notifications.requestPermission() });
       },
 
-      applyPlan: (plan, signal) => {
-        lastReconciliation = lastReconciliation
-          .then(() => reconcilePlan(plan, signal))
-          .then(() => set({ hasSchedulingFailed: false }), reportFailure);
-        return lastReconciliation;
-      },
+      applyPlan: (plan, signal) =>
+        enqueueOperation(() =>
+          reconcilePlan(plan, signal).then(
+            () => set({ hasSchedulingFailed: false }),
+            reportFailure,
+          ),
+        ),
     };
   });
 }
