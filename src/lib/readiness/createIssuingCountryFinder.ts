@@ -1,32 +1,36 @@
 import type { DocumentFields } from '../documents/documentFields';
 import { COUNTRY_CODES, ENGLISH_COUNTRY_NAMES, type CountryCode } from '../localization/countries';
 import { normalizeForSearch } from '../text/normalizeText';
+import { splitPhrases } from '../text/splitPhrases';
 
-/** Adjectives, short names and administrations that identify a flag state on a certificate. */
-const FLAG_STATE_ALIASES: Partial<Record<CountryCode, readonly string[]>> = {
-  AG: ['Antigua', 'ADOMS'],
-  BS: ['Bahamian', 'BMA'],
-  CN: ['Chinese'],
-  CY: ['Cypriot'],
-  DK: ['Danish', 'DIS'],
-  GB: ['UK', 'MCA', 'Maritime and Coastguard Agency'],
-  GR: ['Greek', 'Hellenic'],
-  HK: ['Hong Kong', 'HK'],
-  IN: ['Indian', 'DG Shipping'],
-  KY: ['Cayman'],
-  LR: ['Liberian', 'LISCR'],
-  MH: ['Marshall', 'RMI', 'IRI'],
-  MT: ['Maltese'],
-  NL: ['Dutch'],
-  NO: ['Norwegian', 'NIS'],
-  PA: ['Panamanian', 'AMP', 'SEGUMAR'],
-  PH: ['Philippine', 'Maritime Industry Authority'],
-  PT: ['Portuguese', 'Madeira'],
-  RO: ['Romanian'],
-  SG: ['MPA'],
-  UA: ['Ukrainian'],
-  US: ['United States', 'US', 'USA', 'USCG'],
-  VN: ['Vietnam', 'Viet Nam', 'Vinamarine'],
+/**
+ * Adjectives, short names and administrations that identify a flag state on a certificate. They
+ * match inside free text, where `FLAG_ALIASES` such as "PAN" and "NOR" would be ambiguous.
+ */
+const ISSUER_ALIASES: Partial<Record<CountryCode, string>> = {
+  AG: 'Antigua | ADOMS',
+  BS: 'Bahamian | BMA',
+  CN: 'Chinese',
+  CY: 'Cypriot',
+  DK: 'Danish | DIS',
+  GB: 'UK | MCA | Maritime and Coastguard Agency',
+  GR: 'Greek | Hellenic',
+  HK: 'Hong Kong | HK',
+  IN: 'Indian | DG Shipping',
+  KY: 'Cayman',
+  LR: 'Liberian | LISCR',
+  MH: 'Marshall | RMI | IRI',
+  MT: 'Maltese',
+  NL: 'Dutch',
+  NO: 'Norwegian | NIS',
+  PA: 'Panamanian | AMP | SEGUMAR',
+  PH: 'Philippine | Maritime Industry Authority',
+  PT: 'Portuguese | Madeira',
+  RO: 'Romanian',
+  SG: 'MPA',
+  UA: 'Ukrainian',
+  US: 'United States | US | USA | USCG',
+  VN: 'Vietnam | Viet Nam | Vinamarine',
 };
 
 function normalizeWords(text: string): string {
@@ -40,7 +44,7 @@ function normalizeWords(text: string): string {
 export function createIssuingCountryFinder(): (document: DocumentFields) => CountryCode | null {
   const codesByName = new Map(
     COUNTRY_CODES.flatMap((code) =>
-      [ENGLISH_COUNTRY_NAMES[code], ...(FLAG_STATE_ALIASES[code] ?? [])].map(
+      [ENGLISH_COUNTRY_NAMES[code], ...splitPhrases(ISSUER_ALIASES[code] ?? '')].map(
         (name) => [normalizeWords(name), code] as const,
       ),
     ),

@@ -16,7 +16,7 @@ export interface AmbiguousDate {
 }
 
 export interface DateOrderAnalysis {
-  /** `null` when no value settles day and month order, or when values contradict each other. */
+  /** `null` when no value determines the order, or when values contradict each other. */
   detectedOrder: DateOrder | null;
   /** The first of the values that have the most candidates. */
   ambiguousDate: AmbiguousDate | null;
