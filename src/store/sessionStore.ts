@@ -20,7 +20,7 @@ import {
   publishVaultKey,
   restoreSecrets,
 } from '../services/session/vaultKeySetup';
-import { createInitialProfile } from './createInitialProfile';
+import { createInitialProfile } from './account/createInitialProfile';
 import type { PreferencesState } from './preferencesStore';
 
 export interface SessionState {

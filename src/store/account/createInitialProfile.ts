@@ -1,6 +1,6 @@
-import type { Language } from '../lib/localization/languages';
-import { createRecordStore } from './recordStore';
-import type { VaultContext } from './VaultContext';
+import type { Language } from '../../lib/localization/languages';
+import { createRecordStore } from '../recordStore';
+import type { VaultContext } from '../VaultContext';
 
 /** Saves the profile of a new vault. Call it before the vault's own stores load. */
 export async function createInitialProfile(
