@@ -31,6 +31,5 @@ export function createFakeCamera() {
     Viewfinder,
     hardware,
     queuePhoto: photoQueue.enqueueResult,
-    queueCaptureError: photoQueue.enqueueError,
   };
 }

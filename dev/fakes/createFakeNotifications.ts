@@ -6,14 +6,11 @@ export function createFakeNotifications() {
   const scheduledById = new Map<string, LocalNotification>();
   const tapEmitter = createEmitter<string>();
   let launchDocumentId: string | null = null;
-  let channelName: string | null = null;
 
   return {
     ...createFakePermission(),
     canLoseAlarms: false,
-    configureChannel: async (name: string) => {
-      channelName = name;
-    },
+    configureChannel: async (_channelName: string) => {},
     listScheduledIds: async () => [...scheduledById.keys()],
     scheduleNotification: async (notification: LocalNotification) => {
       scheduledById.set(notification.id, notification);
@@ -28,10 +25,11 @@ export function createFakeNotifications() {
       return tapEmitter.subscribe(listener);
     },
 
-    getChannelName: () => channelName,
     /** Returns the scheduled notifications in ascending order of `fireAt`. */
     listScheduled: () =>
-      [...scheduledById.values()].sort((a, b) => a.fireAt.getTime() - b.fireAt.getTime()),
+      [...scheduledById.values()].sort(
+        (first, second) => first.fireAt.getTime() - second.fireAt.getTime(),
+      ),
     /** Without a subscriber, the tap is the one that launches the app. */
     tapNotification: (documentId: string) => {
       if (tapEmitter.hasListeners()) tapEmitter.emit(documentId);

@@ -5,7 +5,6 @@ export function createFakeOperatingSystem() {
     appVersion: '1.0.0',
     languageTags: ['en-GB'],
     clipboardText: '',
-    hapticOutcomes: [] as string[],
     settingsOpenCount: 0,
     isSplashScreenVisible: true,
     isScreenPrivacyEnabled: false,
@@ -18,9 +17,7 @@ export function createFakeOperatingSystem() {
     copyText: async (text: string) => {
       operatingSystem.clipboardText = text;
     },
-    playHapticFeedback: async (outcome: string) => {
-      operatingSystem.hapticOutcomes.push(outcome);
-    },
+    playHapticFeedback: async () => {},
     setAppearance: async (appearance: NativeAppearance) => {
       operatingSystem.appearance = appearance;
     },
