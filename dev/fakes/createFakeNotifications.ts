@@ -6,11 +6,14 @@ export function createFakeNotifications() {
   const scheduledById = new Map<string, LocalNotification>();
   const tapEmitter = createEmitter<string>();
   let launchDocumentId: string | null = null;
+  let channelName: string | null = null;
 
   return {
     ...createFakePermission(),
     canLoseAlarms: false,
-    configureChannel: async (_channelName: string) => {},
+    configureChannel: async (name: string) => {
+      channelName = name;
+    },
     listScheduledIds: async () => [...scheduledById.keys()],
     scheduleNotification: async (notification: LocalNotification) => {
       scheduledById.set(notification.id, notification);
@@ -25,6 +28,7 @@ export function createFakeNotifications() {
       return tapEmitter.subscribe(listener);
     },
 
+    getChannelName: () => channelName,
     /** Returns the scheduled notifications in ascending order of `fireAt`. */
     listScheduled: () =>
       [...scheduledById.values()].sort(
