@@ -7,7 +7,7 @@ import type { Billing, PurchaseOutcome } from '../src/services/interfaces/Billin
 import { createResultQueue } from './fakes/createResultQueue';
 import type { FakePurchaseRequest } from './functions/recordFakePurchase';
 
-export interface FakeBilling extends Billing {
+interface FakeBilling extends Billing {
   /** Sets the outcome of the next purchase. A promise simulates a slow app store. */
   queueOutcome: (outcome: PurchaseOutcome | Promise<PurchaseOutcome>) => void;
   /** Completes the last purchase whose outcome was `pending`. */

@@ -1,7 +1,7 @@
 import type { Push } from '../src/services/interfaces/Push';
 import { createEmitter } from './fakes/createEmitter';
 
-export interface FakePush extends Push {
+interface FakePush extends Push {
   registrationCount: number;
   deliverMessage: () => void;
 }

@@ -6,7 +6,7 @@ import { getAdminFirestore } from '../firebaseAdmin';
 export const ACCOUNT_COLLECTION = 'users';
 
 /** The stored form of `users/{uid}`. */
-export interface AccountDocument {
+interface AccountDocument {
   trialStart: Timestamp;
   subscription: (Omit<Subscription, 'expiresAt'> & { expiresAt: Timestamp | null }) | null;
   deletionStartedAt: Timestamp | null;

@@ -8,7 +8,7 @@ import { parseRequest } from './parseRequest';
 import { consumeRateLimit } from './rateLimit';
 import { requireAccount } from './requireAccount';
 
-export const MAX_DAILY_AI_REQUEST_COUNT = 200;
+const MAX_DAILY_AI_REQUEST_COUNT = 200;
 
 const consentSchema = object({ hasConsent: boolean().isTrue().required() }).required().strict();
 

@@ -3,7 +3,7 @@ import { useTranslator } from '../../i18n/TranslatorContext';
 import { Button } from '../../ui/Button';
 import { EmptyContent } from '../../ui/EmptyContent';
 
-export type PaidFeature = 'scan' | 'assistant' | 'newRecords';
+type PaidFeature = 'scan' | 'assistant' | 'newRecords';
 
 interface LockedFeatureContentProps {
   feature: PaidFeature;

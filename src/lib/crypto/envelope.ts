@@ -11,7 +11,7 @@ const HEADER_BYTE_COUNT = 1 + IV_BYTE_COUNT;
 
 export const ENVELOPE_OVERHEAD_BYTE_COUNT = HEADER_BYTE_COUNT + TAG_BYTE_COUNT;
 
-export interface EnvelopeContext {
+interface EnvelopeContext {
   key: Uint8Array;
   /** The associated data, such as `users/{uid}/vault/key`. It binds the envelope to one location. */
   path: string;

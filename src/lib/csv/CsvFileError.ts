@@ -1,6 +1,6 @@
 import type { MessageValues } from '../localization/createTranslator';
 
-export type CsvFileErrorReason =
+type CsvFileErrorReason =
   'tooLarge' | 'notUtf8' | 'unbalancedQuote' | 'tooManyRows' | 'missingColumns' | 'noRows';
 
 /** A defect that prevents reading the whole file. `values` fills the message for `reason`. */

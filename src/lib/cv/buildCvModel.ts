@@ -10,7 +10,7 @@ import type { CvModel } from './cvModel';
 import { buildDocumentTables, selectCvDocuments } from './documentTables';
 import { buildSeaServiceTables } from './seaServiceTables';
 
-export interface CvSource {
+interface CvSource {
   profile: ProfileContent;
   documents: readonly DocumentContent[];
   voyages: readonly VoyageContent[];

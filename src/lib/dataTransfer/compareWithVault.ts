@@ -17,7 +17,7 @@ export interface ImportTarget extends Pick<VaultSnapshot, 'documents' | 'voyages
   findRecord: (type: RecordType, id: string) => AnyRecord | undefined;
 }
 
-export interface VaultComparison {
+interface VaultComparison {
   documents: ImportItem<'document'>[];
   voyages: ImportItem<'voyage'>[];
   profile: ImportItem<'profile'>;

@@ -16,7 +16,7 @@ export const DOCUMENT_FILTERS = [
 
 export type DocumentFilter = (typeof DOCUMENT_FILTERS)[number];
 
-export interface DocumentSection {
+interface DocumentSection {
   /** `newScans` holds the scans that have no name or category yet. */
   key: DocumentCategory | 'newScans';
   data: VaultDocument[];

@@ -1,4 +1,4 @@
-export interface ImageDimensions {
+interface ImageDimensions {
   width: number;
   height: number;
 }

@@ -5,7 +5,7 @@ import type { VoyageSummary } from '../seaService/voyage';
 import { findLatestVoyage } from '../seaService/voyageDates';
 import type { ReadinessContract } from './readiness';
 
-export const DEFAULT_CONTRACT_MONTHS = 6;
+const DEFAULT_CONTRACT_MONTHS = 6;
 export const MAX_CONTRACT_MONTHS = 12;
 
 export function toReadinessContract(plannedContract: PlannedContract): ReadinessContract {

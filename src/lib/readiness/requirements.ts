@@ -10,7 +10,7 @@ import {
   SENIOR_OFFICERS,
 } from './rankGroups';
 
-export interface RequirementDefinition {
+interface RequirementDefinition {
   /** A document of any of these types meets the requirement. */
   catalogueIds: readonly CatalogueId[];
   /** Absent when the requirement applies to every rank. */

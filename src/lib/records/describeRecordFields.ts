@@ -5,7 +5,7 @@ import type { ProfileContent } from '../profile/profile';
 import type { VoyageContent } from '../seaService/voyage';
 import type { ContentByType, RecordType } from './recordTypes';
 
-export interface FieldDescription {
+interface FieldDescription {
   name: string;
   label: string;
   /** The translated and formatted value; `null` when the field is empty. */

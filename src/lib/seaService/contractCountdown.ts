@@ -2,7 +2,7 @@ import { countDaysBetween } from '../dates/dateArithmetic';
 import type { IsoDate } from '../dates/isoDate';
 import type { VoyageDates } from './voyageDates';
 
-export interface ContractCountdown {
+interface ContractCountdown {
   plannedSignOff: IsoDate;
   /** 0 on and after `plannedSignOff`. */
   remainingDays: number;

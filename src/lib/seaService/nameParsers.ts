@@ -10,7 +10,7 @@ import { VESSEL_TYPE_KEYWORDS } from './vesselTypeKeywords';
 import { VESSEL_TYPES, type VesselType } from './voyage';
 
 /** Returns the code that `text` names in English or in the parser's language, or `null`. */
-export type NameParser<Code> = (text: string) => Code | null;
+type NameParser<Code> = (text: string) => Code | null;
 
 const IGNORED_WORDS = ['the', 'and'];
 

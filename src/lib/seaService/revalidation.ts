@@ -4,13 +4,13 @@ import { countDaysWithin } from './dayRanges';
 import { DAYS_PER_MONTH, mergeVoyageDayRanges } from './seaTime';
 import type { VoyageDates } from './voyageDates';
 
-export interface RevalidationPeriod {
+interface RevalidationPeriod {
   servedDays: number;
   requiredDays: number;
   isMet: boolean;
 }
 
-export interface RevalidationStanding {
+interface RevalidationStanding {
   lastFiveYears: RevalidationPeriod;
   lastSixMonths: RevalidationPeriod;
   /** Whether either period is met. */

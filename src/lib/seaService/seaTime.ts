@@ -14,7 +14,7 @@ export interface SeaTime {
   servedDays: number;
 }
 
-export interface SeaTimeGroup<Key> extends SeaTime {
+interface SeaTimeGroup<Key> extends SeaTime {
   key: Key;
 }
 

@@ -5,7 +5,7 @@ import type { VoyageSummary } from './voyage';
 export type VoyageDates = Pick<VoyageSummary, 'signOn' | 'signOff' | 'plannedSignOff'>;
 
 /** `overdue` is an active voyage whose `plannedSignOff` has passed. */
-export type VoyageStatus = 'upcoming' | 'onBoard' | 'overdue' | 'completed';
+type VoyageStatus = 'upcoming' | 'onBoard' | 'overdue' | 'completed';
 
 /** The result precedes `signOn` for an upcoming voyage that has no end date. */
 export function getVoyageEnd(voyage: VoyageDates, currentDate: IsoDate): IsoDate {

@@ -11,7 +11,7 @@ export interface ByteSink {
 }
 
 /** The caller must await each call before it makes the next. */
-export interface ZipWriter {
+interface ZipWriter {
   /** `path` is relative, with `/` as the separator. */
   addEntry: (path: string, bytes: Uint8Array) => Promise<{ crc32: number }>;
   /** Writes the central directory. */

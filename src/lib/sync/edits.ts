@@ -19,7 +19,7 @@ export interface Edit {
   originalRecordId?: string;
 }
 
-export interface EditTarget {
+interface EditTarget {
   type: RecordType;
   /** The copy that the user opened. */
   openedRecord: AnyRecord;

@@ -4,7 +4,7 @@ import { hasEqualContent } from '../records/recordContent';
 import { createConflictEntry, isLaterEdit } from './conflicts';
 import type { RemoteRecord } from './remoteRecord';
 
-export interface RecordPushPlan {
+interface RecordPushPlan {
   /** `deferred`: the server's copy has a newer format, so the record stays pending. */
   outcome: 'written' | 'recreated' | 'conflict' | 'deferred';
   writes: RecordCopy[];

@@ -7,7 +7,7 @@ const DATE_ORDERS = ['dayFirst', 'monthFirst', 'yearFirst'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
 /** The date under each order, or `null` where that order gives no calendar date. */
-export type DateReadings = Record<DateOrder, IsoDate | null>;
+type DateReadings = Record<DateOrder, IsoDate | null>;
 
 export interface AmbiguousDate {
   text: string;
@@ -15,7 +15,7 @@ export interface AmbiguousDate {
   candidates: { order: DateOrder; date: IsoDate }[];
 }
 
-export interface DateOrderAnalysis {
+interface DateOrderAnalysis {
   /** `null` when no value determines the order, or when values contradict each other. */
   detectedOrder: DateOrder | null;
   /** The first of the values that have the most candidates. */

@@ -8,7 +8,7 @@ import { analyzeDateOrder, type AmbiguousDate, type DateOrder } from './dateCell
 import type { VoyageRow } from './parseVoyageTable';
 import { InvalidRowError, type RowIssue } from './rowIssue';
 
-export interface VoyageImportOptions {
+interface VoyageImportOptions {
   language: Language;
   currentDate: IsoDate;
   existingVoyages: readonly VoyageSummary[];

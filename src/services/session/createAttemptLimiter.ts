@@ -2,7 +2,7 @@ import { getAttemptDelayMs, type SecretType } from '../../lib/session/getAttempt
 import type { AppServices } from '../AppServices';
 import { getAccountEntries } from './sessionEntries';
 
-export interface AttemptLimiter {
+interface AttemptLimiter {
   getRemainingDelayMs: () => Promise<number>;
   /** Resolves to the result of `checkSecret`, or to `false` without calling it during a delay. */
   runAttempt: (checkSecret: () => Promise<boolean>) => Promise<boolean>;

@@ -1,6 +1,6 @@
 import type { SecureStorage } from '../interfaces/storage';
 
-export interface JsonEntry<Value> {
+interface JsonEntry<Value> {
   readValue: () => Promise<Value | null>;
   /** Rejects when the entry does not exist. */
   requireValue: () => Promise<Value>;

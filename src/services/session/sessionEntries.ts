@@ -8,7 +8,7 @@ import { createJsonEntry } from './createJsonEntry';
 type StorageServices = Pick<AppServices, 'keyValueStorage' | 'secureStorage'>;
 
 /** One entry, so that an interrupted write cannot separate a data key from its recovery code. */
-export interface VaultSecrets {
+interface VaultSecrets {
   /** In base64. */
   dataKey: string;
   recoveryCode: string;

@@ -6,7 +6,7 @@ import type { Unsubscribe } from '../interfaces/device';
 
 export type AttemptOutcome = 'complete' | 'retry';
 
-export interface SyncScheduler {
+interface SyncScheduler {
   /** Resolves after a run that began after this call. Requests during a run share the next run. */
   requestRun: () => Promise<void>;
   /** Enables retries. The returned function disables them and aborts the current run. */

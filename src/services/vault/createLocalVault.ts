@@ -10,7 +10,7 @@ import type { VaultSession } from '../../lib/records/VaultSession';
 import type { AppServices } from '../AppServices';
 import { parseStoredJson } from './parseStoredJson';
 
-export interface LocalChanges {
+interface LocalChanges {
   savedCopies?: readonly RecordCopy[];
   removedCopies?: readonly RecordCopy[];
 }
