@@ -81,6 +81,7 @@ export function createSyncStore(
         remoteVault,
         random,
         signal,
+        committedCopies: new Set(),
         unreadableRemotePaths: new Set(),
         onRecordsPulled: (count) => set({ pulledRecordCount: get().pulledRecordCount + count }),
       };

@@ -36,12 +36,10 @@ it("overwrites another device's copy that has baseUpdatedAt", async () => {
   expect(deviceA.records.conflicts).toEqual([]);
 });
 
-it("stores the server's version and clears isPending after a push", async () => {
+it("stores the server's version and clears isPending when the pull omits the record", async () => {
   const { server, deviceA, id, path } = await createSyncedDevices();
   await deviceA.renameDocument(id, 'Renamed');
-  jest
-    .spyOn(deviceA.services.remoteVault, 'listRecords')
-    .mockRejectedValue(new Error('Unreachable'));
+  jest.spyOn(deviceA.services.remoteVault, 'listRecords').mockResolvedValue([]);
 
   await deviceA.syncVault();
   await deviceA.restartApp();
@@ -59,7 +57,7 @@ it("marks a tombstone for the server's purge", async () => {
   expect(server.records.get(path).deleted).toBe(true);
 });
 
-it.each(['runTransaction', 'getRecords'])('keeps an edit made during %s', async (methodName) => {
+it.each(['runTransaction', 'listRecords'])('keeps an edit made during %s', async (methodName) => {
   const { deviceA, deviceB, id } = await createSyncedDevices();
   await deviceA.renameDocument(id, 'First');
   interceptNextResponse(deviceA, methodName, () => deviceA.renameDocument(id, 'Second'));
@@ -68,6 +66,40 @@ it.each(['runTransaction', 'getRecords'])('keeps an edit made during %s', async 
 
   expect(deviceB.listDocumentNames()).toEqual(['Second']);
   expect(deviceB.records.conflicts).toEqual([]);
+});
+
+it('keeps an edit made during the read-back', async () => {
+  const { deviceA, deviceB, id } = await createSyncedDevices();
+  await deviceA.renameDocument(id, 'First');
+  jest.spyOn(deviceA.services.remoteVault, 'listRecords').mockResolvedValue([]);
+  interceptNextResponse(deviceA, 'getRecords', () => deviceA.renameDocument(id, 'Second'));
+
+  await syncInOrder(deviceA, deviceA, deviceB);
+
+  expect(deviceB.listDocumentNames()).toEqual(['Second']);
+});
+
+it('does not read back a record that the pull returned', async () => {
+  const { deviceA, id } = await createSyncedDevices();
+  await deviceA.renameDocument(id, 'Renamed');
+  const getRecords = jest.spyOn(deviceA.services.remoteVault, 'getRecords');
+
+  await deviceA.syncVault();
+
+  expect(getRecords).not.toHaveBeenCalled();
+  expect(deviceA.records.pendingRecordCount).toBe(0);
+});
+
+it('reads back 100 committed records before it pushes more', async () => {
+  const device = await createMemoryDevice();
+  await device.records.createRecords('document', buildDocumentContents(110));
+  jest
+    .spyOn(device.services.remoteVault, 'listRecords')
+    .mockRejectedValue(new Error('Unreachable'));
+
+  await device.syncVault();
+
+  expect(device.records.pendingRecordCount).toBe(10);
 });
 
 it('adopts an edit that another device pushed directly after the commit', async () => {

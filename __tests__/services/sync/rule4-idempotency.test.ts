@@ -71,7 +71,7 @@ it('keeps an edit listed while it is pending', async () => {
   const { server, deviceA } = await createSyncedDevices();
   await deviceA.records.createRecords('document', buildDocumentContents(30));
   jest
-    .spyOn(deviceA.services.remoteVault, 'getRecords')
+    .spyOn(deviceA.services.remoteVault, 'listRecords')
     .mockRejectedValue(new Error('Unreachable'));
 
   await deviceA.syncVault();

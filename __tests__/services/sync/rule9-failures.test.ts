@@ -36,6 +36,8 @@ describe('a server that never answers', () => {
   ])('times out %s.%s', async (serviceName, methodName) => {
     const { deviceA, id } = await createSyncedDevices();
     await deviceA.renameDocument(id, 'Renamed');
+    // An empty pull makes the sync read the record back.
+    jest.spyOn(deviceA.services.remoteVault, 'listRecords').mockResolvedValue([]);
     suppressNextResponse(deviceA.services[serviceName], methodName);
 
     await syncUntilTimeout(deviceA);

@@ -1,4 +1,5 @@
 import type { RandomSource } from '../../lib/crypto/RandomSource';
+import type { RecordCopy } from '../../lib/records/recordCodec';
 import type { VaultSession } from '../../lib/records/VaultSession';
 import type { RemoteVault } from '../interfaces/RemoteVault';
 import type { ImageVault } from '../vault/createImageVault';
@@ -13,6 +14,8 @@ export interface SyncContext {
   random: RandomSource;
   /** Aborted when the vault closes. */
   signal: AbortSignal;
+  /** The pending copies that this sync has committed. The server's copies may replace them. */
+  committedCopies: Set<RecordCopy>;
   /** The paths of the server's copies that failed to decrypt in this sync. */
   unreadableRemotePaths: Set<string>;
   onRecordsPulled: (recordCount: number) => void;

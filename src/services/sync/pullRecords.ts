@@ -27,11 +27,16 @@ async function savePage(context: SyncContext, remoteRecords: RemoteRecord[]) {
     return localCopy?.record.baseUpdatedAt !== updatedAt || localCopy.ciphertext !== ciphertext;
   }
 
+  function hasUncommittedEdit(path: string) {
+    const localCopy = localVault.getCopy(path);
+    return localCopy?.record.isPending && !context.committedCopies.has(localCopy);
+  }
+
   const serverCopies = remoteRecords
     .filter((remoteRecord) => isChangedRecord(remoteRecord) && !isCommitLog(remoteRecord))
     .flatMap((remoteRecord) => decryptServerCopy(context, remoteRecord) ?? []);
   const { savedCopies } = await localVault.applyChanges(() => ({
-    savedCopies: serverCopies.filter(({ path }) => !localVault.getCopy(path)?.record.isPending),
+    savedCopies: serverCopies.filter(({ path }) => !hasUncommittedEdit(path)),
   }));
   context.onRecordsPulled(savedCopies.filter(({ record }) => !record.deleted).length);
 }

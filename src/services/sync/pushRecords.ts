@@ -10,6 +10,8 @@ import { sendRequest } from './sendRequest';
 import type { SyncContext } from './SyncContext';
 
 const PUSH_BATCH_SIZE = 25;
+// Limits the size of the commit log, and the transactions that an interrupted sync repeats.
+const MAX_UNCONFIRMED_COUNT = 100;
 
 /** Rule 9: a refused batch is bisected, so that one refused record does not block the others. */
 async function commitAcceptedCopies(
@@ -33,10 +35,12 @@ function clearPendingFlag(copy: RecordCopy): RecordCopy {
   return { ...copy, record: { ...copy.record, isPending: false } };
 }
 
-/** Replaces each committed copy with what the server now holds, unless it was edited meanwhile. */
-async function confirmCopies(context: SyncContext, committedCopies: RecordCopy[]) {
-  if (committedCopies.length === 0) return;
+/** Reads back each committed copy that neither a pull nor an edit has replaced. */
+export async function confirmCommittedCopies(context: SyncContext) {
   const { localVault, remoteVault, signal } = context;
+  const committedCopies = [...context.committedCopies].filter(localVault.isCurrentCopy);
+  context.committedCopies.clear();
+  if (committedCopies.length === 0) return;
   const paths = committedCopies.map(({ path }) => path);
   const remoteRecords = await sendRequest(signal, () => remoteVault.getRecords(paths));
   const remoteRecordsByPath = new Map(remoteRecords.map((record) => [record.path, record]));
@@ -55,15 +59,12 @@ async function confirmCopies(context: SyncContext, committedCopies: RecordCopy[]
 /** Resolves to the number of `pendingCopies` that were refused or deferred. */
 export async function pushRecords(context: SyncContext, pendingCopies: RecordCopy[]) {
   let uncommittedCount = 0;
-  let unconfirmedCopies: RecordCopy[] = [];
   for (const batch of splitIntoBatches(pendingCopies, PUSH_BATCH_SIZE)) {
-    // The previous batch is read back while this one commits, which saves a round trip per batch.
-    [unconfirmedCopies] = await waitForAll([
-      commitAcceptedCopies(context, batch),
-      confirmCopies(context, unconfirmedCopies),
-    ]);
-    uncommittedCount += batch.length - unconfirmedCopies.length;
+    if (context.committedCopies.size >= MAX_UNCONFIRMED_COUNT)
+      await confirmCommittedCopies(context);
+    const committedCopies = await commitAcceptedCopies(context, batch);
+    for (const copy of committedCopies) context.committedCopies.add(copy);
+    uncommittedCount += batch.length - committedCopies.length;
   }
-  await confirmCopies(context, unconfirmedCopies);
   return uncommittedCount;
 }

@@ -8,7 +8,7 @@ import {
 import type { LocalVault } from '../vault/createLocalVault';
 import { assertSameVault } from './assertSameVault';
 import { pullAllRecords, pullChangedRecords, pullRecordsByPath } from './pullRecords';
-import { pushRecords } from './pushRecords';
+import { confirmCommittedCopies, pushRecords } from './pushRecords';
 import { removeUneditedCopies } from './removePurgedRecords';
 import type { SyncContext } from './SyncContext';
 
@@ -54,6 +54,7 @@ export async function syncRecords(
   const uncommittedCount = await pushRecords(context, pendingCopies);
   if (isFullPull) await pullAllRecords(context);
   else await pullChangedRecords(context, lastPull);
+  await confirmCommittedCopies(context);
   // The cursor has passed these records, but an app update or the other copy can make them readable.
   await pullRecordsByPath(context, listUnreadablePaths(localVault, previousCheckpoint));
   // Records that were encrypted with the key of another vault look corrupt.
