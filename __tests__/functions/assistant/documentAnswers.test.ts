@@ -130,3 +130,10 @@ it('gives the issue date and the expiry date when the question specifies neither
     /issued on 29 Jan 2025.*valid until 28 Jan 2027/,
   );
 });
+
+it.each(['Will my certs cover me from 20 May to 20 Nov?', 'Are my documents valid in July?'])(
+  'lists a document that expires before the period: %s',
+  (question) => {
+    expect(getReply(question)).toContain('ENG1: Expires 28 Jan 2027');
+  },
+);

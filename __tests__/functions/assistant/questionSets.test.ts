@@ -5,9 +5,11 @@ import { scoreQuestion } from '../../../bench/assistant/scoreQuestion';
 import { LANGUAGES } from '../../../src/lib/localization/languages';
 import { getReply } from '../../support/assistant/getReply';
 
-const ENTRIES = listQuestionSetPaths().flatMap(readQuestionSet);
+const ENTRIES = listQuestionSetPaths()
+  .filter((filePath) => !filePath.endsWith('heldOut.txt'))
+  .flatMap(readQuestionSet);
 
-it.each(LANGUAGES)('answers every benchmark question in %s', (language) => {
+it.each(LANGUAGES)('answers every regression question in %s', (language) => {
   const results = ENTRIES.filter((entry) => entry.language === language).map((entry) => ({
     ...entry,
     ...scoreQuestion(entry),

@@ -95,7 +95,9 @@ export const answerExpiryInPeriod = createListAnswer(({ expired, upcoming }, con
 
   const { endDate } = period;
   const includesPast = period.startDate < currentDate && (isPastTense || endDate < currentDate);
-  const startDate = includesPast || period.startDate > currentDate ? period.startDate : currentDate;
+  // A document that expires before a future period is not valid in it either.
+  const startsLater = period.startDate > currentDate && !hasAnyConcept(question, 'valid');
+  const startDate = includesPast || startsLater ? period.startDate : currentDate;
   const documents = [...expired, ...upcoming].filter(
     ({ expiryDate }) => startDate <= expiryDate && expiryDate <= endDate,
   );
