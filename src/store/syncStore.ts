@@ -2,6 +2,7 @@ import isDeepEqual from 'fast-deep-equal';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { IsoInstant } from '../lib/dates/isoDate';
+import { getAccountPath } from '../lib/records/vaultPaths';
 import type { SyncStatus } from '../lib/sync/SyncStatus';
 import type { Unsubscribe } from '../services/interfaces/device';
 import { createSyncScheduler, type AttemptOutcome } from '../services/sync/createSyncScheduler';
@@ -27,8 +28,6 @@ export interface SyncState {
   /** The server time of the last complete pull. */
   lastSyncAt: IsoInstant | null;
   hasCompletedFirstPull: boolean;
-  /** The number of records that the running or last sync received. */
-  pulledRecordCount: number;
   /** The records whose local copy or server copy cannot be decrypted. */
   unreadablePaths: readonly string[];
   loadSyncState: () => Promise<void>;
@@ -52,7 +51,7 @@ export function createSyncStore(
   const { localVault } = records.getState();
   const { imageVault, refreshImageCounts, transferImages, startImageQueue } = images.getState();
   const { refreshAccount } = account.getState();
-  const storageKey = `users/${vaultSession.uid}/syncCheckpoint`;
+  const storageKey = `${getAccountPath(vaultSession.uid)}/syncCheckpoint`;
   let checkpoint: SyncCheckpoint | null = null;
 
   return createStore<SyncState>((set, get) => {
@@ -73,7 +72,7 @@ export function createSyncStore(
     async function syncVault(signal: AbortSignal): Promise<SyncStatus> {
       await refreshImageCounts();
       if (!appStores.environment.getState().isOnline) return 'offline';
-      set({ isSyncing: true, pulledRecordCount: 0 });
+      set({ isSyncing: true });
       const context: SyncContext = {
         vaultSession,
         localVault,
@@ -83,7 +82,6 @@ export function createSyncStore(
         signal,
         committedCopies: new Set(),
         unreadableRemotePaths: new Set(),
-        onRecordsPulled: (count) => set({ pulledRecordCount: get().pulledRecordCount + count }),
       };
       const { serverTime } = await sendRequest(signal, () => refreshAccount(signal));
       const result = await syncRecords(context, checkpoint, serverTime);
@@ -118,7 +116,6 @@ export function createSyncStore(
       isSyncing: false,
       lastSyncAt: null,
       hasCompletedFirstPull: false,
-      pulledRecordCount: 0,
       unreadablePaths: [],
       requestSync: scheduler.requestRun,
 

@@ -22,13 +22,13 @@ it('pulls every page, including records that share a timestamp', async () => {
   expect(device.records.documents).toHaveLength(231);
 });
 
-it('reports the progress and the completion of the first pull', async () => {
+it('reports the completion of the first pull', async () => {
   const device = await createNewDeviceWithBackup(2);
   expect(device.sync.hasCompletedFirstPull).toBe(false);
 
   await device.syncVault();
 
-  expect(device.sync).toMatchObject({ hasCompletedFirstPull: true, pulledRecordCount: 3 });
+  expect(device.sync.hasCompletedFirstPull).toBe(true);
 });
 
 it('sends four requests and downloads no record when nothing has changed', async () => {

@@ -18,5 +18,4 @@ export interface SyncContext {
   committedCopies: Set<RecordCopy>;
   /** The paths of the server's copies that failed to decrypt in this sync. */
   unreadableRemotePaths: Set<string>;
-  onRecordsPulled: (recordCount: number) => void;
 }

@@ -35,10 +35,9 @@ async function savePage(context: SyncContext, remoteRecords: RemoteRecord[]) {
   const serverCopies = remoteRecords
     .filter((remoteRecord) => isChangedRecord(remoteRecord) && !isCommitLog(remoteRecord))
     .flatMap((remoteRecord) => decryptServerCopy(context, remoteRecord) ?? []);
-  const { savedCopies } = await localVault.applyChanges(() => ({
+  await localVault.applyChanges(() => ({
     savedCopies: serverCopies.filter(({ path }) => !hasUncommittedEdit(path)),
   }));
-  context.onRecordsPulled(savedCopies.filter(({ record }) => !record.deleted).length);
 }
 
 async function pullCollection(
