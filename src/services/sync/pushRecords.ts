@@ -1,5 +1,4 @@
 // Sync rule 3: push. See docs/sync.md.
-import { waitForAll } from '../../lib/async/waitForAll';
 import { splitIntoBatches } from '../../lib/collections/splitIntoBatches';
 import type { RecordCopy } from '../../lib/records/recordCodec';
 import { RequestRefusedError } from '../interfaces/RemoteVault';
