@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 
 import { useCurrentDate } from '../../hooks/useCurrentDate';
+import { useDocuments } from '../../hooks/useDocuments';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useVaultStore } from '../../hooks/useVaultStore';
 import { useTranslator } from '../../i18n/TranslatorContext';
@@ -21,7 +22,7 @@ export function ExpiringNextSection() {
   const { t, formatDate } = useTranslator();
   const navigation = useRootNavigation();
   const currentDate = useCurrentDate();
-  const documents = useVaultStore('records', (state) => state.documents);
+  const documents = useDocuments();
   const plannedSignOff = useVaultStore(
     'records',
     (state) => findActiveVoyage(state.voyages, currentDate)?.plannedSignOff ?? null,
