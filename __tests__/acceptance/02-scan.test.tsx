@@ -1,7 +1,7 @@
+import { readStoredPages } from '../support/deviceVault';
 import {
   openDocument,
   readCertificateFixture,
-  readStoredPages,
   renderScanReadyHome,
   saveDocumentForm,
   scanDocument,

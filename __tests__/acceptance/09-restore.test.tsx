@@ -1,5 +1,6 @@
+import { loadDeviceVault, uploadDeviceVault } from '../support/deviceVault';
+import { provisionDevice } from '../support/provisionDevice';
 import { renderApp } from '../support/renderApp';
-import { loadDeviceVault, provisionDevice, uploadDeviceVault } from '../support/renderHome';
 import {
   enterRecoveryCode,
   findTextAfterDerivation,

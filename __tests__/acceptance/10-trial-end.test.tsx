@@ -1,7 +1,8 @@
 import { MILLISECONDS_PER_DAY } from '../../src/lib/dates/isoDate';
 import { getHeaderTitle, pressBackButton } from '../support/nativeHeader';
+import { provisionDevice } from '../support/provisionDevice';
 import { renderApp } from '../support/renderApp';
-import { provisionDevice, renderHome } from '../support/renderHome';
+import { renderHome } from '../support/renderHome';
 import { createExpiredAccount, openSetting } from '../support/settingsFlows';
 import { openTab, pressButton } from '../support/userActions';
 import { waitUntil } from '../support/waitUntil';

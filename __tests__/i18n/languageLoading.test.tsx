@@ -1,6 +1,6 @@
 import * as messages from '../../src/lib/localization/messages';
+import { provisionDevice } from '../support/provisionDevice';
 import { renderApp } from '../support/renderApp';
-import { provisionDevice } from '../support/renderHome';
 
 it('loads only the active language between launch and Home', async () => {
   const plannedContract = {

@@ -7,15 +7,11 @@ import { toLocalIsoDate } from '../../src/lib/dates/localDate';
 import { getContent } from '../../src/lib/records/recordContent';
 import { expireTrial } from '../support/backend/serverData';
 import { createTestDevice } from '../support/createTestDevice';
-import {
-  capturePage,
-  listStoredDocuments,
-  PAGE_BYTES,
-  saveDocumentForm,
-} from '../support/documentFlows';
+import { loadDeviceVault, readStoredDocuments, uploadDeviceVault } from '../support/deviceVault';
+import { capturePage, PAGE_BYTES, saveDocumentForm } from '../support/documentFlows';
 import { mockKeyDerivation } from '../support/mockKeyDerivation';
+import { provisionDevice } from '../support/provisionDevice';
 import { renderApp } from '../support/renderApp';
-import { loadDeviceVault, provisionDevice, uploadDeviceVault } from '../support/renderHome';
 import { findHome, restoreVault } from '../support/sessionFlows';
 import { pickDate, pressButton } from '../support/userActions';
 
@@ -64,7 +60,7 @@ async function renewMedicalOffline() {
   await departureApp.findByRole('button', { name: 'Save' });
 
   const app = await restartAfterNineMonths(departureApp);
-  const [{ predecessorId }] = (await listStoredDocuments(app)).filter(
+  const [{ predecessorId }] = (await readStoredDocuments(app)).filter(
     (document) => document.predecessorId !== null && document.extractionState === 'queued',
   );
   app.device.services.notifications.tapNotification(predecessorId);
@@ -96,7 +92,7 @@ it('has alerts scheduled at departure that reach beyond the nine months', async 
 it('completes a renewal offline after the trial has ended', async () => {
   const app = await renewMedicalOffline();
 
-  const documents = await listStoredDocuments(app);
+  const documents = await readStoredDocuments(app);
   expect(
     documents.filter(
       ({ name, archivedAt }) => name === 'Seafarer Medical Certificate' && !archivedAt,

@@ -1,8 +1,8 @@
 import { addDaysToDate } from '../../src/lib/dates/dateArithmetic';
 import { formatVoyageCsv } from '../../src/lib/voyageCsv/formatVoyageCsv';
 import { buildVoyageContent } from '../support/builders';
+import { provisionDevice } from '../support/provisionDevice';
 import { renderApp } from '../support/renderApp';
-import { provisionDevice } from '../support/renderHome';
 import { findHome } from '../support/sessionFlows';
 import { openTab, pressButton } from '../support/userActions';
 

@@ -2,8 +2,9 @@ import { act } from '@testing-library/react-native';
 import { AccessibilityInfo, BackHandler, Keyboard } from 'react-native';
 
 import { mockAndroidBackButton } from '../support/mockAndroidBackButton';
+import { provisionDevice } from '../support/provisionDevice';
 import { renderApp } from '../support/renderApp';
-import { provisionDevice, renderHome } from '../support/renderHome';
+import { renderHome } from '../support/renderHome';
 import { unlockWithPin } from '../support/sessionFlows';
 import { pressButton, typeText } from '../support/userActions';
 

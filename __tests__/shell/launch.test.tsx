@@ -1,6 +1,7 @@
 import { createTestDevice } from '../support/createTestDevice';
+import { provisionDevice } from '../support/provisionDevice';
 import { renderApp } from '../support/renderApp';
-import { provisionDevice, renderHome } from '../support/renderHome';
+import { renderHome } from '../support/renderHome';
 import { pressButton } from '../support/userActions';
 
 const documents = [{ name: 'Yellow fever' }];

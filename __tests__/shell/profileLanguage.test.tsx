@@ -1,15 +1,12 @@
+import { readStoredProfile, uploadDeviceVault } from '../support/deviceVault';
 import { mockKeyDerivation } from '../support/mockKeyDerivation';
+import { provisionDevice } from '../support/provisionDevice';
 import { renderApp } from '../support/renderApp';
-import { loadDeviceVault, provisionDevice, uploadDeviceVault } from '../support/renderHome';
 import { restoreVault, signUp } from '../support/sessionFlows';
 import { renderSetting } from '../support/settingsFlows';
 import { pressControl } from '../support/userActions';
 
 beforeEach(() => mockKeyDerivation());
-
-async function readStoredProfile({ device }) {
-  return (await loadDeviceVault(device)).records.getState().profile;
-}
 
 it('creates the profile with its creation time at sign-up', async () => {
   const app = await renderApp();

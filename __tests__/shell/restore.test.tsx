@@ -1,7 +1,8 @@
 import { deleteServerDocument } from '../support/backend/serverData';
+import { uploadDeviceVault } from '../support/deviceVault';
 import { mockKeyDerivation } from '../support/mockKeyDerivation';
+import { provisionDevice } from '../support/provisionDevice';
 import { renderApp } from '../support/renderApp';
-import { provisionDevice, uploadDeviceVault } from '../support/renderHome';
 import { completeSetup, enterRecoveryCode, restoreVault, signIn } from '../support/sessionFlows';
 import { pressButton } from '../support/userActions';
 

@@ -1,6 +1,7 @@
+import { loadDeviceVault } from '../support/deviceVault';
 import { mockKeyDerivation } from '../support/mockKeyDerivation';
+import { provisionDevice } from '../support/provisionDevice';
 import { renderApp } from '../support/renderApp';
-import { loadDeviceVault, provisionDevice } from '../support/renderHome';
 import { restoreVault, signUp } from '../support/sessionFlows';
 import { waitUntil } from '../support/waitUntil';
 

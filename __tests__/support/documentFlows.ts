@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { createTestDevice } from './createTestDevice';
-import { loadDeviceVault, renderHome } from './renderHome';
+import { renderHome } from './renderHome';
 import { openTab, pressButton } from './userActions';
 
 /** Page content for tests in which no OCR runs. */
@@ -59,16 +59,6 @@ export async function selectMenuItem(app, name) {
 export async function saveDocumentForm(app) {
   await pressButton(app, 'Save');
   await app.findByRole('button', { name: 'More actions' });
-}
-
-export async function listStoredDocuments(app) {
-  return (await loadDeviceVault(app.device)).records.getState().documents;
-}
-
-export async function readStoredPages(app) {
-  const { records, images } = await loadDeviceVault(app.device);
-  const imageIds = records.getState().documents.flatMap((document) => document.imageIds);
-  return Promise.all(imageIds.map(images.getState().readImage));
 }
 
 /** Returns the spy, so that the test can restore it. */

@@ -1,10 +1,7 @@
+import { loadRecordState, uploadDeviceVault } from './deviceVault';
+import { provisionDevice } from './provisionDevice';
 import { renderApp } from './renderApp';
-import { loadDeviceVault, provisionDevice, uploadDeviceVault } from './renderHome';
 import { pressButton } from './userActions';
-
-export async function loadRecordState(device) {
-  return (await loadDeviceVault(device)).records.getState();
-}
 
 /** One device sets the number to "EARLIER", then the other runs `applyLaterEdit`. */
 export async function renderConflictReview(applyLaterEdit = changeNumber) {

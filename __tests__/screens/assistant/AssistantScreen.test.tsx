@@ -2,8 +2,9 @@ import { AccessibilityInfo } from 'react-native';
 
 import { formatEvents, replaceAssistantFunction } from '../../support/assistant/startEventServer';
 import { expireTrial } from '../../support/backend/serverData';
+import { provisionDevice } from '../../support/provisionDevice';
 import { renderApp } from '../../support/renderApp';
-import { provisionDevice, renderHome } from '../../support/renderHome';
+import { renderHome } from '../../support/renderHome';
 import { openTab, pressButton, typeText } from '../../support/userActions';
 
 const QUESTION = 'When does my CDC expire?';

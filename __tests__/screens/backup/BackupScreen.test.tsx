@@ -1,7 +1,9 @@
 import { deleteServerDocument, writeServerDocument } from '../../support/backend/serverData';
 import { createTestDevice } from '../../support/createTestDevice';
+import { uploadDeviceVault } from '../../support/deviceVault';
+import { provisionDevice } from '../../support/provisionDevice';
 import { renderApp } from '../../support/renderApp';
-import { provisionDevice, renderHome, uploadDeviceVault } from '../../support/renderHome';
+import { renderHome } from '../../support/renderHome';
 import { JPEG_BYTES } from '../../support/sync/memoryDevices';
 import { pressButton, pressControl } from '../../support/userActions';
 

@@ -1,4 +1,5 @@
-import { loadRecordState, renderConflictReview } from '../../support/renderConflictReview';
+import { loadRecordState } from '../../support/deviceVault';
+import { renderConflictReview } from '../../support/renderConflictReview';
 import { pressButton } from '../../support/userActions';
 
 it('shows both copies and marks only the differing field', async () => {

@@ -1,8 +1,8 @@
 import { waitFor } from '@testing-library/react-native';
 
+import { readStoredDocuments } from '../../support/deviceVault';
 import {
   capturePage,
-  listStoredDocuments,
   openDocument,
   PAGE_BYTES,
   renderScanReadyHome,
@@ -50,7 +50,7 @@ describe('renewal', () => {
     await saveDocumentForm(app);
 
     expect(app.getByRole('button', { name: /BM-25-64566/ })).toHaveTextContent(/Archived/);
-    const renewal = (await listStoredDocuments(app)).find(({ predecessorId }) => predecessorId);
+    const renewal = (await readStoredDocuments(app)).find(({ predecessorId }) => predecessorId);
     await waitFor(() => expect(listAlertedDocumentIds(app)).toEqual([renewal.id]));
   });
 });
@@ -70,11 +70,11 @@ it('deletes the document only after confirmation', async () => {
 
   await selectMenuItem(app, 'Delete');
   await app.findByText('Delete “Medical certificate”?');
-  expect(await listStoredDocuments(app)).toHaveLength(1);
+  expect(await readStoredDocuments(app)).toHaveLength(1);
 
   await pressButton(app, 'Delete');
   await app.findByText('0 documents');
-  expect(await listStoredDocuments(app)).toEqual([]);
+  expect(await readStoredDocuments(app)).toEqual([]);
 });
 
 it('moves between the pages in the viewer', async () => {

@@ -1,8 +1,8 @@
 import { MILLISECONDS_PER_DAY } from '../../../src/lib/dates/isoDate';
 import { DEFAULT_ALERT_WINDOW_DAYS } from '../../../src/lib/documents/documentFields';
+import { readStoredDocuments } from '../../support/deviceVault';
 import {
   failRecordWrites,
-  listStoredDocuments,
   openDocument,
   openScan,
   renderScanReadyHome,
@@ -36,7 +36,7 @@ it('creates a document without a scan', async () => {
 
   await saveDocumentForm(app);
 
-  expect(await listStoredDocuments(app)).toMatchObject([
+  expect(await readStoredDocuments(app)).toMatchObject([
     { name: 'Yellow fever', noExpiry: true, imageIds: [] },
   ]);
 });

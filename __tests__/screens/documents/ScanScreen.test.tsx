@@ -1,14 +1,13 @@
 import { fireEvent } from '@testing-library/react-native';
 
 import { CallableError } from '../../../src/lib/callables/CallableError';
+import { readStoredDocuments, readStoredPages } from '../../support/deviceVault';
 import {
   capturePage,
   failRecordWrites,
-  listStoredDocuments,
   openDocument,
   openScan,
   PAGE_BYTES,
-  readStoredPages,
   renderScanReadyHome,
   scanDocument,
   selectMenuItem,
@@ -84,7 +83,7 @@ describe('pages', () => {
     fireEvent.press(continueButton);
     await app.findByLabelText('Name');
 
-    expect(await listStoredDocuments(app)).toHaveLength(1);
+    expect(await readStoredDocuments(app)).toHaveLength(1);
   });
 });
 

@@ -1,14 +1,14 @@
 import { act } from '@testing-library/react-native';
 
 import { buildExtractionResult } from '../../support/buildExtractionResult';
+import { loadDeviceVault, readStoredDocuments } from '../../support/deviceVault';
 import {
-  listStoredDocuments,
   openDocument,
   PAGE_BYTES,
   renderScanReadyHome,
   saveDocumentForm,
 } from '../../support/documentFlows';
-import { loadDeviceVault, provisionDevice } from '../../support/renderHome';
+import { provisionDevice } from '../../support/provisionDevice';
 import { pressButton, typeText } from '../../support/userActions';
 
 async function editOnOtherDevice({ account, documents }, changes) {
@@ -36,7 +36,7 @@ it("keeps another device's edit of a field that the open form did not change", a
 
   await saveDocumentForm(app);
 
-  expect(await listStoredDocuments(app)).toMatchObject([
+  expect(await readStoredDocuments(app)).toMatchObject([
     { number: 'P-1', expiryDate: '2035-05-05' },
   ]);
 });

@@ -1,9 +1,8 @@
 import { CallableError } from '../../../src/lib/callables/CallableError';
 import { buildExtractionResult } from '../../support/buildExtractionResult';
+import { readStoredDocuments, readStoredPages } from '../../support/deviceVault';
 import {
-  listStoredDocuments,
   PAGE_BYTES,
-  readStoredPages,
   renderScanReadyHome,
   saveDocumentForm,
   scanDocument,
@@ -43,7 +42,7 @@ it('fills only the blank fields when the result arrives while the form is open',
 
   await saveDocumentForm(app);
 
-  expect(await listStoredDocuments(app)).toMatchObject([
+  expect(await readStoredDocuments(app)).toMatchObject([
     {
       ...PASSPORT_FIELDS,
       name: 'My passport',
@@ -76,7 +75,7 @@ it('stores no extracted value in the fields until the form is saved', async () =
   await pressBackButton(app);
 
   await app.findByRole('button', { name: /Needs your review/ });
-  expect(await listStoredDocuments(app)).toMatchObject([{ name: '', expiryDate: null }]);
+  expect(await readStoredDocuments(app)).toMatchObject([{ name: '', expiryDate: null }]);
 });
 
 it('enables Save only after an ambiguous date is confirmed', async () => {
@@ -90,7 +89,7 @@ it('enables Save only after an ambiguous date is confirmed', async () => {
   await pressControl(app, 'radio', '4 March 2030');
   await saveDocumentForm(app);
 
-  expect(await listStoredDocuments(app)).toMatchObject([{ expiryDate: '2030-03-04' }]);
+  expect(await readStoredDocuments(app)).toMatchObject([{ expiryDate: '2030-03-04' }]);
 });
 
 it('highlights only the field whose confidence is below 0.6', async () => {

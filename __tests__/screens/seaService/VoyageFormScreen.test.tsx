@@ -1,9 +1,9 @@
+import { readStoredVoyages } from '../../support/deviceVault';
 import { pressBackButton } from '../../support/nativeHeader';
 import {
   buildActiveVoyage,
   fillNewVoyage,
   getDateInDays,
-  readStoredVoyages,
   renderSeaService,
 } from '../../support/seaService/seaServiceFlows';
 import { pickDate, pressButton, typeText } from '../../support/userActions';

@@ -1,4 +1,5 @@
-import { readStoredVoyages, renderSeaService } from '../../support/seaService/seaServiceFlows';
+import { readStoredVoyages } from '../../support/deviceVault';
+import { renderSeaService } from '../../support/seaService/seaServiceFlows';
 import { pressButton, pressControl } from '../../support/userActions';
 
 async function previewRows(rows, encoding = 'utf8') {

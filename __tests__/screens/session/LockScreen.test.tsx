@@ -1,5 +1,5 @@
+import { provisionDevice } from '../../support/provisionDevice';
 import { renderApp } from '../../support/renderApp';
-import { provisionDevice } from '../../support/renderHome';
 import { enterRecoveryCode, findHome, setPin, unlockWithPin } from '../../support/sessionFlows';
 import { pressButton } from '../../support/userActions';
 

@@ -6,7 +6,7 @@ import { RecoveryCodeScreen } from '../../../src/screens/session/RecoveryCodeScr
 import { AppearanceProvider } from '../../../src/shell/AppearanceProvider';
 import { createAppStores, loadAppStores } from '../../../src/store/createAppStores';
 import { OverlayHost } from '../../../src/ui/OverlayHost';
-import { provisionDevice } from '../../support/renderHome';
+import { provisionDevice } from '../../support/provisionDevice';
 import { readRecoveryCode, unlockWithPin } from '../../support/sessionFlows';
 import { pressButton } from '../../support/userActions';
 

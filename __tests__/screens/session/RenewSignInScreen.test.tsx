@@ -1,7 +1,8 @@
 import { readSignInCode } from '../../../dev/backend/inbox';
 import { listServerDocuments } from '../../support/backend/serverData';
+import { readStoredDocuments } from '../../support/deviceVault';
+import { provisionDevice } from '../../support/provisionDevice';
 import { renderApp } from '../../support/renderApp';
-import { loadDeviceVault, provisionDevice } from '../../support/renderHome';
 import { pressButton, typeText } from '../../support/userActions';
 
 let device;
@@ -36,5 +37,5 @@ it('refuses a different uid and keeps the records', async () => {
 
   expect(await app.findByText(/This vault’s account was deleted/)).toBeVisible();
   expect(await device.services.authentication.getIdToken()).toBeNull();
-  expect((await loadDeviceVault(device)).records.getState().documents).toHaveLength(1);
+  expect(await readStoredDocuments(app)).toHaveLength(1);
 });

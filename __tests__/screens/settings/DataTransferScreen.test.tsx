@@ -1,9 +1,9 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 
 import { createOfflineVault, exportToBytes, readVaultContent } from '../../support/dataTransfer';
+import { loadDeviceVault, readStoredDocuments } from '../../support/deviceVault';
 import { mockKeyDerivation } from '../../support/mockKeyDerivation';
 import { pressBackButton } from '../../support/nativeHeader';
-import { loadDeviceVault } from '../../support/renderHome';
 import { signUp } from '../../support/sessionFlows';
 import {
   confirmAccountDeletion,
@@ -142,7 +142,7 @@ describe('DataTransferScreen', () => {
     await pressButton(app, 'Cancel');
 
     await waitUntil(() => app.device.services.filePicker.undeletedCopyNames.size === 0);
-    expect((await loadDeviceVault(app.device)).records.getState().documents).toEqual([]);
+    expect(await readStoredDocuments(app)).toEqual([]);
   });
 
   it('offers a subscription for the new records of an import after the trial', async () => {

@@ -1,8 +1,9 @@
 import { CallableError } from '../../../src/lib/callables/CallableError';
 import { listServerDocuments, readServerDocument } from '../../support/backend/serverData';
 import { listDocumentNames } from '../../support/dataTransfer';
+import { loadDeviceVault, uploadDeviceVault } from '../../support/deviceVault';
+import { provisionDevice } from '../../support/provisionDevice';
 import { renderApp } from '../../support/renderApp';
-import { loadDeviceVault, provisionDevice, uploadDeviceVault } from '../../support/renderHome';
 import { confirmAccountDeletion, openSetting } from '../../support/settingsFlows';
 import { pressButton } from '../../support/userActions';
 

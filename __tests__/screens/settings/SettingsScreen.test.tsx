@@ -1,6 +1,8 @@
 import { PALETTES } from '../../../src/theme/palettes';
+import { loadDeviceVault, readStoredProfile } from '../../support/deviceVault';
+import { provisionDevice } from '../../support/provisionDevice';
 import { renderApp } from '../../support/renderApp';
-import { loadDeviceVault, provisionDevice, renderHome } from '../../support/renderHome';
+import { renderHome } from '../../support/renderHome';
 import { openSetting, renderSetting } from '../../support/settingsFlows';
 import { openTab, pressButton, pressControl, typeText } from '../../support/userActions';
 import { waitUntil } from '../../support/waitUntil';
@@ -27,7 +29,7 @@ describe('SettingsScreen', () => {
     await pressButton(app, 'Done');
 
     await app.findByText('120 days before');
-    const { profile } = (await loadDeviceVault(app.device)).records.getState();
+    const profile = await readStoredProfile(app);
     expect(profile.defaultAlertWindowDays).toMatchObject({ visa: 120, medical: 90 });
   });
 

@@ -1,6 +1,8 @@
 import { expireTrial } from '../../support/backend/serverData';
+import { loadDeviceVault } from '../../support/deviceVault';
+import { provisionDevice } from '../../support/provisionDevice';
 import { renderApp } from '../../support/renderApp';
-import { loadDeviceVault, provisionDevice, renderHome } from '../../support/renderHome';
+import { renderHome } from '../../support/renderHome';
 import { openTab, pressButton, pressControl } from '../../support/userActions';
 import { waitUntil } from '../../support/waitUntil';
 

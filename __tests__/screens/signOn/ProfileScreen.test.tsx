@@ -1,5 +1,6 @@
+import { readStoredProfile } from '../../support/deviceVault';
 import { pressBackButton } from '../../support/nativeHeader';
-import { loadDeviceVault, renderHome } from '../../support/renderHome';
+import { renderHome } from '../../support/renderHome';
 import { openTab, pickDate, pressButton, selectOption, typeText } from '../../support/userActions';
 
 let app;
@@ -18,7 +19,7 @@ it('saves the entered fields', async () => {
   await pressButton(app, 'Save');
   await app.findByText('Profile saved');
 
-  const { profile } = (await loadDeviceVault(app.device)).records.getState();
+  const profile = await readStoredProfile(app);
   expect(profile).toMatchObject({
     displayName: 'Nguyễn Văn An',
     nationality: 'VN',

@@ -1,8 +1,9 @@
 import { createUniqueEmail } from '../backend/testAccount';
 import { PAGE_BYTES } from '../documentFlows';
+import { provisionDevice } from '../provisionDevice';
 import { renderApp } from '../renderApp';
 import { renderConflictReview } from '../renderConflictReview';
-import { provisionDevice, renderHome } from '../renderHome';
+import { renderHome } from '../renderHome';
 import { confirmRecoveryCode, enterRecoveryCode, requestSignInCode, signIn } from '../sessionFlows';
 import { openTab, pressButton, pressControl } from '../userActions';
 import { createVaultAccount } from '../vaultAccount';

@@ -1,6 +1,6 @@
 import { addDaysToDate } from '../../../src/lib/dates/dateArithmetic';
 import { toLocalIsoDate } from '../../../src/lib/dates/localDate';
-import { loadDeviceVault, renderHome } from '../renderHome';
+import { renderHome } from '../renderHome';
 import { openTab, pickDate, pressButton, selectOption, typeText } from '../userActions';
 
 export function getDateInDays(dayCount) {
@@ -31,8 +31,4 @@ export async function fillNewVoyage(app, { signOn, signOff = null }) {
   await selectOption(app, 'Rank', 'Third Officer');
   await pickDate(app, 'Sign-on date', signOn);
   if (signOff) await pickDate(app, 'Sign-off date', signOff);
-}
-
-export async function readStoredVoyages(app) {
-  return (await loadDeviceVault(app.device)).records.getState().voyages;
 }
