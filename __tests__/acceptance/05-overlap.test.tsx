@@ -1,4 +1,4 @@
-import { fillNewVoyage, renderSeaService } from '../support/seaService/seaServiceFlows';
+import { fillNewVoyage, renderSeaService } from '../support/seaServiceFlows';
 import { openTab, pressButton } from '../support/userActions';
 
 it('warns of an overlap, then marks both voyages and counts 274 days', async () => {

@@ -1,5 +1,5 @@
 import { renderHome } from '../support/renderHome';
-import { buildActiveVoyage } from '../support/seaService/seaServiceFlows';
+import { buildActiveVoyage } from '../support/seaServiceFlows';
 
 it('shows 100 days left and 50% halfway through a 200-day contract', async () => {
   const app = await renderHome({

@@ -1,6 +1,6 @@
 import { renderHome } from '../support/renderHome';
 import { openTab, pressButton } from '../support/userActions';
-import { waitUntil } from '../support/waitUntil';
+import { waitForSharedFile } from '../support/waitForSharedFile';
 
 it('opens the share sheet with a PDF that lists 2 voyages and 3 documents, offline', async () => {
   const app = await renderHome({
@@ -15,14 +15,13 @@ it('opens the share sheet with a PDF that lists 2 voyages and 3 documents, offli
       { vesselName: 'Pacific Meridian', signOn: '2025-08-01', signOff: '2025-12-01' },
     ],
   });
-  const { connectivity, fileSharer } = app.device.services;
-  connectivity.setOnline(false);
+  app.device.services.connectivity.setOnline(false);
 
   await openTab(app, 'Sea service');
   await pressButton(app, 'Build my CV');
   await pressButton(app, 'Export PDF');
 
-  const sharedFile = await waitUntil(() => fileSharer.sharedFiles[0]);
+  const sharedFile = await waitForSharedFile(app);
   expect(sharedFile).toMatchObject({
     fileName: 'CV - Arnel Salonga.pdf',
     mimeType: 'application/pdf',

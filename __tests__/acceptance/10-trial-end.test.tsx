@@ -1,10 +1,13 @@
 import { MILLISECONDS_PER_DAY } from '../../src/lib/dates/isoDate';
+import { openScan } from '../support/documentFlows';
 import { getHeaderTitle, pressBackButton } from '../support/nativeHeader';
 import { provisionDevice } from '../support/provisionDevice';
 import { renderApp } from '../support/renderApp';
 import { renderHome } from '../support/renderHome';
-import { createExpiredAccount, openSetting } from '../support/settingsFlows';
+import { openSetting } from '../support/settingsFlows';
 import { openTab, pressButton } from '../support/userActions';
+import { createExpiredAccount } from '../support/vaultAccount';
+import { waitForSharedFile } from '../support/waitForSharedFile';
 import { waitUntil } from '../support/waitUntil';
 
 async function renderOnDay15() {
@@ -12,11 +15,6 @@ async function renderOnDay15() {
     account: await createExpiredAccount(),
     documents: [{ name: 'ENG1', number: 'M-1234', expiryDate: '2099-01-01' }],
   });
-}
-
-async function openScan(app) {
-  await openTab(app, 'Vault');
-  await pressButton(app, 'Add a document');
 }
 
 describe('day 15 without a subscription', () => {
@@ -51,9 +49,9 @@ describe('day 15 without a subscription', () => {
   it('schedules alerts', async () => {
     const { notifications } = (await renderOnDay15()).device.services;
 
-    await waitUntil(async () => (await notifications.listScheduled()).length >= 4);
+    await waitUntil(() => notifications.listScheduled().length >= 4);
 
-    expect(await notifications.listScheduled()).toHaveLength(4);
+    expect(notifications.listScheduled()).toHaveLength(4);
   });
 
   it('syncs', async () => {
@@ -64,13 +62,12 @@ describe('day 15 without a subscription', () => {
 
   it('exports the vault', async () => {
     const app = await renderOnDay15();
-    const { sharedFiles } = app.device.services.fileSharer;
 
     await openSetting(app, 'Export and import');
     await pressButton(app, 'Export all data');
 
-    await waitUntil(() => sharedFiles.length > 0);
-    expect(sharedFiles[0].mimeType).toBe('application/zip');
+    const sharedFile = await waitForSharedFile(app);
+    expect(sharedFile.mimeType).toBe('application/zip');
   });
 
   it('unlocks Scan after a purchase', async () => {

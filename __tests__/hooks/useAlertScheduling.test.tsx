@@ -1,7 +1,7 @@
-import { act, waitFor } from '@testing-library/react-native';
+import { waitFor } from '@testing-library/react-native';
 
 import { openDocument, renderScanReadyHome, saveDocumentForm } from '../support/documentFlows';
-import { pickDate, pressButton, typeText } from '../support/userActions';
+import { pickDate, pressButton, returnToForeground, typeText } from '../support/userActions';
 import { waitUntil } from '../support/waitUntil';
 
 const DOCUMENTS = [{ name: 'Medical certificate', number: 'BM-25-64566' }];
@@ -11,11 +11,6 @@ async function renderEditForm() {
   await openDocument(app, /Medical certificate/);
   await pressButton(app, 'Edit');
   return app;
-}
-
-async function returnToForeground({ device }) {
-  await act(async () => device.services.appLifecycle.setState('background'));
-  await act(async () => device.services.appLifecycle.setState('active'));
 }
 
 it('opens the document of a tapped alert', async () => {

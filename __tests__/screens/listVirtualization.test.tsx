@@ -1,9 +1,7 @@
 import { addDaysToDate } from '../../src/lib/dates/dateArithmetic';
 import { formatVoyageCsv } from '../../src/lib/voyageCsv/formatVoyageCsv';
 import { buildVoyageContent } from '../support/builders';
-import { provisionDevice } from '../support/provisionDevice';
-import { renderApp } from '../support/renderApp';
-import { findHome } from '../support/sessionFlows';
+import { renderOfflineHome } from '../support/renderHome';
 import { openTab, pressButton } from '../support/userActions';
 
 const RECORD_COUNT = 200;
@@ -17,15 +15,6 @@ const voyages = Array.from({ length: RECORD_COUNT }, (_, index) => {
   const signOn = addDaysToDate('2020-01-01', index);
   return buildVoyageContent({ vesselName: `Record ${index}`, signOn, signOff: signOn });
 });
-
-/** The device is offline so that it does not push the records. */
-async function renderOfflineHome(options = {}) {
-  const { device } = await provisionDevice(options);
-  device.services.connectivity.setOnline(false);
-  const app = await renderApp(device);
-  await findHome(app);
-  return app;
-}
 
 async function expectBoundedRowCount(app) {
   const mountedRows = await app.findAllByText(/Record \d+/);

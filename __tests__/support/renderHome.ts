@@ -10,3 +10,12 @@ export async function renderHome(options = {}) {
   await findHome(app);
   return { ...app, ...provisioned };
 }
+
+/** The app launches offline, so the seeded records stay pending. */
+export async function renderOfflineHome(options = {}) {
+  const { device } = await provisionDevice(options);
+  device.services.connectivity.setOnline(false);
+  const app = await renderApp(device);
+  await findHome(app);
+  return app;
+}

@@ -1,7 +1,5 @@
-import { expireTrial } from './backend/serverData';
 import { renderHome } from './renderHome';
 import { openTab, pressButton } from './userActions';
-import { createVaultAccount } from './vaultAccount';
 
 export async function openSetting(app, title) {
   await openTab(app, 'Settings');
@@ -12,12 +10,6 @@ export async function renderSetting(title, options = {}) {
   const app = await renderHome(options);
   await openSetting(app, title);
   return app;
-}
-
-export async function createExpiredAccount() {
-  const account = await createVaultAccount();
-  await expireTrial(account.uid);
-  return account;
 }
 
 /** Requires the Delete account screen. */

@@ -1,4 +1,4 @@
-import { fireEventAsync } from '@testing-library/react-native';
+import { act, fireEventAsync } from '@testing-library/react-native';
 
 import { DATE_PICKER_TEST_ID } from '../../dev/fakes/createFakeDatePicker';
 
@@ -31,4 +31,9 @@ export async function selectOption(app, label, optionName) {
   const searchField = app.queryByRole('searchbox');
   if (searchField) await fireEventAsync.changeText(searchField, optionName);
   await pressControl(app, 'radio', optionName);
+}
+
+export async function returnToForeground({ device }) {
+  await act(async () => device.services.appLifecycle.setState('background'));
+  await act(async () => device.services.appLifecycle.setState('active'));
 }

@@ -5,6 +5,7 @@ import { getVaultKeyPath } from '../../src/lib/records/vaultPaths';
 import { generateDataKey, KDF_ITERATION_COUNT } from '../../src/lib/session/keyWrapping';
 import { generateRecoveryCode } from '../../src/lib/session/recoveryCode';
 import { createFirestoreVault } from '../../src/services/firebase/createFirestoreVault';
+import { expireTrial } from './backend/serverData';
 import { createTestAccount } from './backend/testAccount';
 
 const random = { getRandomBytes: (byteCount) => new Uint8Array(randomBytes(byteCount)) };
@@ -23,4 +24,10 @@ export async function createVaultAccount(email = undefined) {
   };
   await createFirestoreVault(account.firestore).createVaultKey(account.uid, vaultKey);
   return { ...account, recoveryCode, dataKey, vaultKey };
+}
+
+export async function createExpiredAccount() {
+  const account = await createVaultAccount();
+  await expireTrial(account.uid);
+  return account;
 }

@@ -1,6 +1,6 @@
 import { readStoredVoyages } from '../../support/deviceVault';
 import { renderHome } from '../../support/renderHome';
-import { buildActiveVoyage, getDateInDays } from '../../support/seaService/seaServiceFlows';
+import { buildActiveVoyage, getDateInDays } from '../../support/seaServiceFlows';
 import { pickDate } from '../../support/userActions';
 
 function renderOverdueContract() {

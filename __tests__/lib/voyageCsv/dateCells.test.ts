@@ -1,8 +1,8 @@
-import { planImport, summarizeIssues } from '../../support/seaService/planImport';
+import { planCsvImport, summarizeIssues } from '../../support/seaService/planCsvImport';
 
 function planDates(datePairs, options = {}) {
   const rows = datePairs.map((dates, index) => `Vessel ${index};AB;${dates}`);
-  return planImport(['Ship;Rank;Joined;S/Off', ...rows], options);
+  return planCsvImport(['Ship;Rank;Joined;S/Off', ...rows], options);
 }
 
 it.each([

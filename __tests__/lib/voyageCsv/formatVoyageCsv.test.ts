@@ -7,7 +7,7 @@ import { RANK_CODES } from '../../../src/lib/seaService/ranks';
 import { VESSEL_TYPES } from '../../../src/lib/seaService/voyage';
 import { formatVoyageCsv } from '../../../src/lib/voyageCsv/formatVoyageCsv';
 import { buildVoyageContent } from '../../support/builders';
-import { planImport } from '../../support/seaService/planImport';
+import { planCsvImport } from '../../support/seaService/planCsvImport';
 import { voyageDatesArbitrary } from '../../support/seaService/voyageArbitraries';
 
 const textArbitrary = fc
@@ -36,7 +36,7 @@ it('re-imports any voyage unchanged in any language', () => {
       (particulars, dates, language) => {
         const voyages = [{ ...particulars, ...dates }];
 
-        expect(planImport([formatVoyageCsv(voyages)], { language }).voyages).toEqual(voyages);
+        expect(planCsvImport([formatVoyageCsv(voyages)], { language }).voyages).toEqual(voyages);
       },
     ),
   );
@@ -50,7 +50,7 @@ it('re-imports upcoming, completed and active voyages together', () => {
     buildVoyageContent(),
   ];
 
-  expect(planImport([formatVoyageCsv(voyages)]).voyages).toEqual(voyages);
+  expect(planCsvImport([formatVoyageCsv(voyages)]).voyages).toEqual(voyages);
 });
 
 it.each(['=1+1', '+Aurora', '-Aurora', '@Aurora'])(

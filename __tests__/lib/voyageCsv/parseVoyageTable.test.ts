@@ -2,7 +2,7 @@ import { LANGUAGES } from '../../../src/lib/localization/languages';
 import { loadMessages } from '../../../src/lib/localization/messages';
 import { parseVoyageTable } from '../../../src/lib/voyageCsv/parseVoyageTable';
 import { buildVoyageContent } from '../../support/builders';
-import { planImport } from '../../support/seaService/planImport';
+import { planCsvImport } from '../../support/seaService/planCsvImport';
 
 const HEADER = 'Ship,Type,Flag,Rank,Joined,S/Off';
 const ROWS = [
@@ -57,7 +57,7 @@ it.each([
     ],
   ],
 ])('imports the same voyages from a file with %s', (_description, lines) => {
-  expect(planImport(lines)).toMatchObject({
+  expect(planCsvImport(lines)).toMatchObject({
     voyages: EXPECTED_VOYAGES,
     rejections: [],
     warnings: [],
@@ -95,5 +95,5 @@ it.each([
   ['an unclosed quote', [HEADER, `"${ROWS[0]}`, ROWS[1]], 'unbalancedQuote', { line: 2 }],
   ['2,001 rows', [HEADER, ...Array(2001).fill(ROWS[0])], 'tooManyRows', { max: 2000 }],
 ])('rejects a file with %s', (_description, lines, reason, values) => {
-  expect(() => planImport(lines)).toThrow(expect.objectContaining({ reason, values }));
+  expect(() => planCsvImport(lines)).toThrow(expect.objectContaining({ reason, values }));
 });

@@ -1,11 +1,11 @@
 import { buildVoyageContent } from '../../support/builders';
-import { planImport, summarizeIssues } from '../../support/seaService/planImport';
+import { planCsvImport, summarizeIssues } from '../../support/seaService/planCsvImport';
 
 const HEADER = 'Ship,Rank,Joined,S/Off';
 const VALID_ROW = 'Baltic Trader,3/O,2025-01-01,2025-06-30';
 
 function planWithCell(header, cell) {
-  return planImport([`${HEADER},${header}`, `${VALID_ROW},"${cell}"`]);
+  return planCsvImport([`${HEADER},${header}`, `${VALID_ROW},"${cell}"`]);
 }
 
 describe.each([
@@ -21,11 +21,11 @@ describe.each([
   const lines = ['Sea service', '', HEADER, invalidRow, VALID_ROW];
 
   it('is listed with its line and cause', () => {
-    expect(summarizeIssues(planImport(lines).rejections)).toEqual([[4, cause]]);
+    expect(summarizeIssues(planCsvImport(lines).rejections)).toEqual([[4, cause]]);
   });
 
   it('does not prevent importing the other rows', () => {
-    expect(planImport(lines).voyages).toMatchObject([{ vesselName: 'Baltic Trader' }]);
+    expect(planCsvImport(lines).voyages).toMatchObject([{ vesselName: 'Baltic Trader' }]);
   });
 });
 
@@ -33,14 +33,14 @@ describe('duplicates', () => {
   it('skips a row that matches a saved voyage', () => {
     const existingVoyages = [buildVoyageContent({ vesselName: 'MV BALTIC TRADER' })];
 
-    expect(planImport([HEADER, VALID_ROW], { existingVoyages })).toMatchObject({
+    expect(planCsvImport([HEADER, VALID_ROW], { existingVoyages })).toMatchObject({
       voyages: [],
       duplicateCount: 1,
     });
   });
 
   it('imports a repeated row once', () => {
-    expect(planImport([HEADER, VALID_ROW, VALID_ROW]).voyages).toHaveLength(1);
+    expect(planCsvImport([HEADER, VALID_ROW, VALID_ROW]).voyages).toHaveLength(1);
   });
 });
 
@@ -48,14 +48,14 @@ describe('the single active voyage', () => {
   const ACTIVE_ROW = 'Aurora,2/O,2026-09-30,present';
 
   it('is the latest open row of the file', () => {
-    const { rejections } = planImport([HEADER, 'Pearl,2/O,2026-01-01,present', ACTIVE_ROW]);
+    const { rejections } = planCsvImport([HEADER, 'Pearl,2/O,2026-01-01,present', ACTIVE_ROW]);
 
     expect(summarizeIssues(rejections)).toEqual([[2, 'secondActiveVoyage']]);
   });
 
   it('remains the saved one', () => {
     const existingVoyages = [buildVoyageContent({ signOff: null })];
-    const { rejections } = planImport([HEADER, ACTIVE_ROW], { existingVoyages });
+    const { rejections } = planCsvImport([HEADER, ACTIVE_ROW], { existingVoyages });
 
     expect(summarizeIssues(rejections)).toEqual([[2, 'secondActiveVoyage']]);
   });
@@ -89,6 +89,6 @@ describe('warnings', () => {
     ['Aurora,Cadet,2025-01-01,2025-06-30', 'unknownRank'],
     ['Aurora,AB,2015-01-01,2025-06-30', 'longVoyage'],
   ])('report the row %s as %s', (row, cause) => {
-    expect(summarizeIssues(planImport([HEADER, row]).warnings)).toEqual([[2, cause]]);
+    expect(summarizeIssues(planCsvImport([HEADER, row]).warnings)).toEqual([[2, cause]]);
   });
 });

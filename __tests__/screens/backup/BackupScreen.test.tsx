@@ -3,26 +3,20 @@ import { createTestDevice } from '../../support/createTestDevice';
 import { uploadDeviceVault } from '../../support/deviceVault';
 import { provisionDevice } from '../../support/provisionDevice';
 import { renderApp } from '../../support/renderApp';
-import { renderHome } from '../../support/renderHome';
+import { renderHome, renderOfflineHome } from '../../support/renderHome';
 import { JPEG_BYTES } from '../../support/sync/memoryDevices';
 import { pressButton, pressControl } from '../../support/userActions';
 
 const documents = [{ name: 'Yellow fever', pages: [JPEG_BYTES] }];
 
-async function renderOfflineHome() {
-  const { device } = await provisionDevice({ documents, voyages: [{}] });
-  device.services.connectivity.setOnline(false);
-  return renderApp(device);
-}
-
 it('shows the waiting changes on Home while offline', async () => {
-  const app = await renderOfflineHome();
+  const app = await renderOfflineHome({ documents, voyages: [{}] });
 
   expect(await app.findByText('Offline · 2 changes waiting')).toBeVisible();
 });
 
 it('suspends scan uploads until the data saver is turned off', async () => {
-  const app = await renderOfflineHome();
+  const app = await renderOfflineHome({ documents, voyages: [{}] });
   await pressButton(app, /Offline/);
   await pressControl(app, 'switch', /Data saver/);
   app.device.services.connectivity.setOnline(true);

@@ -1,5 +1,3 @@
-import { act } from '@testing-library/react-native';
-
 import { buildExtractionResult } from '../../support/buildExtractionResult';
 import { loadDeviceVault, readStoredDocuments } from '../../support/deviceVault';
 import {
@@ -9,7 +7,7 @@ import {
   saveDocumentForm,
 } from '../../support/documentFlows';
 import { provisionDevice } from '../../support/provisionDevice';
-import { pressButton, typeText } from '../../support/userActions';
+import { pressButton, returnToForeground, typeText } from '../../support/userActions';
 
 async function editOnOtherDevice({ account, documents }, changes) {
   const { device } = await provisionDevice({ account });
@@ -28,8 +26,7 @@ it("keeps another device's edit of a field that the open form did not change", a
   await openDocument(app, /Passport/);
   await pressButton(app, 'Edit');
   await editOnOtherDevice(app, { expiryDate: '2035-05-05', extractionState: 'queued' });
-  await act(async () => app.device.services.appLifecycle.setState('background'));
-  await act(async () => app.device.services.appLifecycle.setState('active'));
+  await returnToForeground(app);
   await pressButton(app, 'Read now');
   await app.findAllByText(/The scan differs/);
   await typeText(app, 'Number', 'P-1');

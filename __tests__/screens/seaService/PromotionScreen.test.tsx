@@ -1,4 +1,4 @@
-import { buildActiveVoyage, renderSeaService } from '../../support/seaService/seaServiceFlows';
+import { buildActiveVoyage, renderSeaService } from '../../support/seaServiceFlows';
 import { pressButton, selectOption } from '../../support/userActions';
 
 let app;

@@ -1,8 +1,7 @@
-import { expireTrial } from '../../support/backend/serverData';
-import { buildActiveVoyage, renderSeaService } from '../../support/seaService/seaServiceFlows';
+import { buildActiveVoyage, renderSeaService } from '../../support/seaServiceFlows';
 import { pressButton, pressControl, typeText } from '../../support/userActions';
-import { createVaultAccount } from '../../support/vaultAccount';
-import { waitUntil } from '../../support/waitUntil';
+import { createExpiredAccount } from '../../support/vaultAccount';
+import { waitForSharedFile } from '../../support/waitForSharedFile';
 
 it('lists voyages newest first', async () => {
   const app = await renderSeaService({
@@ -38,8 +37,7 @@ describe('after the trial', () => {
   let app;
 
   beforeEach(async () => {
-    const account = await createVaultAccount();
-    await expireTrial(account.uid);
+    const account = await createExpiredAccount();
     app = await renderSeaService({ account, voyages: [buildActiveVoyage()] });
   });
 
@@ -65,13 +63,11 @@ describe('after the trial', () => {
   });
 
   it('allows the CSV export', async () => {
-    const { sharedFiles } = app.device.services.fileSharer;
-
     await pressButton(app, 'More actions');
     await pressButton(app, 'Export as a spreadsheet');
-    await waitUntil(() => sharedFiles.length > 0);
+    const sharedFile = await waitForSharedFile(app);
 
-    expect(new TextDecoder().decode(sharedFiles[0].bytes)).toContain(
+    expect(new TextDecoder().decode(sharedFile.bytes)).toContain(
       'Nordic Aurora,,Container,Malta,Second Officer',
     );
   });

@@ -5,7 +5,7 @@ import {
   fillNewVoyage,
   getDateInDays,
   renderSeaService,
-} from '../../support/seaService/seaServiceFlows';
+} from '../../support/seaServiceFlows';
 import { pickDate, pressButton, typeText } from '../../support/userActions';
 
 async function openVoyage(overrides = {}) {

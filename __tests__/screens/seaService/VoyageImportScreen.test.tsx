@@ -1,5 +1,5 @@
 import { readStoredVoyages } from '../../support/deviceVault';
-import { renderSeaService } from '../../support/seaService/seaServiceFlows';
+import { renderSeaService } from '../../support/seaServiceFlows';
 import { pressButton, pressControl } from '../../support/userActions';
 
 async function previewRows(rows, encoding = 'utf8') {

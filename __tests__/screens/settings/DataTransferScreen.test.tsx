@@ -5,24 +5,15 @@ import { loadDeviceVault, readStoredDocuments } from '../../support/deviceVault'
 import { mockKeyDerivation } from '../../support/mockKeyDerivation';
 import { pressBackButton } from '../../support/nativeHeader';
 import { signUp } from '../../support/sessionFlows';
-import {
-  confirmAccountDeletion,
-  createExpiredAccount,
-  openSetting,
-  renderSetting,
-} from '../../support/settingsFlows';
+import { confirmAccountDeletion, openSetting, renderSetting } from '../../support/settingsFlows';
 import { pressButton } from '../../support/userActions';
+import { createExpiredAccount } from '../../support/vaultAccount';
+import { waitForSharedFile } from '../../support/waitForSharedFile';
 import { waitUntil } from '../../support/waitUntil';
 
 const TITLE = 'Export and import';
 
 const createPage = () => new Uint8Array(randomBytes(70_000));
-
-async function waitForSharedBytes(app) {
-  const { sharedFiles } = app.device.services.fileSharer;
-  await waitUntil(() => sharedFiles.length > 0);
-  return sharedFiles[0].bytes;
-}
 
 async function pickExportFile(app, bytes) {
   app.device.services.filePicker.queueFile('export.zip', bytes);
@@ -64,7 +55,7 @@ describe('DataTransferScreen', () => {
     });
     const expectedContent = await readVaultContent(await loadDeviceVault(app.device));
     await pressButton(app, 'Export all data');
-    const exportBytes = await waitForSharedBytes(app);
+    const { bytes: exportBytes } = await waitForSharedFile(app);
     await pressBackButton(app);
     await openSetting(app, 'Delete account');
     await confirmAccountDeletion(app);

@@ -63,7 +63,7 @@ describe('DeleteAccountScreen', () => {
       ...fileStorage.files.keys(),
     ];
     expect(keys.filter((key) => key.includes(app.account.uid))).toEqual([]);
-    expect(await notifications.listScheduled()).toEqual([]);
+    expect(notifications.listScheduled()).toEqual([]);
   });
 
   it('deletes an image that another phone uploaded since the last sync', async () => {

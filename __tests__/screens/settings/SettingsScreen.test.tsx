@@ -1,8 +1,6 @@
 import { PALETTES } from '../../../src/theme/palettes';
 import { loadDeviceVault, readStoredProfile } from '../../support/deviceVault';
-import { provisionDevice } from '../../support/provisionDevice';
-import { renderApp } from '../../support/renderApp';
-import { renderHome } from '../../support/renderHome';
+import { renderHome, renderOfflineHome } from '../../support/renderHome';
 import { openSetting, renderSetting } from '../../support/settingsFlows';
 import { openTab, pressButton, pressControl, typeText } from '../../support/userActions';
 import { waitUntil } from '../../support/waitUntil';
@@ -63,15 +61,18 @@ describe('SettingsScreen', () => {
     expect(await app.findByRole('button', { name: 'Allow' })).toBeVisible();
   });
 
-  it('warns of the recovery code and the unsynced changes before a sign-out', async () => {
-    const { device } = await provisionDevice({ documents: [{}, {}, {}] });
-    device.services.connectivity.setOnline(false);
-    const app = await renderApp(device);
+  it('warns that the recovery code is needed after a sign-out', async () => {
+    const app = await renderSetting('Sign out');
+
+    expect(await app.findByText(/You’ll need your recovery code/)).toBeVisible();
+  });
+
+  it('warns of the unsynced changes before a sign-out', async () => {
+    const app = await renderOfflineHome({ documents: [{}, {}, {}] });
 
     await openSetting(app, 'Sign out');
 
-    expect(await app.findByText(/You’ll need your recovery code/)).toBeVisible();
-    expect(app.getByText('Not backed up yet')).toBeVisible();
+    expect(await app.findByText('Not backed up yet')).toBeVisible();
     expect(app.getByText('3')).toBeVisible();
   });
 

@@ -2,6 +2,7 @@ import { unzipSync } from 'fflate';
 
 import { renderHome } from '../../support/renderHome';
 import { openTab, pressButton, pressControl, typeText } from '../../support/userActions';
+import { waitForSharedFile } from '../../support/waitForSharedFile';
 import { waitUntil } from '../../support/waitUntil';
 
 const [VISA_PAGE, ...PASSPORT_PAGES] = [1, 2, 3].map((value) => new Uint8Array(2000).fill(value));
@@ -22,10 +23,6 @@ beforeEach(async () => {
   await pressControl(app, 'checkbox', /US C1\/D visa/);
 });
 
-function waitForSharedFile() {
-  return waitUntil(() => app.device.services.fileSharer.sharedFiles[0]);
-}
-
 it('shows the total size before anything is shared', async () => {
   await pressControl(app, 'checkbox', /Hộ chiếu/);
 
@@ -36,7 +33,7 @@ it('shows the total size before anything is shared', async () => {
 it('shares a single page as an image', async () => {
   await pressButton(app, 'Share');
 
-  expect(await waitForSharedFile()).toEqual({
+  expect(await waitForSharedFile(app)).toEqual({
     fileName: 'US C1-D visa.jpg',
     mimeType: 'image/jpeg',
     bytes: VISA_PAGE,
@@ -71,7 +68,7 @@ it('shares the pages selected before and during a search as one ZIP file', async
   await pressControl(app, 'checkbox', /Hộ chiếu/);
   await pressButton(app, 'Share');
 
-  const { fileName, bytes } = await waitForSharedFile();
+  const { fileName, bytes } = await waitForSharedFile(app);
   expect(fileName).toBe('Documents - Nguyễn Văn An.zip');
   expect({ ...unzipSync(bytes) }).toEqual({
     'US C1-D visa.jpg': VISA_PAGE,
@@ -96,6 +93,6 @@ describe('with a scan that is not on this phone', () => {
   it('shares the other pages after confirmation', async () => {
     await pressButton(app, 'Share the rest');
 
-    expect((await waitForSharedFile()).fileName).toBe('US C1-D visa.jpg');
+    expect((await waitForSharedFile(app)).fileName).toBe('US C1-D visa.jpg');
   });
 });

@@ -4,10 +4,10 @@ import { findOverlaps } from '../../../src/lib/seaService/overlaps';
 import { calculatePromotionProgress } from '../../../src/lib/seaService/promotion';
 import { calculateRevalidationStanding } from '../../../src/lib/seaService/revalidation';
 import { calculateSeaTime } from '../../../src/lib/seaService/seaTime';
-import { CURRENT_DATE, planImport } from './planImport';
+import { CURRENT_DATE, planCsvImport } from './planCsvImport';
 
 // New York changed its clocks on each of these dates except the last.
-const { voyages } = planImport([
+const { voyages } = planCsvImport([
   'Ship,Rank,Joined,S/Off',
   'Baltic Trader,3/O,9 Mar 2025,2 Nov 2025',
   'Pacific Meridian,3/O,2 Nov 2025,8 Mar 2026',

@@ -5,7 +5,7 @@ import { planVoyageImport } from '../../../src/lib/voyageCsv/planVoyageImport';
 export const CURRENT_DATE = '2027-01-08';
 
 /** Runs the importer on a UTF-8 file that consists of `lines`. */
-export function planImport(lines, options = {}) {
+export function planCsvImport(lines, options = {}) {
   const { language = 'en' } = options;
   const text = decodeCsvBytes(new TextEncoder().encode(lines.join('\n')));
   return planVoyageImport(parseVoyageTable(text, language).rows, {

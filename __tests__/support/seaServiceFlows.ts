@@ -1,7 +1,7 @@
-import { addDaysToDate } from '../../../src/lib/dates/dateArithmetic';
-import { toLocalIsoDate } from '../../../src/lib/dates/localDate';
-import { renderHome } from '../renderHome';
-import { openTab, pickDate, pressButton, selectOption, typeText } from '../userActions';
+import { addDaysToDate } from '../../src/lib/dates/dateArithmetic';
+import { toLocalIsoDate } from '../../src/lib/dates/localDate';
+import { renderHome } from './renderHome';
+import { openTab, pickDate, pressButton, selectOption, typeText } from './userActions';
 
 export function getDateInDays(dayCount) {
   return addDaysToDate(toLocalIsoDate(new Date()), dayCount);
