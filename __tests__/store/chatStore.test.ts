@@ -3,7 +3,7 @@ import { CallableError } from '../../src/lib/callables/CallableError';
 import { streamAnswer } from '../../src/services/assistant/streamAnswer';
 import { MAX_STORED_MESSAGE_COUNT } from '../../src/store/chatStore';
 import { createAppStores } from '../../src/store/createAppStores';
-import { createVaultStores, loadVaultStores } from '../../src/store/createVaultStores';
+import { loadOfflineStores } from '../support/loadOfflineStores';
 
 jest.mock('../../src/services/assistant/streamAnswer');
 
@@ -18,9 +18,7 @@ async function openChat(
   services = createFakeDeviceServices(),
   appStores = createAppStores(services),
 ) {
-  const vaultSession = { uid: 'user-1', deviceId: 'device-1', dataKey: new Uint8Array(32) };
-  const stores = createVaultStores({ services, appStores, vaultSession });
-  await loadVaultStores(stores);
+  const stores = await loadOfflineStores(services, appStores);
   await stores.consent.getState().setAiConsent('granted');
   await stores.chat.getState().loadHistory();
   return { ...stores, services };

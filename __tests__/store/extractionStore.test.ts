@@ -1,10 +1,10 @@
 import { createFakeDeviceServices } from '../../dev/fakes/createFakeDeviceServices';
 import { CallableError } from '../../src/lib/callables/CallableError';
 import { createAppStores } from '../../src/store/createAppStores';
-import { createVaultStores, loadVaultStores } from '../../src/store/createVaultStores';
 import { saveDocumentFields } from '../../src/store/documents/saveDocumentFields';
 import { createScannedDocument, replaceScan } from '../../src/store/documents/saveScan';
 import { buildExtractionResult } from '../support/buildExtractionResult';
+import { loadOfflineStores } from '../support/loadOfflineStores';
 
 const SCAN = { mimeType: 'image/jpeg', files: [Uint8Array.of(1)] };
 const RESULT = buildExtractionResult({ name: 'Passport', expiryDate: '2030-01-01' });
@@ -18,9 +18,7 @@ async function createQueuedScan() {
   const callFunction = jest.fn().mockResolvedValue(RESULT);
   const services = { ...createFakeDeviceServices(), cloudFunctions: { callFunction } };
   const appStores = createAppStores(services);
-  const vaultSession = { uid: 'user-1', deviceId: 'device-1', dataKey: new Uint8Array(32) };
-  const stores = createVaultStores({ services, appStores, vaultSession });
-  await loadVaultStores(stores);
+  const stores = await loadOfflineStores(services, appStores);
   await stores.consent.getState().setAiConsent('granted');
   await createScannedDocument(stores, SCAN);
   const getDocument = () => stores.records.getState().documents[0];

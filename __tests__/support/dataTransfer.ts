@@ -4,10 +4,10 @@ import { createFakeDeviceServices } from '../../dev/fakes/createFakeDeviceServic
 import { openExportArchive } from '../../src/lib/dataTransfer/openExportArchive';
 import { getContent } from '../../src/lib/records/recordContent';
 import { createAppStores } from '../../src/store/createAppStores';
-import { createVaultStores, loadVaultStores } from '../../src/store/createVaultStores';
 import { exportVault } from '../../src/store/dataTransfer/exportVault';
 import { importArchive } from '../../src/store/dataTransfer/importArchive';
 import { buildDocumentContent } from './builders';
+import { loadOfflineStores } from './loadOfflineStores';
 
 const ignoreProgress = () => undefined;
 
@@ -15,13 +15,7 @@ const ignoreProgress = () => undefined;
 export async function createOfflineVault(uid = 'user-1') {
   const services = { ...createFakeDeviceServices(), mediaStore: null };
   services.clock.setTime('2027-01-08T12:00:00.000Z');
-  const vaultSession = { uid, deviceId: 'device-1', dataKey: new Uint8Array(32).fill(7) };
-  const stores = createVaultStores({
-    services,
-    appStores: createAppStores(services),
-    vaultSession,
-  });
-  await loadVaultStores(stores);
+  const stores = await loadOfflineStores(services, createAppStores(services), uid);
 
   async function createDocument({ pages = [], ...fields } = {}) {
     const imageIds = await Promise.all(pages.map(stores.images.getState().saveImage));
