@@ -36,15 +36,20 @@ it('offers a retry when the secure store cannot be read', async () => {
   expect(await app.findByText('Yellow fever')).toBeVisible();
 });
 
-it('replaces the splash screen with Welcome, under screen privacy', async () => {
+it('replaces the splash screen with Welcome', async () => {
   const app = await renderApp();
 
   await app.findByLabelText('E-mail');
 
-  expect(app.device.services.operatingSystem).toMatchObject({
-    isSplashScreenVisible: false,
-    isScreenPrivacyEnabled: true,
-  });
+  expect(app.device.services.operatingSystem.isSplashScreenVisible).toBe(false);
+});
+
+it('enables screen privacy before sign-in', async () => {
+  const app = await renderApp();
+
+  await app.findByLabelText('E-mail');
+
+  expect(app.device.services.operatingSystem.isScreenPrivacyEnabled).toBe(true);
 });
 
 it('deletes only the outgoing files that are over an hour old', async () => {

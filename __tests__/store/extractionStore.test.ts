@@ -88,11 +88,19 @@ it('retries a transient failure after a delay', async () => {
   expect(vault.getDocument().extractionState).toBe('needsReview');
 });
 
-it('stops after five retries and resumes on reconnect', async () => {
+it('stops after five retries', async () => {
+  const vault = await createQueuedScan();
+  vault.callFunction.mockRejectedValue(SERVER_ERROR);
+
+  await runQueue(vault);
+
+  expect(vault.callFunction).toHaveBeenCalledTimes(6);
+});
+
+it('resumes on reconnect after the last retry', async () => {
   const vault = await createQueuedScan();
   vault.callFunction.mockRejectedValue(SERVER_ERROR);
   await runQueue(vault);
-  expect(vault.callFunction).toHaveBeenCalledTimes(6);
 
   vault.callFunction.mockResolvedValue(RESULT);
   vault.environment.setState({ isOnline: false });

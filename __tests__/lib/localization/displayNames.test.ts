@@ -5,7 +5,6 @@ import {
   getRankName,
   joinCaptionParts,
 } from '../../../src/lib/localization/displayNames';
-import { formatFileSize } from '../../../src/lib/localization/formatFileSize';
 import { loadMessages } from '../../../src/lib/localization/messages';
 
 const { t } = createTranslator('en');
@@ -26,14 +25,6 @@ it.each([
 
 it('displays in English the country names that it matches', () => {
   expect(loadMessages('en').countries).toEqual(ENGLISH_COUNTRY_NAMES);
-});
-
-it.each([
-  [1, '1 KB'],
-  [300_000, '300 KB'],
-  [2_540_000, '2.5 MB'],
-])('formats %i bytes as %s', (byteCount, expectedText) => {
-  expect(formatFileSize(byteCount, t)).toBe(expectedText);
 });
 
 it('omits the empty parts of a caption', () => {

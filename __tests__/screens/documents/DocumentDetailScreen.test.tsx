@@ -55,13 +55,22 @@ describe('renewal', () => {
   });
 });
 
-it('cancels the alerts on archive and schedules them again on unarchive', async () => {
+it('cancels the alerts on archive', async () => {
   const app = await renderDetail();
+  await waitUntil(() => listAlertedDocumentIds(app).length > 0);
 
   await selectMenuItem(app, /Archive/);
+
   await waitFor(() => expect(listAlertedDocumentIds(app)).toEqual([]));
+});
+
+it('schedules the alerts again on unarchive', async () => {
+  const app = await renderDetail();
+  await selectMenuItem(app, /Archive/);
+  await waitUntil(() => listAlertedDocumentIds(app).length === 0);
 
   await selectMenuItem(app, /Unarchive/);
+
   await waitFor(() => expect(listAlertedDocumentIds(app)).toEqual([app.documents[0].id]));
 });
 
