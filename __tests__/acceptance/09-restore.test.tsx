@@ -14,13 +14,13 @@ const PAGE_BYTES = Uint8Array.of(0xff, 0xd8, 0xff, 0xe0, 1, 2, 3, 0xff, 0xd9);
 let account;
 
 beforeEach(async () => {
-  const firstPhone = await provisionDevice({
+  const firstInstallation = await provisionDevice({
     documents: [{ name: 'Yellow fever', expiryDate: '2099-06-01', pages: [PAGE_BYTES] }],
     voyages: [{ vesselName: 'Baltic Trader' }],
     profile: { displayName: 'Arnel Salonga' },
   });
-  await uploadDeviceVault(firstPhone.device);
-  account = firstPhone.account;
+  await uploadDeviceVault(firstInstallation.device);
+  account = firstInstallation.account;
 });
 
 it('restores all records, images and alerts on a second device', async () => {

@@ -26,7 +26,7 @@ async function suspendApp(app, durationMs = LOCK_TIMEOUT_MS, lifecycleState = 'b
   });
 }
 
-describe('engaging', () => {
+describe('locking', () => {
   it('renders nothing of the vault on launch', async () => {
     const app = await renderApp((await provisionDevice({ pin, documents })).device);
 
@@ -58,7 +58,7 @@ describe('engaging', () => {
   });
 });
 
-describe('behind the lock', () => {
+describe('while locked', () => {
   it('hides the content', async () => {
     const app = await renderHome({ pin, documents });
 
@@ -105,7 +105,7 @@ describe('behind the lock', () => {
     expect(await app.findByLabelText('Vessel name')).toHaveDisplayValue('Nordic Aurora');
   });
 
-  it("leaves the app on Android's back press, instead of closing a sheet or a screen", async () => {
+  it("exits the app on Android's back press, instead of closing a sheet or a screen", async () => {
     const pressHardwareBack = mockAndroidBackButton();
     const exitApp = jest.spyOn(BackHandler, 'exitApp');
     const app = await renderHome({ pin });

@@ -48,7 +48,7 @@ it('closes a sheet without leaving its screen', async () => {
   expect(getHeaderTitle(app)).toBe('Voyage');
 });
 
-it('asks before it discards unsaved changes', async () => {
+it('requires confirmation before discarding unsaved changes', async () => {
   const app = await renderHome();
   await pressButton(app, 'Log a voyage');
   await typeText(app, 'Vessel name', 'Nordic Aurora');

@@ -36,17 +36,17 @@ it('enforces a 15-minute delay after five wrong codes, even after a restart', as
 });
 
 it('opens Home while the images are still downloading', async () => {
-  const phone = await provisionDevice({
+  const provisioned = await provisionDevice({
     documents: [{ name: 'Passport scan', pages: [Uint8Array.of(1)] }],
   });
-  await uploadDeviceVault(phone.device);
+  await uploadDeviceVault(provisioned.device);
   const app = await renderApp();
   let completeDownload;
   jest
     .spyOn(app.device.services.mediaStore, 'get')
     .mockReturnValue(new Promise((resolve) => (completeDownload = resolve)));
 
-  await restoreVault(app, phone.account);
+  await restoreVault(app, provisioned.account);
 
   expect(app.getByText('Passport scan')).toBeVisible();
   completeDownload(null);
@@ -66,7 +66,7 @@ it('offers a retry instead of an empty Home when the first pull fails', async ()
   expect(await app.findByText('Yellow fever')).toBeVisible();
 });
 
-it('asks for the code again after a restart between the restore and the lock set-up', async () => {
+it('requires the code again after a restart between the restore and the lock set-up', async () => {
   const firstLaunch = await renderRestoreScreen();
   await enterRecoveryCode(firstLaunch, account.recoveryCode);
   await firstLaunch.findByText('Lock your vault');

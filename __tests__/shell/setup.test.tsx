@@ -40,7 +40,7 @@ it('copies the recovery code in its grouped form', async () => {
   expect(copiedGroups).toEqual((await readRecoveryCode(app)).match(/.{6}/g));
 });
 
-it('voids the code of the slower of two new devices and restores from the other code', async () => {
+it('falls back to a restore on the slower of two new devices', async () => {
   const firstApp = await renderApp();
   const secondApp = await renderApp();
   const email = await signIn(firstApp);

@@ -163,7 +163,7 @@ it('does not restore a document that was deleted during the request', async () =
   expect(vault.getDocument()).toBeUndefined();
 });
 
-it('does not send a scan that was completed by hand before consent was granted', async () => {
+it('does not send a scan that was completed manually before consent was granted', async () => {
   const vault = await createQueuedScan();
   await vault.consent.getState().setAiConsent('declined');
   await runQueue(vault);

@@ -14,7 +14,7 @@ export function readCertificateFixture(fileName) {
 
 /**
  * Like `renderHome`, on 1 September 2025 with consent and the camera permission granted. When
- * `options.extractDocument` is given, it answers in place of the callable.
+ * `options.extractDocument` is given, it replaces the callable.
  */
 export function renderScanReadyHome({ extractDocument, ...options } = {}) {
   const device = createTestDevice();

@@ -27,7 +27,7 @@ export async function pickDate(app, label, isoDate) {
 
 export async function selectOption(app, label, optionName) {
   await pressButton(app, label);
-  // A long list is virtualised, so the option may be rendered only after a search.
+  // A long list is virtualized, so the option may be rendered only after a search.
   const searchField = app.queryByRole('searchbox');
   if (searchField) await fireEventAsync.changeText(searchField, optionName);
   await pressControl(app, 'radio', optionName);

@@ -9,11 +9,14 @@ jest.mock('react-native-toast-notifications', () => ({ useToast: () => mockToast
 it.each([
   ['top', true],
   ['bottom', false],
-])('places a toast at the %s when Keyboard.isVisible returns %s', async (placement, isVisible) => {
-  jest.spyOn(Keyboard, 'isVisible').mockReturnValue(isVisible);
-  const { result } = await renderHookAsync(useToasts);
+])(
+  'positions a toast at the %s when Keyboard.isVisible returns %s',
+  async (placement, isVisible) => {
+    jest.spyOn(Keyboard, 'isVisible').mockReturnValue(isVisible);
+    const { result } = await renderHookAsync(useToasts);
 
-  result.current.showError('Not saved');
+    result.current.showError('Not saved');
 
-  expect(mockToast.show).toHaveBeenLastCalledWith('Not saved', { type: 'danger', placement });
-});
+    expect(mockToast.show).toHaveBeenLastCalledWith('Not saved', { type: 'danger', placement });
+  },
+);

@@ -8,7 +8,7 @@ function createMeasuredController() {
     toggleZoom,
     emitPinch: pinchGesture.handlers.onChange,
     emitPan: panGesture.handlers.onChange,
-    // An Animated value serialises to its current number.
+    // An Animated value serializes to its current number.
     readTransform: () => Object.assign({}, ...JSON.parse(JSON.stringify(transform))),
   };
 }

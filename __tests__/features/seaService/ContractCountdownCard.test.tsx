@@ -14,7 +14,7 @@ it('is hidden when the active voyage has no plannedSignOff', async () => {
   expect(app.queryByText('Current contract')).toBeNull();
 });
 
-it('asks about an overdue contract', async () => {
+it('prompts for the end date of an overdue contract', async () => {
   const app = await renderOverdueContract();
 
   expect(await app.findByText('Signed off or extended?')).toBeOnTheScreen();

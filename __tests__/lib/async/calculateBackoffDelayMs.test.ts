@@ -6,7 +6,7 @@ it.each([
   [3, 255, 20_000],
   [2000, 255, 900_000],
 ])(
-  'returns for failureCount %i and random byte %i a delay of %i ms',
+  'maps failureCount %i and random byte %i to a delay of %i ms',
   (failureCount, randomByte, expectedMs) => {
     const random = { getRandomBytes: () => Uint8Array.of(randomByte) };
 

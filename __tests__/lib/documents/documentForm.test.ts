@@ -48,7 +48,7 @@ describe('toDocumentFields', () => {
     expect(fields.category).toBe(expectedCategory);
   });
 
-  it('drops the expiry date when noExpiry is set', () => {
+  it('clears the expiry date when noExpiry is set', () => {
     const fields = toDocumentFields(buildValues({ noExpiry: true }), DEFAULT_ALERT_WINDOW_DAYS);
 
     expect(fields.expiryDate).toBeNull();

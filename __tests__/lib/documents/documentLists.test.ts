@@ -18,7 +18,7 @@ it('groups an archived document only under the archived filter', () => {
   expect(groups).toMatchObject({ all: [], expired: [], archived: [archivedDocument] });
 });
 
-it('puts the section of unnamed scans first', () => {
+it('sorts the section of unnamed scans first', () => {
   const sections = groupDocumentsByCategory([
     buildDocument(),
     buildDocument({ name: '', category: 'other' }),

@@ -17,8 +17,8 @@ it.each([
     { width: 10_000, height: 1 },
     { width: 2000, height: 1 },
   ],
-])('stores an image of %j at %j', (sourceSize, expectedSize) => {
-  expect(calculatePageDimensions(sourceSize)).toEqual(expectedSize);
+])('scales the dimensions %j to %j', (sourceDimensions, expectedDimensions) => {
+  expect(calculatePageDimensions(sourceDimensions)).toEqual(expectedDimensions);
 });
 
 it('uses the highest quality whose output fits 300 KB', async () => {

@@ -23,7 +23,7 @@ it.each([
   expect(getCountryName(countryCode, t)).toBe(expectedName);
 });
 
-it('displays in English the country names that it matches', () => {
+it('has the same English country names as ENGLISH_COUNTRY_NAMES', () => {
   expect(loadMessages('en').countries).toEqual(ENGLISH_COUNTRY_NAMES);
 });
 

@@ -31,7 +31,7 @@ describe('dismissal', () => {
 });
 
 describe('a link', () => {
-  it('meets a requirement with an unrecognised document', () => {
+  it('meets a requirement with an unrecognized document', () => {
     const document = buildValidDocument('Dr Santos', 'other');
 
     expect(checkLinkedMedical([document], document.id).status).toBe('covered');

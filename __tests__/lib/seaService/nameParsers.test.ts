@@ -66,11 +66,11 @@ describe.each([
     return codes.map((code) => parseName(loadMessages(nameLanguage)[namespace][code]));
   }
 
-  it.each(LANGUAGES)('recognises every translated name in %s', (language) => {
+  it.each(LANGUAGES)('recognizes every translated name in %s', (language) => {
     expect(parseAllNames(language, language)).toEqual(codes);
   });
 
-  it.each(LANGUAGES)('recognises every English name in %s', (language) => {
+  it.each(LANGUAGES)('recognizes every English name in %s', (language) => {
     expect(parseAllNames(language, 'en')).toEqual(codes);
   });
 });

@@ -19,7 +19,7 @@ describe('findOverlaps', () => {
     ]);
   });
 
-  it('returns nothing for a signOn on the day after the other signOff', () => {
+  it('returns no overlap for a signOn on the day after the other signOff', () => {
     const candidate = buildVoyageContent({ signOn: '2025-07-01', signOff: '2025-10-01' });
 
     expect(findOverlaps(candidate, [voyage], CURRENT_DATE)).toEqual([]);

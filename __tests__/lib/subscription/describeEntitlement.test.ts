@@ -33,7 +33,7 @@ describe('findUncoveredSignOff', () => {
     ['no planned sign-off', { status: 'trial', endsAt }, null, null],
     ['an unlimited subscription', { status: 'active', endsAt: null }, '2027-06-01', null],
     ['an expired entitlement', { status: 'expired', endsAt }, '2027-06-01', null],
-  ])('handles %s', (_description, entitlement, plannedSignOff, expectedDate) => {
+  ])('evaluates %s', (_description, entitlement, plannedSignOff, expectedDate) => {
     const voyage = buildVoyage({ signOff: null, plannedSignOff });
 
     expect(findUncoveredSignOff(entitlement, [voyage])).toBe(expectedDate);

@@ -16,7 +16,7 @@ it.each([
   '2025年3月4日',
   '2025-03-04 00:00:00',
   '45720',
-])('reads %s as 4 March 2025 without a question', (cell) => {
+])('reads %s as 4 March 2025 without ambiguity', (cell) => {
   expect(planDates([`${cell};2025-06-30`]).voyages).toMatchObject([{ signOn: '2025-03-04' }]);
 });
 
@@ -44,7 +44,7 @@ describe('day and month order', () => {
   });
 
   it.each([
-    ['no value settles it', ['03/04/2025;05/09/2025']],
+    ['no value determines it', ['03/04/2025;05/09/2025']],
     ['only an ISO date has a day above 12', ['03/04/2025;2025-09-30']],
     ['values contradict each other', ['03/04/2025;13/09/2025', '01/20/2024;05/20/2024']],
   ])('is requested before any import when %s', (_description, datePairs) => {

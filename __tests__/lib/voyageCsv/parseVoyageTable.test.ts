@@ -64,7 +64,7 @@ it.each([
   });
 });
 
-it.each(LANGUAGES)('recognises the field labels of %s as headers', (language) => {
+it.each(LANGUAGES)('recognizes the field labels of %s as headers', (language) => {
   const labels = loadMessages(language).voyageFields;
   const text = `${Object.values(labels).join(';')}\nAurora`;
 

@@ -9,7 +9,7 @@ import { pressButton, pressControl } from '../../support/userActions';
 
 const documents = [{ name: 'Yellow fever', pages: [JPEG_BYTES] }];
 
-it('shows the waiting changes on Home while offline', async () => {
+it('shows the pending changes on Home while offline', async () => {
   const app = await renderOfflineHome({ documents, voyages: [{}] });
 
   expect(await app.findByText('Offline · 2 changes waiting')).toBeVisible();
@@ -37,7 +37,7 @@ it("pulls another device's record on Sync now", async () => {
   expect(await app.findByText('Yellow fever', { includeHiddenElements: true })).toBeTruthy();
 });
 
-it('says that scans are on this phone only when there is no MediaStore', async () => {
+it('reports that scans are on this phone only when there is no MediaStore', async () => {
   const app = await renderHome({ documents, device: createTestDevice({ mediaStore: null }) });
 
   await pressButton(app, /Backed up, except scans/);

@@ -65,7 +65,7 @@ describe('pages', () => {
     expect(await readStoredPages(app)).toEqual([SECOND_PAGE]);
   });
 
-  it('asks before discarding captured pages', async () => {
+  it('requires confirmation before discarding captured pages', async () => {
     const app = await renderScanScreen();
     await capturePage(app);
 
@@ -149,7 +149,7 @@ describe('failures', () => {
     expect(app.device.services.fileStorage.files.size).toBe(1);
   });
 
-  it('keeps a password-protected PDF and names the cause', async () => {
+  it('keeps a password-protected PDF with its failure reason', async () => {
     const refusal = new CallableError('extractDocument', 'pdfPasswordProtected');
     const app = await renderScanScreen({ extractDocument: () => Promise.reject(refusal) });
     app.device.services.filePicker.queueFile('certificate.pdf', PDF_BYTES);

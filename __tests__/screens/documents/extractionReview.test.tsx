@@ -139,7 +139,7 @@ it('reads the scan on "Try again" after a function error', async () => {
   expect(await app.findByDisplayValue('P1234567')).toBeVisible();
 });
 
-it('keeps a scan that the real function cannot decode and says why', async () => {
+it('keeps an undecodable scan with the failure reason of the real function', async () => {
   const app = await renderScanReadyHome();
 
   await scanDocument(app, PAGE_BYTES);

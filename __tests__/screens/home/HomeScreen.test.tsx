@@ -33,7 +33,7 @@ it('marks only the documents that expire before the planned sign-off', async () 
   );
 });
 
-it('shows the banner and still lists documents when notifications are denied', async () => {
+it('shows a non-blocking banner when notifications are denied', async () => {
   const app = await renderScanReadyHome({
     notificationPermission: 'denied',
     documents: [{ name: 'Passport' }],

@@ -8,7 +8,7 @@ beforeEach(async () => {
   await pressButton(app, 'Toward Chief Officer');
 });
 
-it('names the regulation and says that the flag state decides', async () => {
+it('shows the note on the applicable regulation', async () => {
   expect(await app.findByText(/Regulation II\/2.*Your flag state decides/)).toBeOnTheScreen();
 });
 

@@ -34,7 +34,7 @@ it('marks each empty required field', async () => {
   expect(await app.findAllByText('Fill this in.')).toHaveLength(5);
 });
 
-it('fills in the particulars of a vessel sailed before', async () => {
+it('fills in the particulars of a vessel from an earlier voyage', async () => {
   const particulars = {
     vesselName: 'Baltic Trader',
     flag: 'MT',
@@ -77,7 +77,7 @@ it('refuses a typed rank above the length limit', async () => {
   expect(await app.findByText('Use 60 characters or fewer.')).toBeOnTheScreen();
 });
 
-it('saves nothing when the user chooses Edit in the overlap dialog', async () => {
+it('saves nothing when the user presses Edit in the overlap sheet', async () => {
   const app = await renderSeaService({ voyages: [{}] });
 
   await fillNewVoyage(app, { signOn: '2025-06-01', signOff: '2025-10-01' });
@@ -121,7 +121,7 @@ it('deletes a voyage after confirmation', async () => {
   expect(await app.findByText('No voyages yet')).toBeOnTheScreen();
 });
 
-it('asks before discarding an edit', async () => {
+it('requires confirmation before discarding an edit', async () => {
   const app = await openVoyage();
 
   await typeText(app, 'Company', 'Anglo');

@@ -35,7 +35,7 @@ describe('a PIN lock', () => {
     expect(await findHome(app)).toBeVisible();
   });
 
-  it('takes no PIN after five wrong ones, even after a restart', async () => {
+  it('accepts no PIN after five failed attempts, even after a restart', async () => {
     await enterFiveWrongPins();
 
     app = await app.restart();
@@ -75,7 +75,7 @@ describe('a PIN lock', () => {
     expect(await app.findByText(/That recovery code isn’t right/)).toBeVisible();
   });
 
-  it('asks for the recovery code when the lock settings are missing', async () => {
+  it('requires the recovery code when the lock settings are missing', async () => {
     await app.device.services.secureStorage.removeItem(`users.${account.uid}.lock`);
 
     app = await app.restart();
@@ -113,7 +113,7 @@ describe('a biometric lock', () => {
     expect(await findHome(app)).toBeVisible();
   });
 
-  it('takes the recovery code and a new PIN after the device lock is removed', async () => {
+  it('accepts the recovery code and a new PIN after the device lock is removed', async () => {
     const app = await launchWithAuthenticator({ isEnrolled: false, result: 'unavailable' });
     await app.findByText(/Your phone’s screen lock is off/);
 

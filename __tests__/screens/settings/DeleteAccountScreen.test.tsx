@@ -68,13 +68,16 @@ describe('DeleteAccountScreen', () => {
 
   it('deletes an image that another phone uploaded since the last sync', async () => {
     const app = await renderDeleteAccount();
-    const otherPhone = await provisionDevice({ account: app.account, documents: [DOCUMENT] });
-    await uploadDeviceVault(otherPhone.device);
+    const otherInstallation = await provisionDevice({
+      account: app.account,
+      documents: [DOCUMENT],
+    });
+    await uploadDeviceVault(otherInstallation.device);
 
     await confirmAccountDeletion(app);
 
     await findWelcome(app);
-    expect(await readRemoteImage(app.account, otherPhone.documents[0])).toEqual({});
+    expect(await readRemoteImage(app.account, otherInstallation.documents[0])).toEqual({});
   });
 
   it('deletes nothing when re-authentication fails', async () => {

@@ -14,7 +14,7 @@ async function renderSubscription(options = {}) {
 }
 
 describe('SubscriptionScreen', () => {
-  it('has the server record the selected plan', async () => {
+  it('records the selected plan on the server', async () => {
     const app = await renderSubscription();
 
     await pressControl(app, 'radio', /Monthly/);
@@ -80,7 +80,7 @@ describe('SubscriptionScreen', () => {
     expect(await app.findByText('You’re subscribed')).toBeVisible();
   });
 
-  it('restores automatically a purchase of this phone that the server lacks', async () => {
+  it('automatically restores a purchase of this device that the server lacks', async () => {
     const app = await renderSubscription();
     await app.device.services.billing.purchase('keelbook.yearly');
     await writeServerDocument(`users/${app.account.uid}`, { subscription: null });

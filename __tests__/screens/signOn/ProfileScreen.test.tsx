@@ -34,7 +34,7 @@ it('shows the error of an invalid field', async () => {
   expect(await app.findByText(/Enter an e-mail address/)).toBeOnTheScreen();
 });
 
-it('asks before discarding an edit', async () => {
+it('requires confirmation before discarding an edit', async () => {
   await typeText(app, 'Full name', 'An');
   await pressBackButton(app);
 

@@ -3,7 +3,7 @@ import { bytesByUri, File } from '../../support/expoFileSystemMock';
 
 jest.mock('expo-file-system', () => jest.requireActual('../../support/expoFileSystemMock'));
 
-it('deletes an abandoned photo and keeps a file that another app may be reading', () => {
+it('deletes only the abandoned files that no other app may be reading', () => {
   new File('/cache/Camera/photo.jpg').create();
   new File('/cache/outgoing/1/CV.pdf').create();
 

@@ -26,7 +26,7 @@ async function syncUntilTimeout(device) {
   ]);
 }
 
-describe('a server that never answers', () => {
+describe('a server that never responds', () => {
   it.each([
     ['cloudFunctions', 'callFunction'],
     ['remoteVault', 'getVaultKey'],

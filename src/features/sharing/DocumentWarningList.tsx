@@ -12,7 +12,7 @@ interface DocumentWarningListProps {
   getWarning: (document: VaultDocument) => string;
 }
 
-// The list is not virtualised.
+// The list is not virtualized.
 const MAX_ROW_COUNT = 20;
 
 /** Names the documents that the user should know about before a file is shared. */

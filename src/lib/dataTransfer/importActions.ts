@@ -32,7 +32,7 @@ export function selectImportAction(
 }
 
 /**
- * Finds the local records that the user entered again by hand: they have the key of an exported
+ * Finds the local records that the user entered again manually: they have the key of an exported
  * record but another id. Returns them by the exported record's id.
  */
 export function matchDuplicates<Type extends ListRecordType>(

@@ -21,7 +21,7 @@ function findManifestEntry(entries: readonly ZipEntry[]): ZipEntry {
   return entry;
 }
 
-// Scans are found by content, because archivers re-encode and re-normalise non-ASCII file names.
+// Scans are found by content, because archivers re-encode and re-normalize non-ASCII file names.
 function getContentKey({ byteCount, crc32 }: ZipEntry | ExportedScan): string {
   return `${byteCount} ${crc32}`;
 }

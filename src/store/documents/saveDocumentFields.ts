@@ -9,7 +9,7 @@ export function saveDocumentFields(
   fields: DocumentFields,
 ): Promise<VaultDocument> {
   const { hasConsent, arePaidFeaturesLocked } = extraction.getState().conditions;
-  // A later consent or subscription must not upload the scans that were completed by hand.
+  // A later consent or subscription must not upload the scans that were completed manually.
   const isQueued = document.extractionState === 'queued' && hasConsent && !arePaidFeaturesLocked;
   return records.getState().updateRecord('document', document, {
     ...fields,
