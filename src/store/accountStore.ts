@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import type { GetAccountResponse } from '../lib/callables/callables';
 import { getAccountPath } from '../lib/records/vaultPaths';
-import { parseStoredJson } from '../services/vault/parseStoredJson';
+import { parseJsonOrNull } from '../lib/text/parseJsonOrNull';
 import type { VaultContext } from './VaultContext';
 
 export interface AccountState {
@@ -21,7 +21,7 @@ export function createAccountStore({ services, vaultSession }: VaultContext) {
 
     loadAccount: async () => {
       const storedJson = await services.keyValueStorage.getItem(storageKey);
-      set({ account: parseStoredJson<GetAccountResponse>(storedJson) });
+      set({ account: parseJsonOrNull<GetAccountResponse>(storedJson) });
     },
 
     refreshAccount: async (signal) => {

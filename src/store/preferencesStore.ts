@@ -1,8 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 
 import { DEFAULT_PREFERENCES, type Preferences } from '../lib/preferences/preferences';
+import { parseJsonOrNull } from '../lib/text/parseJsonOrNull';
 import type { AppServices } from '../services/AppServices';
-import { parseStoredJson } from '../services/vault/parseStoredJson';
 
 export interface PreferencesState {
   preferences: Preferences;
@@ -21,7 +21,7 @@ export function createPreferencesStore({ keyValueStorage }: Pick<AppServices, 'k
       set({
         preferences: {
           ...DEFAULT_PREFERENCES,
-          ...parseStoredJson<Partial<Preferences>>(storedJson),
+          ...parseJsonOrNull<Partial<Preferences>>(storedJson),
         },
       });
     },

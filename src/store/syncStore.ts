@@ -4,6 +4,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { IsoInstant } from '../lib/dates/isoDate';
 import { getAccountPath } from '../lib/records/vaultPaths';
 import type { SyncStatus } from '../lib/sync/SyncStatus';
+import { parseJsonOrNull } from '../lib/text/parseJsonOrNull';
 import type { Unsubscribe } from '../services/interfaces/device';
 import { createSyncScheduler, type AttemptOutcome } from '../services/sync/createSyncScheduler';
 import { getFailureStatus, isExpectedFailure } from '../services/sync/syncFailures';
@@ -15,7 +16,6 @@ import {
   syncRecords,
   type SyncCheckpoint,
 } from '../services/sync/syncRecords';
-import { parseStoredJson } from '../services/vault/parseStoredJson';
 import type { AccountState } from './accountStore';
 import type { ImageState } from './imageStore';
 import type { RecordState } from './recordStore';
@@ -120,7 +120,7 @@ export function createSyncStore(
       requestSync: scheduler.requestRun,
 
       loadSyncState: async () => {
-        setCheckpoint(parseStoredJson<SyncCheckpoint>(await keyValueStorage.getItem(storageKey)));
+        setCheckpoint(parseJsonOrNull<SyncCheckpoint>(await keyValueStorage.getItem(storageKey)));
       },
 
       startAutomaticSync: () => {

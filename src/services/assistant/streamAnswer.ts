@@ -6,6 +6,7 @@ import {
   type CallableErrorReason,
   type RefusalReason,
 } from '../../lib/callables/CallableError';
+import { parseJsonOrNull } from '../../lib/text/parseJsonOrNull';
 import type { AppServices } from '../AppServices';
 
 const CALLABLE_NAME = 'askAssistant';
@@ -23,14 +24,6 @@ interface CallableEvent {
   message?: AskAssistantResponse;
   result?: AskAssistantResponse;
   error?: { status: string; details?: { reason?: RefusalReason } };
-}
-
-function parseEvent(data: string | null): CallableEvent | null {
-  try {
-    return JSON.parse(data ?? '') as CallableEvent | null;
-  } catch {
-    return null;
-  }
 }
 
 function getRefusalReason(error: CallableEvent['error']): CallableErrorReason {
@@ -62,7 +55,7 @@ function readEvents(eventSource: EventSource, { signal, onText }: StreamOptions)
       rejectWithReason(getTransportFailureReason(event)),
     );
     eventSource.addEventListener('message', ({ data }) => {
-      const event = parseEvent(data);
+      const event = parseJsonOrNull<CallableEvent>(data);
       restartTimer();
       if (event?.message) onText(event.message.text);
       else if (event?.result) resolve(event.result.text);

@@ -3,8 +3,8 @@ import { decryptFile, encryptFile, ENVELOPE_OVERHEAD_BYTE_COUNT } from '../../li
 import { getImageDirectory, getImagePath, splitPath } from '../../lib/records/vaultPaths';
 import type { VaultSession } from '../../lib/records/VaultSession';
 import type { ImageInventory, ImageSyncState } from '../../lib/sync/planImageTasks';
+import { parseJsonOrNull } from '../../lib/text/parseJsonOrNull';
 import type { AppServices } from '../AppServices';
-import { parseStoredJson } from './parseStoredJson';
 
 export type ImageVault = ReturnType<typeof createImageVault>;
 
@@ -35,7 +35,7 @@ export function createImageVault(
       inventory.byteCounts.set(name, byteCount - ENVELOPE_OVERHEAD_BYTE_COUNT);
     }
     for (const [path, storedJson] of entries) {
-      const syncState = parseStoredJson<ImageSyncState>(storedJson);
+      const syncState = parseJsonOrNull<ImageSyncState>(storedJson);
       if (syncState) inventory.syncStates.set(splitPath(path).id, syncState);
     }
     return inventory;

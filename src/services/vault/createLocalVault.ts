@@ -7,8 +7,8 @@ import {
 } from '../../lib/records/recordCodec';
 import { getRecordType } from '../../lib/records/vaultPaths';
 import type { VaultSession } from '../../lib/records/VaultSession';
+import { parseJsonOrNull } from '../../lib/text/parseJsonOrNull';
 import type { AppServices } from '../AppServices';
-import { parseStoredJson } from './parseStoredJson';
 
 interface LocalChanges {
   savedCopies?: readonly RecordCopy[];
@@ -41,7 +41,7 @@ export function createLocalVault(
       const paths = keys.filter((key) => getRecordType(vaultSession.uid, key) !== null);
       unreadablePaths.clear();
       for (const [path, storedJson] of await keyValueStorage.multiGet(paths)) {
-        const storedRecord = parseStoredJson<StoredRecord>(storedJson);
+        const storedRecord = parseJsonOrNull<StoredRecord>(storedJson);
         const copy = storedRecord && codec.decryptStoredRecord(path, storedRecord).copy;
         if (copy) setCopy(copy);
         else unreadablePaths.add(path);
