@@ -48,7 +48,7 @@ it('opens the document of a covered requirement', async () => {
   await pressButton(app, /5 required documents/);
   await pressButton(app, 'ENG1');
 
-  expect(await app.findByRole('heading', { name: 'ENG1' })).toBeOnTheScreen();
+  expect(getHeaderTitle(app)).toBe('ENG1');
 });
 
 it('is ready after the user dismisses the missing requirement', async () => {
