@@ -55,6 +55,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.sheet,
     borderWidth: 1,
   },
-  chipWithIcon: { paddingLeft: SPACING.md, paddingRight: SPACING.xs },
+  chipWithIcon: { paddingLeft: SPACING.md, paddingRight: 1 },
   label: { flexShrink: 1 },
 });

@@ -19,7 +19,8 @@ it('shows when the current contract reaches the requirement', async () => {
 it('shows progress toward the picked target rank', async () => {
   await selectOption(app, 'Target rank', 'Master');
 
-  expect(await app.findByText('282 of 1,080 days · 382 by sign-off')).toBeOnTheScreen();
+  expect(await app.findByText('282 of 1,080 days')).toBeOnTheScreen();
+  expect(app.getByText('382 by sign-off')).toBeOnTheScreen();
 });
 
 it('shows the revalidation standing', async () => {
