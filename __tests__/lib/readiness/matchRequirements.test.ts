@@ -148,6 +148,12 @@ describe('Basic Training', () => {
     expect(listFindings(documents)).toEqual([['PST', 'expiresOnBoard']]);
   });
 
+  it('accepts an expired combined certificate together with both refreshers', () => {
+    const expired = buildValidDocument('Basic Training', 'stcw', { expiryDate: '2027-01-01' });
+
+    expect(listFindings([expired, ...buildCourses(['PST', 'FPFF'])])).toEqual([]);
+  });
+
   it('lists an expired combined certificate once for all the parts that depend on it', () => {
     const expired = buildValidDocument('Basic Training', 'stcw', { expiryDate: '2027-01-01' });
 

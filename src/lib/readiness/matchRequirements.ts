@@ -67,7 +67,13 @@ function matchBasicTraining<Document extends ReadinessDocument>(
   input: MatchInput<Document>,
 ): RequirementMatch<Document>[] {
   const { item, equivalentDocuments } = matchRequirement(requirement, input);
-  const partMatches = BASIC_TRAINING_PARTS.map((part) => matchRequirement(part, input));
+  const partMatches = BASIC_TRAINING_PARTS.flatMap((part) => {
+    const match = matchRequirement(part, input);
+    const { document, status } = match.item;
+    const hasExpiringCombinedCertificate =
+      document !== null && document === item.document && status !== 'covered';
+    return part.isRefresherExempt && hasExpiringCombinedCertificate ? [] : match;
+  });
   const allCandidates = new Set(partMatches.flatMap((match) => match.equivalentDocuments));
   const hasSeparateParts = allCandidates.size > equivalentDocuments.length;
   // An undated combined certificate does not supersede the dated refreshers of its parts.

@@ -23,6 +23,8 @@ interface RequirementDefinition {
   isFlagSpecific?: boolean;
   /** The cargo is unknown, so a valid certificate does not supersede one for another cargo. */
   isCargoSpecific?: boolean;
+  /** This part of Basic Training stays valid after the combined certificate expires. */
+  isRefresherExempt?: boolean;
 }
 
 export const DEFAULT_MARGIN_MONTHS = 1;
@@ -109,8 +111,14 @@ const DEFINITIONS = {
 const BASIC_TRAINING_PART_DEFINITIONS = {
   personalSurvival: { catalogueIds: ['personalSurvivalTechniques', 'basicTraining'] },
   fireFighting: { catalogueIds: ['firePreventionAndFireFighting', 'basicTraining'] },
-  elementaryFirstAid: { catalogueIds: ['elementaryFirstAid', 'basicTraining'] },
-  personalSafety: { catalogueIds: ['personalSafetyAndSocialResponsibilities', 'basicTraining'] },
+  elementaryFirstAid: {
+    catalogueIds: ['elementaryFirstAid', 'basicTraining'],
+    isRefresherExempt: true,
+  },
+  personalSafety: {
+    catalogueIds: ['personalSafetyAndSocialResponsibilities', 'basicTraining'],
+    isRefresherExempt: true,
+  },
 } satisfies Record<string, RequirementDefinition>;
 
 /** The profile stores these ids, so an id is never renamed. */
