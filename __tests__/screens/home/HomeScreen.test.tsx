@@ -78,3 +78,14 @@ describe('with six expired documents', () => {
     expect(app.getByText('4 more documents have expired.')).toBeVisible();
   });
 });
+
+it('asks for the sign-off of an earlier voyage that is still open', async () => {
+  const app = await renderScanReadyHome({
+    voyages: [
+      { vesselName: 'Halden Bay', signOn: '2024-03-01', signOff: null, plannedSignOff: null },
+      { vesselName: 'Istros Delta', signOn: '2025-08-01', signOff: null, plannedSignOff: null },
+    ],
+  });
+
+  expect(app.getByText(/Halden Bay/)).toBeVisible();
+});

@@ -7,6 +7,7 @@ import { ExpiringNextSection } from '../../features/home/ExpiringNextSection';
 import { PendingScansBanner } from '../../features/home/PendingScansBanner';
 import { ReadinessCard } from '../../features/readiness/ReadinessCard';
 import { ContractCountdownCard } from '../../features/seaService/ContractCountdownCard';
+import { EarlierOpenVoyageBanner } from '../../features/seaService/EarlierOpenVoyageBanner';
 import { SeaTimeCard } from '../../features/seaService/SeaTimeCard';
 import { SubscriptionBanner } from '../../features/subscription/SubscriptionBanner';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
@@ -35,6 +36,7 @@ export function HomeScreen() {
       <SubscriptionBanner />
       <AlertPermissionBanner />
       <PendingScansBanner />
+      <EarlierOpenVoyageBanner />
       <ContractCountdownCard />
       {(hasDocuments || hasVoyages) && (
         <Columns canTextWrap>
