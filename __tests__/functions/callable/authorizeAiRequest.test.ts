@@ -19,7 +19,7 @@ describe('authorizeAiRequest', () => {
 
   function authorizeRequest(dataOverrides = {}) {
     const data = { hasConsent: true, pageCount: 1, ...dataOverrides };
-    return authorizeAiRequest({ auth: { uid }, data }, schema, 'extractDocument');
+    return authorizeAiRequest({ auth: { uid }, data, rawRequest: {} }, schema, 'extractDocument');
   }
 
   function setSubscriptionEnd(expiresAt) {

@@ -24,7 +24,7 @@ export function AiConsentContent({ onDecided }: AiConsentContentProps) {
   const engine = useAssistantEngine();
   const setAiConsent = useVaultStore('consent', (state) => state.setAiConsent);
   const [saveDecision] = useAsyncAction(async (aiConsent: 'granted' | 'declined') => {
-    await setAiConsent(aiConsent);
+    await setAiConsent(aiConsent, engine);
     onDecided?.(aiConsent);
   }, 'errors.saveFailed');
 

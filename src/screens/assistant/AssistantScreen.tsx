@@ -1,6 +1,7 @@
 import { ChatLayout } from '../../features/assistant/ChatLayout';
 import { AiConsentContent } from '../../features/consent/AiConsentContent';
 import { LockedFeatureContent } from '../../features/subscription/LockedFeatureContent';
+import { useAssistantEngine } from '../../hooks/useAssistantEngine';
 import { useArePaidFeaturesLocked } from '../../hooks/useEntitlement';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useVaultStore } from '../../hooks/useVaultStore';
@@ -12,7 +13,10 @@ export function AssistantScreen() {
   const { t } = useTranslator();
   const navigation = useRootNavigation();
   const arePaidFeaturesLocked = useArePaidFeaturesLocked();
-  const hasConsent = useVaultStore('consent', (state) => state.aiConsent === 'granted');
+  const engine = useAssistantEngine();
+  const hasConsent = useVaultStore('consent', (state) =>
+    engine === 'languageModel' ? state.hasLanguageModelConsent : state.aiConsent === 'granted',
+  );
 
   function leaveIfDeclined(aiConsent: 'granted' | 'declined') {
     if (aiConsent === 'declined') navigation.navigate('Tabs', { screen: 'Home' });
