@@ -59,7 +59,11 @@ export function SheetPanel({ title, onClose, isFullHeight, footer, children }: S
             {children}
           </ScrollView>
         )}
-        {footer && <View style={styles.content}>{footer}</View>}
+        {footer && (
+          <View style={[styles.content, styles.footer, { borderColor: palette.border }]}>
+            {footer}
+          </View>
+        )}
       </View>
     </KeyboardAvoidingView>
   );
@@ -83,6 +87,7 @@ const styles = StyleSheet.create({
     padding: SPACING.sm,
     paddingLeft: SPACING.lg,
   },
+  footer: { paddingTop: SPACING.md, borderTopWidth: StyleSheet.hairlineWidth },
   title: { flex: 1, paddingVertical: SPACING.sm },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
 });

@@ -19,8 +19,9 @@ it('shows when the current contract reaches the requirement', async () => {
 it('shows progress toward the picked target rank', async () => {
   await selectOption(app, 'Target rank', 'Master');
 
-  expect(await app.findByText('282 of 1,080 days')).toBeOnTheScreen();
-  expect(app.getByText('382 by sign-off')).toBeOnTheScreen();
+  expect(await app.findByText('382 by sign-off')).toBeOnTheScreen();
+  // The card and the route's only condition show the same figures.
+  expect(app.getAllByText('282 of 1,080 days')).toHaveLength(2);
 });
 
 it('shows the revalidation standing', async () => {
