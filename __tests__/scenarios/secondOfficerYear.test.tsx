@@ -10,6 +10,7 @@ import { createTestDevice } from '../support/createTestDevice';
 import { loadDeviceVault, readStoredDocuments, uploadDeviceVault } from '../support/deviceVault';
 import { capturePage, PAGE_BYTES, saveDocumentForm } from '../support/documentFlows';
 import { mockKeyDerivation } from '../support/mockKeyDerivation';
+import { pressBackButton } from '../support/nativeHeader';
 import { provisionDevice } from '../support/provisionDevice';
 import { renderApp } from '../support/renderApp';
 import { findHome, restoreVault } from '../support/sessionFlows';
@@ -102,6 +103,7 @@ it('completes a renewal offline after the trial has ended', async () => {
 
 it('restores the offline changes on a new phone without a subscription', async () => {
   const app = await renewMedicalOffline();
+  await pressBackButton(app);
   app.device.services.connectivity.setOnline(true);
   await app.findByText('Backed up');
   const newApp = await renderApp();
