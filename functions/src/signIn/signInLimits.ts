@@ -1,5 +1,6 @@
-import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
+import { millisecondsInHour } from 'date-fns/constants';
 
+import { MILLISECONDS_PER_DAY } from '../../../src/lib/dates/isoDate';
 import type { RateLimit } from '../callable/rateLimit';
 
 export const MAX_ATTEMPTS_PER_CODE = 5;
@@ -7,7 +8,7 @@ export const MAX_ATTEMPTS_PER_CODE = 5;
 export const FAILURES_PER_EMAIL: RateLimit = {
   name: 'signInFailuresPerEmail',
   maxCount: 10,
-  windowMs: millisecondsInDay,
+  windowMs: MILLISECONDS_PER_DAY,
 };
 
 /** A successful sign-in resets this counter. */
