@@ -54,12 +54,12 @@ export function extractFields(pages: TextPage[]): ExtractionResult {
   const number = selectNumber(document, category, identity.name?.value ?? '');
   const validity = selectValidity(addNumberSubjects(document, number), identity.category);
   // A blank form has a title and an issuer, and may have a form number and a revision date.
-  const isFilledIn =
-    (number?.confidence ?? 0) > CONFIDENCE.doubtful ||
-    (validity.issueDate?.confidence ?? 0) > CONFIDENCE.guessed ||
+  const hasFieldValues =
+    (number?.confidence ?? 0) > CONFIDENCE.low ||
+    (validity.issueDate?.confidence ?? 0) > CONFIDENCE.minimal ||
     (validity.expiryDate !== null && validity.expiryDate.rawText !== validity.issueDate?.rawText) ||
     (number !== null && validity.issueDate !== null);
-  if (!isFilledIn) return buildResult({});
+  if (!hasFieldValues) return buildResult({});
   return buildResult({
     ...identity,
     number,

@@ -48,6 +48,8 @@ describe('name and category', () => {
       'Belize Flag Endorsement',
       'flagEndorsement',
     ],
+    ['ECDIS\nSimulator: Transas 4000', 'ECDIS', 'stcw'],
+    ['Certificate of Competency\nSigned: Harbour Master', 'Certificate of Competency', 'coc'],
     ["SEAMAN'S PASSPORT", "Seaman's Book", 'seamansBook'],
     [
       'Passport No. P4471882\nMedical Fitness Certificate',

@@ -27,6 +27,21 @@ describe('issuer selection', () => {
       'Northsound Survival\nBasic Training',
       'Northsound Survival',
     ],
+    [
+      'a harbour master',
+      'Certificate of Competency\n\nHarbour Master of Split',
+      'Harbour Master of Split',
+    ],
+    [
+      'the English name of a ministry',
+      'ULASTIRMA BAKANLIGI\nMINISTRY OF TRANSPORT\n\nCertificate of Competency',
+      'Ministry of Transport',
+    ],
+    [
+      'an Indonesian port office',
+      'Buku Pelaut\n\nKantor Kesyahbandaran Belawan',
+      'Kantor Kesyahbandaran Belawan',
+    ],
   ])('reads %s', (_, heading, expectedIssuer) => {
     expect(extractFromText(`${heading}\n\nDate of issue: 14 Mar 2024`).fields.issuer).toBe(
       expectedIssuer,

@@ -46,10 +46,18 @@ describe('number selection', () => {
     'ISO 9001 Certificate No.',
     'Passport (or other travel document) number',
     'Tel.',
+    'Co. Reg. No.',
   ])('ignores the number after "%s"', (label) => {
     expect(
       extractFromCertificate(`${label} 447120\nIssued on 14 Mar 2024`).fields.number,
     ).toBeNull();
+  });
+
+  it.each([
+    'Certificate No.: TC-AFF-24-\n00418',
+    'Certificate No.     TC-AFF-24-\n                    00418',
+  ])('joins the wrapped number in %j', (text) => {
+    expect(extractFromCertificate(text).fields.number).toBe('TC-AFF-24-00418');
   });
 
   it('prefers an endorsement’s own number to that of the recognized certificate', () => {

@@ -40,6 +40,26 @@ describe('expiry confidence', () => {
       CDC No. C044187           Issued: 20 Jun 2022     Expires: 19 Jun 2027
       Certificate No. 447120    Issued: 14 Mar 2024`,
     ],
+    [
+      'is counted from an undated event',
+      'Issued on 14 Mar 2024\nValid for two years from the date of examination',
+    ],
+    [
+      'belongs to an unknown subject',
+      'Issued on 14 Mar 2024\nExpiry date of the cylinder: 13 Mar 2029',
+    ],
+    ['follows a bare "until"', 'Issued on 14 Mar 2024\nThe syllabus is approved until 20 Jun 2028'],
+    ['is that of a QR code', 'Issued on 14 Mar 2024\nThe QR code is valid until 20 Jun 2024'],
+    ['is that of a link', 'Issued on 14 Mar 2024\nThe link is valid for 90 days'],
+    ['is counted from another date', 'Issued on 14 Mar 2024\nValid for 5 years from 20 Jan 2024'],
+    [
+      'has a revalidation',
+      'Issued on 14 Mar 2024\nExpiry: 13 Mar 2029\nRevalidated on 20 Feb 2029',
+    ],
+    [
+      'has an illegible extension',
+      'Issued on 14 Mar 2024\nExpiry: 13 Mar 2029\nExtended until 13 Mxxch 2O3',
+    ],
     ['comes from a maximum period', 'Issued on 14 Mar 2024\nValid for a maximum of two years'],
     [
       'is one of several in a table',
@@ -54,6 +74,21 @@ describe('expiry confidence', () => {
     );
   });
 
+  it.each([
+    [
+      'the expiry is repeated without a label',
+      'Issued on 14 Mar 2024\nKoHBeHunn Ao 27.08.2028\nValid until 27.08.2028',
+    ],
+    [
+      'a dated regulation is cited',
+      'Date of issue\n14 Mar 2024\nExpiry: 13 Mar 2029\nIssued pursuant to Regulations of 22 December 2011',
+    ],
+  ])('is high although %s', (_, bodyText) => {
+    expect(extractFromCertificate(bodyText).fieldConfidence.expiryDate).toBeGreaterThan(
+      CONFIDENCE_THRESHOLD,
+    );
+  });
+
   it('is low if OCR is unsure of digits that nothing corroborates', () => {
     const page = buildTextPage(
       'Basic Training\nIssued on 14 Mar 2024\nValid until 27 Aug 2028',
@@ -63,8 +98,12 @@ describe('expiry confidence', () => {
     expect(extractFields([page]).fieldConfidence.expiryDate).toBeLessThan(CONFIDENCE_THRESHOLD);
   });
 
-  it('is low for "no expiry" that rests on N/A', () => {
-    const { fieldConfidence } = extractFromCertificate('Issued on 14 Mar 2024\nExpiry date: N/A');
+  it.each([
+    'Expiry date: N/A',
+    'The centre licence does not expire.',
+    'Records are kept for an indefinite period.',
+  ])('is low for "no expiry" derived from "%s"', (text) => {
+    const { fieldConfidence } = extractFromCertificate(`Issued on 14 Mar 2024\n${text}`);
 
     expect(fieldConfidence.noExpiry).toBeLessThan(CONFIDENCE_THRESHOLD);
   });

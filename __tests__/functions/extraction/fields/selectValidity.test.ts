@@ -19,6 +19,9 @@ describe('expiry wording', () => {
     'This certificate expires on the 13th day of March, 2029.',
     'Fecha de vencimiento: 13 de marzo de 2029',
     '有效期至 2029年3月13日',
+    'Period of validity: 2024. 03. 14. ~ 2029. 03. 13.',
+    'Valid until     13 March 2029\nPeraturan Menteri Nomor 70 Tahun 2013',
+    'Expiry date of the document: 13 March 2029',
   ])('reads "%s" with confidence', (text) => {
     const { fields, fieldConfidence } = extractWithIssueDate(text);
 
@@ -47,6 +50,7 @@ describe('expiry wording', () => {
     'Date of expiry: Unlimited',
     'Valid until          LIFETIME',
     'Validity: Permanent',
+    'Beztermina / Unlimited\n      Valid until',
     'It remains valid until further notice.',
   ])('reads "%s" as no expiry', (text) => {
     const { fields, fieldConfidence } = extractWithIssueDate(text);
@@ -55,16 +59,14 @@ describe('expiry wording', () => {
     expect(fieldConfidence.noExpiry).toBeGreaterThan(0.6);
   });
 
-  it('prefers an extension to the original expiry', () => {
-    const { fields } = extractWithIssueDate(
-      'Valid until 13 March 2029\nExtended until 13 March 2034',
-    );
+  it.each(['Extended until', 'Diperpanjang sampai'])('prefers "%s" to the expiry', (label) => {
+    const { fields } = extractWithIssueDate(`Valid until 13 March 2029\n${label} 13 March 2034`);
 
     expect(fields.expiryDate).toBe('2034-03-13');
   });
 });
 
-describe('dates that are not the answer', () => {
+describe('unrelated dates', () => {
   it.each([
     'Date of birth: 02 January 1990',
     'Course held from 4 March 2024 to 8 March 2024',
@@ -77,6 +79,8 @@ describe('dates that are not the answer', () => {
     'Colour vision test valid until 20 June 2028',
     'STCW Convention of 7 July 1978, as amended on 25 June 2010',
     'Printed on 20 June 2026',
+    'Course accredited by the Nautical Board, Certificate No. 21-044, valid until 20 June 2028',
+    "Expiry date of physician's licence: 20 June 2028",
     'Tonnage: Unlimited',
     'Valid for ships of unlimited tonnage',
     'Not valid unless the holder has 12 months of sea service',
@@ -105,6 +109,25 @@ describe('issue date', () => {
     expect(extractWithIssueDate('Date of examination: 12 March 2024').fields.issueDate).toBe(
       '2024-03-14',
     );
+  });
+
+  it.each([
+    ['a report date', 'Date collected: 12 March 2024\nDate reported: 14 March 2024'],
+    ['a combined label', 'Completed: 12.03.2024\nDate of issue / expiry: 14.03.2024 / 13.03.2029'],
+    ['a twenty-year period', 'Dated 14 March 2024\nValid until 13 March 2044'],
+    ['a sentence', 'No. 447120\nI saw the applicant on 14 March 2024.\n\n\n\n20 March 2024'],
+    [
+      'a letter with a table of periods',
+      `
+      Ref: CR/418     14 March 2024
+
+
+      Vessel     From            To
+      Lark       14 Jan 2022     20 Sep 2022
+      Tern       03 Mar 2023     17 Nov 2023`,
+    ],
+  ])('is extracted from %s', (_, text) => {
+    expect(extractFromCertificate(text).fields.issueDate).toBe('2024-03-14');
   });
 
   it.each(['Date of examination: 12 March 2024', 'Valid from 12 March 2024'])(

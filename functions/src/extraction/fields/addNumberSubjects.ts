@@ -10,7 +10,7 @@ export function addNumberSubjects(
   document: ParsedDocument,
   number: FieldReading<string> | null,
 ): ParsedDocument {
-  if (number === null || number.confidence < CONFIDENCE.clear) return document;
+  if (number === null || number.confidence < CONFIDENCE.high) return document;
   const numberSubjects = document.identifiers.flatMap((value): SubjectMatch[] => {
     if (value.identifier.endsWith(number.value)) return [{ ...value, meaning: 'self' }];
     const label = document.links.get(value)?.label;

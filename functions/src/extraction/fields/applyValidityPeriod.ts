@@ -15,6 +15,7 @@ import type { DateReading } from './rankDates';
 
 // The period may start at an examination shortly before the issue date.
 const MAX_AGREEMENT_DAY_COUNT = 45;
+const EVENT_ROLES: DateCandidate['role'][] = ['event', 'course'];
 
 /** Joins each validity label with the cells beside and below it, as in "Validity 5 years". */
 function listFormFieldTexts({ labels, lines }: ParsedDocument): string[] {
@@ -50,16 +51,16 @@ function calculateExpiry(
       date !== issueDate.value &&
       (date > issueDate.value ||
         role === 'validFrom' ||
-        (period.startsAtEvent && ['event', 'course'].includes(role))),
+        (period.startsAtEvent && EVENT_ROLES.includes(role))),
   );
+  const isEventDateMissing =
+    period.startsAtEvent && !candidates.some(({ role }) => EVENT_ROLES.includes(role));
+  const isUncertain = period.isConditional || hasOtherStart || isEventDateMissing;
   return {
     value: addPeriod(issueDate.value),
     readings: issueDate.readings.map(addPeriod),
     rawText: issueDate.rawText,
-    confidence: Math.min(
-      issueDate.confidence,
-      period.isConditional || hasOtherStart ? CONFIDENCE.doubtful : CONFIDENCE.clear,
-    ),
+    confidence: Math.min(issueDate.confidence, isUncertain ? CONFIDENCE.low : CONFIDENCE.high),
   };
 }
 
@@ -77,8 +78,8 @@ export function applyValidityPeriod(
   const calculatedExpiry = issueDate && calculateExpiry(document, issueDate, otherDates);
   if (printedExpiry === null || calculatedExpiry === null) return printedExpiry ?? calculatedExpiry;
   const isContradicted =
-    calculatedExpiry.confidence >= CONFIDENCE.clear &&
+    calculatedExpiry.confidence >= CONFIDENCE.high &&
     Math.abs(countDaysBetween(calculatedExpiry.value, printedExpiry.value)) >
       MAX_AGREEMENT_DAY_COUNT;
-  return isContradicted ? limitConfidence(printedExpiry, CONFIDENCE.doubtful) : printedExpiry;
+  return isContradicted ? limitConfidence(printedExpiry, CONFIDENCE.low) : printedExpiry;
 }

@@ -34,13 +34,20 @@ import { isRecognition } from './isRecognition';
 interface Evidence {
   id: CatalogueId;
   score: number;
+  /** An unspecific alias, such as the name of a simulator's manufacturer, refines no title. */
+  isFallback?: boolean;
 }
 
 const MIN_SCORE = 0.3;
-const CLEAR_SCORE = 0.6;
+const HIGH_CONFIDENCE_SCORE = 0.6;
 const MAX_ABBREVIATION_LENGTH = 3;
 const FALLBACK_WEIGHT = 0.55;
 const LARGE_RELATIVE_HEIGHT = 1.25;
+const MAX_RELATIVE_HEIGHT = 1.8;
+const LOWER_CASE_WEIGHT = 0.7;
+const LATER_PAGE_WEIGHT = 0.7;
+const TITLE_SCORES = { base: 0.4, fullLine: 0.45, firstLine: 0.25 };
+const LINE_MATCH_SCORE = 0.75;
 const REMARK_PREFIX_PATTERN =
   /\b(?:not an?|not valid \w+|holder of|without|your|paid by|details of|particulars of) [\w ]{0,25}$/i;
 const MRZ_EVIDENCE: Record<string, Evidence> = {
@@ -90,13 +97,15 @@ function scoreTitle(match: PhraseMatch<CatalogueId>, document: ParsedDocument): 
   const coverage = Math.min(1, match.key.length / countAlphanumerics(match.firstLine.text));
   const isAbbreviation = /^\w+$/.test(match.key) && match.key.length <= MAX_ABBREVIATION_LENGTH;
   if (isAbbreviation) return coverage > 0.5 && !/[a-z]/.test(match.text) ? MIN_SCORE : 0;
-  const size = Math.min(1.8, getRelativeHeight(match, document.lines));
-  const caseWeight = /^[a-z]/.test(match.text) ? 0.7 : 1;
-  const pageWeight = match.block.pageIndex === 0 ? 1 : 0.7;
-  const positionBonus =
-    0.25 *
-    (1 - document.lines.findIndex((line) => isOverlapping(line, match)) / document.lines.length);
-  return (0.4 + 0.45 * coverage + positionBonus) * size * caseWeight * pageWeight;
+  const heightWeight = Math.min(MAX_RELATIVE_HEIGHT, getRelativeHeight(match, document.lines));
+  const caseWeight = /^[a-z]/.test(match.text) ? LOWER_CASE_WEIGHT : 1;
+  const pageWeight = match.block.pageIndex === 0 ? 1 : LATER_PAGE_WEIGHT;
+  const lineIndex = document.lines.findIndex((line) => isOverlapping(line, match));
+  const score =
+    TITLE_SCORES.base +
+    TITLE_SCORES.fullLine * coverage +
+    TITLE_SCORES.firstLine * (1 - lineIndex / document.lines.length);
+  return score * heightWeight * caseWeight * pageWeight;
 }
 
 /** Looks a whole line up as a name, which finds titles with reordered or additional words. */
@@ -105,7 +114,7 @@ function findLineEvidence(line: Span, document: ParsedDocument): Evidence[] {
   const isCourse =
     entry !== null && (entry.category === 'stcw' || entry.id === 'ecdisTypeSpecific');
   if (!isCourse || line.text.split(' ').filter((word) => word.length > 3).length < 2) return [];
-  return [{ id: entry.id, score: 0.75 * getRelativeHeight(line, document.lines) }];
+  return [{ id: entry.id, score: LINE_MATCH_SCORE * getRelativeHeight(line, document.lines) }];
 }
 
 function collectEvidence(document: ParsedDocument): Evidence[] {
@@ -119,8 +128,12 @@ function collectEvidence(document: ParsedDocument): Evidence[] {
     ...findPhrases(blocks, FALLBACK_TITLES).map((match) => ({
       id: match.meaning,
       score: FALLBACK_WEIGHT * Math.min(1, scoreTitle(match, document)),
+      isFallback: true,
     })),
-    ...findPhrases(blocks, STATEMENTS).map(({ meaning }) => ({ id: meaning, score: CLEAR_SCORE })),
+    ...findPhrases(blocks, STATEMENTS).map(({ meaning }) => ({
+      id: meaning,
+      score: HIGH_CONFIDENCE_SCORE,
+    })),
     ...(isRecognition(document) ? [RECOGNITION_EVIDENCE] : []),
     ...lines.flatMap((line) => findLineEvidence(line, document)),
     ...(mrzEvidence ? [mrzEvidence] : []),
@@ -138,6 +151,7 @@ export function classifyDocument(document: ParsedDocument): FieldReading<Catalog
   const evidence = collectEvidence(document);
   const bestEvidence = findMaximum(evidence, ({ score }) => score);
   if (bestEvidence === null) return null;
-  const id = refineId(bestEvidence.id, new Set(evidence.map((item) => item.id)));
-  return createReading(getCatalogueEntry(id), bestEvidence.score >= CLEAR_SCORE);
+  const specificIds = evidence.filter((item) => !item.isFallback).map((item) => item.id);
+  const id = refineId(bestEvidence.id, new Set(specificIds));
+  return createReading(getCatalogueEntry(id), bestEvidence.score >= HIGH_CONFIDENCE_SCORE);
 }

@@ -3,20 +3,20 @@ export interface FieldReading<Value> {
   confidence: number;
 }
 
-/** Confidence levels. Review highlights `doubtful` and `guessed`, which are below 0.6. */
+/** Confidence levels. Review highlights `low` and `minimal`, which are below 0.6. */
 export const CONFIDENCE = {
   /** Two independent sources agree, such as the print and the MRZ. */
   corroborated: 0.97,
   /** One clear source, such as a legible value beside its label. */
-  clear: 0.85,
+  high: 0.85,
   /** The evidence is weak or contradictory. */
-  doubtful: 0.5,
+  low: 0.5,
   /** No label supports the value, or the value is implausible. */
-  guessed: 0.3,
+  minimal: 0.3,
 };
 
-export function createReading<Value>(value: Value, isClear: boolean): FieldReading<Value> {
-  return { value, confidence: isClear ? CONFIDENCE.clear : CONFIDENCE.doubtful };
+export function createReading<Value>(value: Value, isHighConfidence: boolean): FieldReading<Value> {
+  return { value, confidence: isHighConfidence ? CONFIDENCE.high : CONFIDENCE.low };
 }
 
 export function limitConfidence<Reading extends FieldReading<unknown>>(

@@ -19,7 +19,8 @@ export interface DateCandidate {
   score: number;
 }
 
-const RANGE_CONNECTOR_PATTERN = /^(?:[-–—~/&至到一]{1,2}|to|and|al?|s[/.]d\.?)$/i;
+// Korean, Croatian and Hungarian dates end in a full stop, which precedes the connector.
+const RANGE_CONNECTOR_PATTERN = /^\.? ?(?:[-–—~/&至到一]{1,2}|to|and|al?|s[/.]d\.?)$/i;
 const MAX_CONNECTOR_LENGTH = 20;
 const VALIDITY_START_ROLES: DateCandidate['role'][] = ['validFrom', 'validity', 'expiry'];
 const MAX_COURSE_DAY_COUNT = 300;
@@ -52,8 +53,10 @@ function createCandidate(
 function isRange(start: DateCandidate, end: DateCandidate, { links }: ParsedDocument): boolean {
   if (start === end || !isOnSamePage(start.source, end.source) || start.role === 'birth')
     return false;
-  if (start.role === 'validity' && links.get(start.source)?.label === links.get(end.source)?.label)
-    return start.date < end.date;
+  const hasSameLabel = links.get(start.source)?.label === links.get(end.source)?.label;
+  if (start.role === 'validity' && hasSameLabel) return start.date < end.date;
+  // Two cells of a "To" column end different ranges.
+  if (end.role === 'rangeEnd' && hasSameLabel) return false;
   if (end.role === 'rangeEnd' && isRightOf(end.source.box, start.source.box)) return true;
   const textBetween = getTextBetween(start.source, end.source);
   if (textBetween === null) return false;
@@ -65,10 +68,18 @@ function isRange(start: DateCandidate, end: DateCandidate, { links }: ParsedDocu
  * "From A to B" is the validity or the duration of a course; its label or its length tells
  * which.
  */
-function assignRangeRoles(start: DateCandidate, end: DateCandidate, category: DocumentCategory) {
+function assignRangeRoles(
+  start: DateCandidate,
+  end: DateCandidate,
+  { links }: ParsedDocument,
+  category: DocumentCategory,
+) {
   const isLong = countDaysBetween(start.date, end.date) > MAX_COURSE_DAY_COUNT;
   if (VALIDITY_START_ROLES.includes(start.role) || category === 'visa') {
-    if (start.role !== 'issue') start.role = 'validFrom';
+    // The label "Date of issue / expiry" names both ends of the range.
+    const startsAtIssue =
+      start.role === 'issue' || /issue/i.test(links.get(start.source)?.label.text ?? '');
+    start.role = startsAtIssue ? 'issue' : 'validFrom';
     end.role = 'expiry';
     end.score = start.score;
   } else if (isLong && start.role !== 'course') {
@@ -87,7 +98,7 @@ export function listDateCandidates(
   const candidates = document.dates.map((date) => createCandidate(date, document, category));
   for (const end of candidates) {
     const start = candidates.findLast((candidate) => isRange(candidate, end, document));
-    if (start) assignRangeRoles(start, end, category);
+    if (start) assignRangeRoles(start, end, document, category);
   }
   return candidates.filter(
     ({ role, score }) => score > 0 && role !== 'birth' && role !== 'unrelated',

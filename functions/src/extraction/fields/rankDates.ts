@@ -24,7 +24,7 @@ export function toDateReading(
 ): DateReading {
   return {
     value: date,
-    confidence: readings.length > 1 ? Math.min(confidence, CONFIDENCE.doubtful) : confidence,
+    confidence: readings.length > 1 ? Math.min(confidence, CONFIDENCE.low) : confidence,
     readings,
     rawText: source.text,
   };

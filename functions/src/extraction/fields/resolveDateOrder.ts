@@ -36,7 +36,7 @@ function hasWholeYearPeriod(order: DateOrder, { dates }: ParsedDocument): boolea
   );
 }
 
-function guessDateOrder(document: ParsedDocument): DateOrder {
+function inferDateOrder(document: ParsedDocument): DateOrder {
   const [order, ...otherOrders] = DATE_ORDERS.filter((candidate) =>
     hasWholeYearPeriod(candidate, document),
   );
@@ -59,5 +59,5 @@ export function resolveDateOrder(
   const supportedOrders = DATE_ORDERS.filter((order) => isSupported(order, date, document));
   if (supportedOrders.length === 1)
     return [supportedOrders[0] === 'dayFirst' ? dayFirst : monthFirst];
-  return guessDateOrder(document) === 'dayFirst' ? [dayFirst, monthFirst] : [monthFirst, dayFirst];
+  return inferDateOrder(document) === 'dayFirst' ? [dayFirst, monthFirst] : [monthFirst, dayFirst];
 }

@@ -4,11 +4,26 @@ import type { Label, SubjectMatch } from '../labels/findLabels';
 import type { Link } from '../labels/linkLabels';
 import { isProse } from '../layout/buildTextBlocks';
 import { getColumnGap, getRowOffset } from '../layout/geometry';
-import { getSentenceTextBetween, isOnSamePage, isOverlapping, type Span } from '../layout/span';
+import {
+  getLineSuffix,
+  getSentenceTextBetween,
+  isOnSamePage,
+  isOverlapping,
+  type Span,
+} from '../layout/span';
 import { getOwnership } from '../vocabulary/subjects';
 
 const MAX_SENTENCE_DISTANCE = 130;
 const MAX_SECTION_ROW_OFFSET = 9;
+const COLUMN_GAP_WEIGHT = 0.15;
+const MIN_SENTENCE_OWNERSHIP = 0.5;
+const MIN_SECTION_OWNERSHIP = 0.8;
+const NO_SUBJECT_OWNERSHIP = 0.95;
+const UNKNOWN_SUBJECT_OWNERSHIP = 0.4;
+
+// Matches the end of "Expiry date of the vaccine".
+const UNKNOWN_SUBJECT_PATTERN =
+  /^ of (?!this|(?:the )?(?:cert|document|card|booklet|report|validity))/i;
 
 // "… and is valid until" continues the main clause, whose subject is not the nearest one.
 const MAIN_CLAUSE_PATTERN = /and (?:is|remains|shall|will)[a-z ]{0,12}$|\bhas (?!been issued)\w+/;
@@ -59,8 +74,14 @@ function findSectionSubject({ label, value }: Link, subjects: SubjectMatch[]): S
   return findMaximum(
     precedingSubjects,
     ({ box, lastLine }) =>
-      -getRowOffset(box, value.box) - 0.15 * Math.max(0, getColumnGap(lastLine.box, value.box)),
+      -getRowOffset(box, value.box) -
+      COLUMN_GAP_WEIGHT * Math.max(0, getColumnGap(lastLine.box, value.box)),
   );
+}
+
+/** Maps `ownership` quadratically to the range from `minimum` to 1. */
+function scaleOwnership(ownership: number, minimum: number): number {
+  return minimum + (1 - minimum) * ownership ** 2;
 }
 
 /**
@@ -77,10 +98,11 @@ export function scoreContextOwnership(
     const ownership = getOwnership(sentenceSubject.meaning, category);
     return ownership === 0 && isAttributeOf(link.label, sentenceSubject, subjects)
       ? 0
-      : 0.5 + 0.5 * ownership ** 2;
+      : scaleOwnership(ownership, MIN_SENTENCE_OWNERSHIP);
   }
   const sectionSubject = findSectionSubject(link, subjects);
-  return sectionSubject ? 0.8 + 0.2 * getOwnership(sectionSubject.meaning, category) ** 2 : 0.95;
+  if (sectionSubject === null) return NO_SUBJECT_OWNERSHIP;
+  return scaleOwnership(getOwnership(sectionSubject.meaning, category), MIN_SECTION_OWNERSHIP);
 }
 
 /** Like `scoreContextOwnership`, but a subject in the label itself is decisive. */
@@ -90,9 +112,11 @@ export function scoreOwnership(
   category: DocumentCategory,
 ): number {
   const { subject, role } = link.label;
+  if (subject !== null) return getOwnership(subject, category);
   // Another document is not examined or attended, so only the label itself can disown these roles.
-  if (subject === null && (role === 'event' || role === 'course')) return 1;
-  return subject === null
-    ? scoreContextOwnership(link, subjects, category)
-    : getOwnership(subject, category);
+  if (role === 'event' || role === 'course') return 1;
+  const ownership = scoreContextOwnership(link, subjects, category);
+  return UNKNOWN_SUBJECT_PATTERN.test(getLineSuffix(link.label))
+    ? Math.min(ownership, UNKNOWN_SUBJECT_OWNERSHIP)
+    : ownership;
 }

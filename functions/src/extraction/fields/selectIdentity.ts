@@ -3,13 +3,13 @@ import { findCatalogueEntry } from '../../../../src/lib/catalogue/findCatalogueE
 import type { DocumentCategory } from '../../../../src/lib/documents/documentFields';
 import { splitPhrases } from '../../../../src/lib/text/splitPhrases';
 import { createPhrases, createVocabulary, findPhrases } from '../layout/findPhrases';
-import { compareVerticalPositions } from '../layout/span';
+import { compareVerticalPositions, getLinePrefix } from '../layout/span';
 import type { ParsedDocument } from '../parseDocument';
 import { CAPACITIES, DOCUMENT_WORDS } from '../vocabulary/titles';
 import { classifyDocument } from './classifyDocument';
 import { createReading, type FieldReading } from './fieldReading';
 import { findIssuingCountry } from './findIssuingCountry';
-import { readPrintedTitle } from './readPrintedTitle';
+import { findPrintedTitle } from './findPrintedTitle';
 
 export interface DocumentIdentity {
   name: FieldReading<string> | null;
@@ -19,6 +19,8 @@ export interface DocumentIdentity {
 const CAPACITY_PHRASES = splitPhrases(CAPACITIES).flatMap((capacity) =>
   createPhrases([capacity], capacity),
 );
+// "Harbour Master" is the title of the signatory, not the capacity of the holder.
+const OFFICIAL_PREFIX_PATTERN = /(?:harbou?r|shipping|port) ?$/i;
 const CATEGORY_WORDS = createVocabulary({
   stcw: 'stcw | certificate of proficiency',
   other: DOCUMENT_WORDS,
@@ -29,7 +31,9 @@ function buildName(entry: CatalogueEntry, document: ParsedDocument): string {
   if (entry.id === 'certificateOfCompetency') {
     const capacity = findPhrases(document.blocks, CAPACITY_PHRASES)
       .sort(compareVerticalPositions)
-      .find(({ text }) => /^[A-Z]/.test(text));
+      .find(
+        (match) => /^[A-Z]/.test(match.text) && !OFFICIAL_PREFIX_PATTERN.test(getLinePrefix(match)),
+      );
     return capacity ? `${entry.title} - ${capacity.meaning}` : entry.title;
   }
   const country = findIssuingCountry(document);
@@ -48,7 +52,7 @@ function buildName(entry: CatalogueEntry, document: ParsedDocument): string {
  */
 export function selectIdentity(document: ParsedDocument): DocumentIdentity | null {
   const entry = classifyDocument(document);
-  const printedTitle = readPrintedTitle(document);
+  const printedTitle = findPrintedTitle(document);
   const isUncatalogued = printedTitle !== null && findCatalogueEntry(printedTitle.value) === null;
   if (entry !== null && !(isUncatalogued && printedTitle.confidence > entry.confidence)) {
     return {

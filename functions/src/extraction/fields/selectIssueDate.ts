@@ -5,7 +5,7 @@ import { findMaximum } from '../collections';
 import { CONFIDENCE } from './fieldReading';
 import type { DateCandidate } from './listDateCandidates';
 import { rankDates, toDateReading, type DateReading, type RoleWeights } from './rankDates';
-import { isPlausiblePeriod, isTypicalPeriod } from './validityPeriods';
+import { countWholeMonths, isPlausiblePeriod, isTypicalPeriod } from './validityPeriods';
 
 const ROLE_WEIGHTS: RoleWeights = {
   issue: 1,
@@ -19,12 +19,17 @@ const ROLE_WEIGHTS: RoleWeights = {
 };
 
 const MAX_VALIDITY_MONTH_COUNT = 15 * 12;
-const CLEAR_SCORE = 0.45;
-const CLEAR_PROBABILITY = 0.85;
-const CONTESTED_SCORE_RATIO = 0.9;
+const HIGH_CONFIDENCE_SCORE = 0.45;
+const HIGH_CONFIDENCE_PROBABILITY = 0.85;
+const CONFLICT_SCORE_RATIO = 0.9;
+const ORDER_BONUS = 0.06;
+const TYPICAL_PERIOD_BONUS = 0.05;
+const AFTER_EXPIRY_WEIGHT = 0.4;
 
 /** Excludes a birth date whose label was not recognized. */
-function isPossibleIssueDate(date: IsoDate, expiryDate: IsoDate): boolean {
+function isPossibleIssueDate({ date, role }: DateCandidate, expiryDate: IsoDate): boolean {
+  if (role === 'issue') return true;
+  if (role === 'weakIssue' && countWholeMonths(date, expiryDate) !== null) return true;
   return date < expiryDate && addMonthsToDate(date, MAX_VALIDITY_MONTH_COUNT) > expiryDate;
 }
 
@@ -35,8 +40,7 @@ export function selectIssueDate(
   category: DocumentCategory,
 ): DateReading | null {
   const rankedDates = rankDates(candidates, ROLE_WEIGHTS).filter(
-    ({ date, role }) =>
-      role === 'issue' || expiryDate === null || isPossibleIssueDate(date, expiryDate),
+    (candidate) => expiryDate === null || isPossibleIssueDate(candidate, expiryDate),
   );
 
   // An endorsement expires with the certificate that it recognizes, whose period is
@@ -52,23 +56,28 @@ export function selectIssueDate(
       (other) =>
         other.role !== role || (category === 'visa' ? date <= other.date : date >= other.date),
     );
-    const orderBonus = isPreferred ? 0.06 : 0;
+    const orderBonus = isPreferred ? ORDER_BONUS : 0;
     if (expiryDate === null) return score + orderBonus;
-    return (
-      score * (date < expiryDate ? 1 : 0.4) + orderBonus + (startsTypicalPeriod(date) ? 0.05 : 0)
-    );
+    const weight = date < expiryDate ? 1 : AFTER_EXPIRY_WEIGHT;
+    return score * weight + orderBonus + (startsTypicalPeriod(date) ? TYPICAL_PERIOD_BONUS : 0);
   }
 
-  const best = findMaximum(rankedDates, scoreCandidate);
-  if (best === null) return null;
-  const isContested = rankedDates.some(
+  const bestCandidate = findMaximum(rankedDates, scoreCandidate);
+  if (bestCandidate === null) return null;
+  const hasConflict = rankedDates.some(
     ({ date, role, score }) =>
-      role === best.role && date !== best.date && score > CONTESTED_SCORE_RATIO * best.score,
+      role === bestCandidate.role &&
+      date !== bestCandidate.date &&
+      score > CONFLICT_SCORE_RATIO * bestCandidate.score,
   );
-  const isConsistent = expiryDate === null || isPlausiblePeriod(best.date, expiryDate, category);
-  if (isContested || !isConsistent) return toDateReading(best, CONFIDENCE.doubtful);
-  if (startsTypicalPeriod(best.date)) return toDateReading(best, CONFIDENCE.corroborated);
-  if (best.role === 'unlabelled') return toDateReading(best, CONFIDENCE.guessed);
-  const isClear = best.score >= CLEAR_SCORE && best.source.probability >= CLEAR_PROBABILITY;
-  return toDateReading(best, isClear ? CONFIDENCE.clear : CONFIDENCE.doubtful);
+  const isConsistent =
+    expiryDate === null || isPlausiblePeriod(bestCandidate.date, expiryDate, category);
+  if (hasConflict || !isConsistent) return toDateReading(bestCandidate, CONFIDENCE.low);
+  if (startsTypicalPeriod(bestCandidate.date))
+    return toDateReading(bestCandidate, CONFIDENCE.corroborated);
+  if (bestCandidate.role === 'unlabelled') return toDateReading(bestCandidate, CONFIDENCE.minimal);
+  const isHighConfidence =
+    bestCandidate.score >= HIGH_CONFIDENCE_SCORE &&
+    bestCandidate.source.probability >= HIGH_CONFIDENCE_PROBABILITY;
+  return toDateReading(bestCandidate, isHighConfidence ? CONFIDENCE.high : CONFIDENCE.low);
 }

@@ -20,6 +20,7 @@ import {
 } from '../layout/span';
 import type { ParsedDocument } from '../parseDocument';
 import { ORGANIZATION_WORDS, OVERSIGHT_CUES } from '../vocabulary/issuers';
+import { extractOrganizationName } from './extractOrganizationName';
 import { createReading, type FieldReading } from './fieldReading';
 import { findIssuingCountry } from './findIssuingCountry';
 import { formatHeading } from './formatHeading';
@@ -38,26 +39,20 @@ const STATE_ISSUED_CATEGORIES: DocumentCategory[] = [
 const STATE_ISSUER_WEIGHTS = { administration: 1, government: 0.7, provider: 0.5, company: 0.3 };
 const COURSE_ISSUER_WEIGHTS = { administration: 0.95, government: 0.55, provider: 1, company: 0.8 };
 const MIN_SCORE = 0.45;
-const CLEAR_SCORE = 0.9;
+const HIGH_CONFIDENCE_SCORE = 0.9;
 const MAX_CUE_DISTANCE = 40;
 const LETTERHEAD_LINE_COUNT = 3;
-
-// A name is a run of capitalized words. It continues on the next line only at a connecting word.
-const CONNECTOR = '(?:of|and|for|the|de|del|do|da|di|la|y|für|und|OF|AND|FOR|&)';
-const WORD = `["“]?[A-Z\\u4e00-\\u9fff][\\p{L}'."”-]*`;
-const JOINT = `(?: |(?:\\s${CONNECTOR})+\\s)`;
-const NAME_START_PATTERN = new RegExp(`(?:${WORD}${JOINT}){0,7}\\p{L}*$`, 'u');
-const NAME_END_PATTERN = new RegExp(`^[\\p{L}]*(?:(?:(?:\\s${CONNECTOR})+\\s| )${WORD}){0,7}`, 'u');
-const NAME_CONTEXT_LENGTH = 80;
-
-function readOrganizationName({ block, startIndex, endIndex, text }: Span): string {
-  const start =
-    NAME_START_PATTERN.exec(block.text.slice(0, startIndex).slice(-NAME_CONTEXT_LENGTH))?.[0] ?? '';
-  const end = NAME_END_PATTERN.exec(block.text.slice(endIndex))?.[0] ?? '';
-  return formatHeading(`${start}${text}${end}`)
-    .replace(/^The /, '')
-    .replace(/(?<=\w{4})\..*$/, '');
-}
+const LETTERHEAD_SCORE = 0.7;
+const LABELLED_NAME_SCORE = 0.75;
+const HEADER_LINE_COUNT = 12;
+const POSITION_WEIGHT = 0.3;
+const MAX_RELATIVE_HEIGHT = 1.5;
+const HEIGHT_WEIGHT = 0.3;
+const LABEL_BONUS = 0.15;
+const PROSE_PENALTY = 0.2;
+const OVERSIGHT_PENALTY = 0.6;
+const ENGLISH_NAME_BONUS = 0.08;
+const ENGLISH_NAME_PATTERN = /authority|administration|directorate|ministry|cent(?:re|er)\b/i;
 
 function isIntroducedBy(span: Span, cue: Span): boolean {
   const textBetween = getTextBetween(cue, span);
@@ -84,14 +79,14 @@ function listCandidates(document: ParsedDocument, weights: Record<OrganizationKi
 
   function scoreWord(word: PhraseMatch<OrganizationKind>): number {
     const lineIndex = lines.findIndex((line) => isOverlapping(line, word));
-    return (
-      weights[word.meaning] +
-      0.3 * Math.max(0, 1 - lineIndex / 12) +
-      0.3 * (Math.min(1.5, getRelativeHeight(word, lines)) - 1) +
-      (issuerLabels.some((label) => isIntroducedBy(word, label)) ? 0.15 : 0) -
-      (isProse(word.lastLine.text) ? 0.2 : 0) -
-      (oversightCues.some((cue) => isIntroducedBy(word, cue)) ? 0.6 : 0)
-    );
+    const relativeHeight = Math.min(MAX_RELATIVE_HEIGHT, getRelativeHeight(word, lines));
+    let score = weights[word.meaning];
+    score += POSITION_WEIGHT * Math.max(0, 1 - lineIndex / HEADER_LINE_COUNT);
+    score += HEIGHT_WEIGHT * (relativeHeight - 1);
+    if (issuerLabels.some((label) => isIntroducedBy(word, label))) score += LABEL_BONUS;
+    if (isProse(word.lastLine.text)) score -= PROSE_PENALTY;
+    if (oversightCues.some((cue) => isIntroducedBy(word, cue))) score -= OVERSIGHT_PENALTY;
+    return score;
   }
 
   const organizations = findPhrases(blocks, ORGANIZATIONS)
@@ -100,7 +95,7 @@ function listCandidates(document: ParsedDocument, weights: Record<OrganizationKi
         !/^[a-z]/.test(word.text) &&
         ![...fieldLabels, ...oversightCues].some((label) => isOverlapping(label, word)),
     )
-    .map((word) => ({ name: readOrganizationName(word), score: scoreWord(word), word }))
+    .map((word) => ({ name: extractOrganizationName(word), score: scoreWord(word), word }))
     .filter(
       ({ name, word }) => countAlphanumerics(name) > word.key.length + 2 || /\s/.test(word.text),
     );
@@ -110,7 +105,7 @@ function listCandidates(document: ParsedDocument, weights: Record<OrganizationKi
       inlineName ??
       lines.find((line) => isIntroducedBy(line, label) && !isFieldLabel(line))?.text ??
       '';
-    return { name: formatHeading(name), score: 0.75 };
+    return { name: formatHeading(name), score: LABELLED_NAME_SCORE };
   });
   return [...organizations, ...labelledNames].filter(
     ({ name, score }) => name !== '' && score >= MIN_SCORE,
@@ -128,7 +123,7 @@ function listLetterheadCandidates({ lines }: ParsedDocument) {
         !/certif|republi|kingdom/i.test(text) &&
         findCatalogueEntry(text) === null,
     )
-    .map(({ text }) => ({ name: formatHeading(text), score: 0.7 }));
+    .map(({ text }) => ({ name: formatHeading(text), score: LETTERHEAD_SCORE }));
 }
 
 export function selectIssuer(
@@ -142,11 +137,11 @@ export function selectIssuer(
   // Of a bilingual name, the English one is the more useful to a crewing agency.
   const issuer = findMaximum(
     candidates,
-    ({ name, score }) =>
-      score + (/authority|administration|directorate|cent(?:re|er)\b/i.test(name) ? 0.08 : 0),
+    ({ name, score }) => score + (ENGLISH_NAME_PATTERN.test(name) ? ENGLISH_NAME_BONUS : 0),
   );
   const country = isStateIssued ? findIssuingCountry(document) : null;
-  if (country === null) return issuer && createReading(issuer.name, issuer.score >= CLEAR_SCORE);
+  if (country === null)
+    return issuer && createReading(issuer.name, issuer.score >= HIGH_CONFIDENCE_SCORE);
   if (issuer === null) return createReading(country, true);
   const namesCountry = toPhraseKey(issuer.name).includes(toPhraseKey(country));
   return createReading(namesCountry ? issuer.name : `${issuer.name}, ${country}`, true);

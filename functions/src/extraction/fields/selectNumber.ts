@@ -19,9 +19,15 @@ import { scoreContextOwnership } from './scoreOwnership';
 
 const MIN_SCORE = 0.25;
 const UNLABELLED_SCORE = 0.38;
-const CLEAR_SCORE = 0.55;
-const CLEAR_PROBABILITY = 0.8;
+const HIGH_CONFIDENCE_SCORE = 0.55;
+const HIGH_CONFIDENCE_PROBABILITY = 0.8;
 const MIN_TYPICAL_LENGTH = 5;
+const CONFLICT_SCORE_RATIO = 0.9;
+const IMPLIED_LABEL_WEIGHT = 0.85;
+const SHORT_NUMBER_WEIGHT = 0.7;
+const MIN_CONTEXT_WEIGHT = 0.8;
+const DOCUMENT_NAME_WEIGHT = 1.25;
+const MARKER_SCORES = { standalone: 0.85, afterUnknownWord: 0.55, idOrCode: 0.35 };
 
 // Matches "1978", "ISO 9001" and "A-VI/1".
 const CONVENTION_REFERENCE_PATTERN =
@@ -29,11 +35,25 @@ const CONVENTION_REFERENCE_PATTERN =
 
 function scoreLabel(label: Label, category: DocumentCategory): number {
   if (label.subject !== null) {
-    return getOwnership(label.subject, category) * (label.role === 'impliedNumber' ? 0.85 : 1);
+    return (
+      getOwnership(label.subject, category) *
+      (label.role === 'impliedNumber' ? IMPLIED_LABEL_WEIGHT : 1)
+    );
   }
-  if (/^(?:id|code)$/i.test(label.text)) return 0.35;
+  if (/^(?:id|code)$/i.test(label.text)) return MARKER_SCORES.idOrCode;
   // "No." alone refers to the document itself; after an unknown word, it may refer to anything.
-  return /[a-z][ .]*$/i.test(getLinePrefix(label)) ? 0.55 : 0.85;
+  return /[a-z][ .]*$/i.test(getLinePrefix(label))
+    ? MARKER_SCORES.afterUnknownWord
+    : MARKER_SCORES.standalone;
+}
+
+function isStandaloneSerialNumber(value: IdentifierValue): boolean {
+  return (
+    countAlphanumerics(getLinePrefix(value) + getLineSuffix(value)) <= 1 &&
+    countAlphanumerics(value.identifier) > MIN_TYPICAL_LENGTH &&
+    /\d{4}/.test(value.identifier) &&
+    !/[a-z]{3}/.test(value.text)
+  );
 }
 
 function scoreIdentifier(
@@ -43,20 +63,15 @@ function scoreIdentifier(
 ) {
   const link = document.links.get(value);
   const length = countAlphanumerics(value.identifier);
-  if (link === undefined) {
-    const isAlone = countAlphanumerics(getLinePrefix(value) + getLineSuffix(value)) <= 1;
-    return isAlone &&
-      length > MIN_TYPICAL_LENGTH &&
-      /\d{4}/.test(value.identifier) &&
-      !/[a-z]{3}/.test(value.text)
-      ? UNLABELLED_SCORE
-      : 0;
-  }
+  if (link === undefined) return isStandaloneSerialNumber(value) ? UNLABELLED_SCORE : 0;
   const isConventionReference = CONVENTION_REFERENCE_PATTERN.test(value.identifier);
   if (isConventionReference && (link.label.role === 'impliedNumber' || length < MIN_TYPICAL_LENGTH))
     return 0;
-  const lengthWeight = length < MIN_TYPICAL_LENGTH ? 0.7 : 1;
-  const contextWeight = Math.max(0.8, scoreContextOwnership(link, document.subjects, category));
+  const lengthWeight = length < MIN_TYPICAL_LENGTH ? SHORT_NUMBER_WEIGHT : 1;
+  const contextWeight = Math.max(
+    MIN_CONTEXT_WEIGHT,
+    scoreContextOwnership(link, document.subjects, category),
+  );
   // The square root makes the wording of a label count for more than its distance.
   return Math.sqrt(link.score) * scoreLabel(link.label, category) * lengthWeight * contextWeight;
 }
@@ -101,7 +116,7 @@ export function selectNumber(
       value,
       score:
         scoreIdentifier(value, document, category) *
-        (isNamedByLabel(value, document, name) ? 1.25 : 1),
+        (isNamedByLabel(value, document, name) ? DOCUMENT_NAME_WEIGHT : 1),
     }))
     .filter(({ score }) => score >= MIN_SCORE);
   const mrzNumber = getOwnMrzNumber(document, category);
@@ -114,14 +129,17 @@ export function selectNumber(
       ? { value: printedNumber, confidence: CONFIDENCE.corroborated }
       : createReading(mrzNumber, true);
   }
-  const best = findMaximum(candidates, ({ score }) => score);
-  if (best === null) return null;
-  const isContested = candidates.some(
-    ({ value, score }) => score > 0.9 * best.score && value.identifier !== best.value.identifier,
+  const bestCandidate = findMaximum(candidates, ({ score }) => score);
+  if (bestCandidate === null) return null;
+  const hasConflict = candidates.some(
+    ({ value, score }) =>
+      score > CONFLICT_SCORE_RATIO * bestCandidate.score &&
+      value.identifier !== bestCandidate.value.identifier,
   );
-  const isLegible = getMinimumProbability(best.value, /\w/g) >= CLEAR_PROBABILITY;
+  const isLegible =
+    getMinimumProbability(bestCandidate.value, /\w/g) >= HIGH_CONFIDENCE_PROBABILITY;
   return createReading(
-    removeNumberSign(best.value, document),
-    best.score >= CLEAR_SCORE && isLegible && !isContested,
+    removeNumberSign(bestCandidate.value, document),
+    bestCandidate.score >= HIGH_CONFIDENCE_SCORE && isLegible && !hasConflict,
   );
 }

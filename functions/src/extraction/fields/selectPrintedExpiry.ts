@@ -5,14 +5,14 @@ import { findMaximum } from '../collections';
 import { CONFIDENCE } from './fieldReading';
 import type { DateCandidate } from './listDateCandidates';
 import { rankDates, toDateReading, type DateReading } from './rankDates';
-import { EXPIRY_ROLE_WEIGHTS, rateExpiry } from './rateExpiry';
-import { isPlausiblePeriod, isTypicalPeriod } from './validityPeriods';
+import { EXPIRY_ROLE_WEIGHTS, calculateExpiryConfidence } from './calculateExpiryConfidence';
+import { countWholeMonths, isPlausiblePeriod, isTypicalPeriod } from './validityPeriods';
 
-const GUESSABLE_ROLES: DateCandidate['role'][] = ['unlabelled', 'unspecified', 'rangeStart'];
+const INFERABLE_ROLES: DateCandidate['role'][] = ['unlabelled', 'unspecified', 'rangeStart'];
 
 const ATYPICAL_WEIGHT = 0.7;
 const TIED_SCORE_RATIO = 0.92;
-const MIN_GUESSED_DAY_COUNT = 80;
+const MIN_INFERRED_DAY_COUNT = 80;
 
 /** Ranks the labelled expiries. One that fits no issue date is probably another document's. */
 function rankExpiries(candidates: DateCandidate[], category: DocumentCategory): DateCandidate[] {
@@ -56,18 +56,21 @@ function selectBestCandidate(rankedDates: DateCandidate[]): DateCandidate | null
 }
 
 /** Without a known label, the latest date is the expiry if it is long after another date. */
-function guessExpiry(candidates: DateCandidate[], category: DocumentCategory): DateReading | null {
+function inferExpiry(candidates: DateCandidate[], category: DocumentCategory): DateReading | null {
   const latest = findMaximum(candidates, ({ date }) => toEpochDay(date));
-  if (latest === null || !GUESSABLE_ROLES.includes(latest.role)) return null;
+  if (latest === null || !INFERABLE_ROLES.includes(latest.role)) return null;
   const previous = findMaximum(
     candidates.filter(({ date }) => date < latest.date),
     ({ date }) => toEpochDay(date),
   );
+  if (previous === null) return null;
+  // A certificate or a letter may be dated months after the course or the voyage.
+  if (previous.role === 'course' && countWholeMonths(previous.date, latest.date) === null)
+    return null;
   const isExpiry =
-    previous !== null &&
-    countDaysBetween(previous.date, latest.date) >= MIN_GUESSED_DAY_COUNT &&
+    countDaysBetween(previous.date, latest.date) >= MIN_INFERRED_DAY_COUNT &&
     isPlausiblePeriod(previous.date, latest.date, category);
-  return isExpiry ? toDateReading(latest, CONFIDENCE.guessed) : null;
+  return isExpiry ? toDateReading(latest, CONFIDENCE.minimal) : null;
 }
 
 function reconcileWithMrz(
@@ -77,7 +80,7 @@ function reconcileWithMrz(
   category: DocumentCategory,
 ): DateReading {
   const mrzReading = { value: mrzDate, readings: [mrzDate], rawText: mrzDate };
-  if (printed === null) return { ...mrzReading, confidence: CONFIDENCE.clear };
+  if (printed === null) return { ...mrzReading, confidence: CONFIDENCE.high };
   if (printed.readings.includes(mrzDate))
     return { ...mrzReading, confidence: CONFIDENCE.corroborated };
   const isPrintSupported = candidates.some(
@@ -88,7 +91,7 @@ function reconcileWithMrz(
     candidates.some(({ date }) => isTypicalPeriod(date, mrzDate, category));
   return {
     ...(isPrintSupported && !isMrzSupported ? printed : mrzReading),
-    confidence: CONFIDENCE.doubtful,
+    confidence: CONFIDENCE.low,
   };
 }
 
@@ -98,9 +101,9 @@ export function selectPrintedExpiry(
   mrzDate: IsoDate | null,
   category: DocumentCategory,
 ): DateReading | null {
-  const best = selectBestCandidate(rankExpiries(candidates, category));
-  const printed = best
-    ? toDateReading(best, rateExpiry(best, candidates, category))
-    : guessExpiry(candidates, category);
+  const bestCandidate = selectBestCandidate(rankExpiries(candidates, category));
+  const printed = bestCandidate
+    ? toDateReading(bestCandidate, calculateExpiryConfidence(bestCandidate, candidates, category))
+    : inferExpiry(candidates, category);
   return mrzDate === null ? printed : reconcileWithMrz(mrzDate, printed, candidates, category);
 }

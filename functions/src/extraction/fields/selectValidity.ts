@@ -19,12 +19,13 @@ export interface Validity {
   noExpiry: FieldReading<boolean> | null;
 }
 
-const CLEAR_LINK_SCORE = 0.6;
+const HIGH_CONFIDENCE_LINK_SCORE = 0.6;
 // A vaccination certificate becomes valid ten days after it is issued.
 const MAX_START_DELAY_DAYS = 31;
+const VALIDITY_WORD_PATTERN = /valid|expir|vaccinated|有效/i;
 
 /** Returns the confidence that `value` declares the scanned document unlimited, or 0. */
-function rateUnlimitedValue(
+function calculateUnlimitedConfidence(
   value: UnlimitedValue,
   { links, subjects }: ParsedDocument,
   category: DocumentCategory,
@@ -33,8 +34,8 @@ function rateUnlimitedValue(
   if (link && EXPIRY_ROLES.includes(link.label.role)) {
     const score = link.score * scoreOwnership(link, subjects, category);
     if (score === 0) return 0;
-    const isVague = value.meaning === 'placeholder' || /^(?:up )?to$/i.test(link.label.text);
-    return score >= CLEAR_LINK_SCORE && !isVague ? CONFIDENCE.clear : CONFIDENCE.doubtful;
+    const isAmbiguous = value.meaning === 'placeholder' || /^(?:up )?to$/i.test(link.label.text);
+    return score >= HIGH_CONFIDENCE_LINK_SCORE && !isAmbiguous ? CONFIDENCE.high : CONFIDENCE.low;
   }
   if (value.meaning !== 'statement') return 0;
   const subject = findSentenceSubject(value, subjects);
@@ -42,7 +43,10 @@ function rateUnlimitedValue(
   const isConditional = /unless|provided|subject to|\bbut\b|however|\bif\b/i.test(
     getLineSuffix(value),
   );
-  return isForeign || isConditional || value.editCount > 1 ? CONFIDENCE.doubtful : CONFIDENCE.clear;
+  const namesValidity = VALIDITY_WORD_PATTERN.test(`${value.firstLine.text} ${value.text}`);
+  return isForeign || isConditional || !namesValidity || value.editCount > 1
+    ? CONFIDENCE.low
+    : CONFIDENCE.high;
 }
 
 function buildUnlimitedValidity(
@@ -55,8 +59,17 @@ function buildUnlimitedValidity(
     ({ date }) =>
       issueDate !== null && countDaysBetween(issueDate.value, date) > MAX_START_DELAY_DAYS,
   );
-  const noExpiry = { value: true, confidence: hasLaterDate ? CONFIDENCE.doubtful : confidence };
+  const noExpiry = { value: true, confidence: hasLaterDate ? CONFIDENCE.low : confidence };
   return { issueDate, expiryDate: null, noExpiry };
+}
+
+/** Detects an extension whose date OCR could not read, which is usual for handwriting. */
+function hasIllegibleExtension({ labels, links }: ParsedDocument): boolean {
+  const extensionLabels = labels.filter(({ role }) => role === 'extension');
+  const linkedLines = [...links.values()].map(({ label }) => label.lastLine);
+  return extensionLabels.some(
+    (label) => /\d/.test(getLineSuffix(label)) && !linkedLines.includes(label.lastLine),
+  );
 }
 
 export function selectValidity(
@@ -66,11 +79,13 @@ export function selectValidity(
   const category = categoryReading.value;
   const unlimitedConfidence = Math.max(
     0,
-    ...document.unlimitedValues.map((value) => rateUnlimitedValue(value, document, category)),
+    ...document.unlimitedValues.map((value) =>
+      calculateUnlimitedConfidence(value, document, category),
+    ),
   );
   // Beside "unlimited", the only date under "Validity" is the start.
   const candidates = listDateCandidates(document, category).map((candidate): DateCandidate =>
-    unlimitedConfidence >= CONFIDENCE.clear && candidate.role === 'validity'
+    unlimitedConfidence >= CONFIDENCE.high && candidate.role === 'validity'
       ? { ...candidate, role: 'rangeStart' }
       : candidate,
   );
@@ -82,7 +97,7 @@ export function selectValidity(
     return buildUnlimitedValidity(
       candidates,
       category,
-      expiry ? CONFIDENCE.doubtful : unlimitedConfidence,
+      expiry ? CONFIDENCE.low : unlimitedConfidence,
     );
   }
   if (expiry === null) return { issueDate, expiryDate: null, noExpiry: null };
@@ -91,9 +106,10 @@ export function selectValidity(
   const expiryCount = document.dates.filter(
     (date) => document.links.get(date)?.label.role === 'expiry',
   ).length;
-  const isDoubtful =
-    unlimitedConfidence >= CONFIDENCE.clear ||
-    (expiryCount > 1 && categoryReading.confidence < CONFIDENCE.clear);
-  const expiryDate = isDoubtful ? limitConfidence(expiry, CONFIDENCE.doubtful) : expiry;
+  const isLowConfidence =
+    unlimitedConfidence >= CONFIDENCE.high ||
+    hasIllegibleExtension(document) ||
+    (expiryCount > 1 && categoryReading.confidence < CONFIDENCE.high);
+  const expiryDate = isLowConfidence ? limitConfidence(expiry, CONFIDENCE.low) : expiry;
   return { issueDate, expiryDate, noExpiry: { value: false, confidence: expiryDate.confidence } };
 }

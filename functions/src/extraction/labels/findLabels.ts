@@ -34,6 +34,13 @@ export interface SubjectMatch extends Span {
 /** An abbreviation up to this length may be either a label or the start of the number. */
 export const MAX_NUMBER_PREFIX_LENGTH = 3;
 
+const CITATION_PREFIX_PATTERNS = [
+  // "holder of Certificate No. 55210"
+  /(?:holder of|holding|holds) (?:an? )?$/i,
+  // "accredited by the Register, Certificate No. 118"
+  /(?:accredited|certified) by [^.:]{1,50}[,(] ?$/i,
+];
+
 // One search over all tables lets "place of issue" displace "issue".
 const VOCABULARY = createVocabulary({ ...DATE_LABELS, ...FIELD_LABELS, ...SUBJECTS });
 
@@ -99,12 +106,17 @@ function findSubject(label: Span, subjects: SubjectMatch[]): SubjectMatch | null
   return owner ? { ...subject, meaning: owner.meaning } : subject;
 }
 
-/** In "holder of Certificate No. 55210", the certificate is another one. */
-function markHeldDocument(subject: SubjectMatch): SubjectMatch {
-  const isHeld =
+/** Marks a document as `foreign` if the preceding words say that it is not the scanned one. */
+function markCitedDocument(subject: SubjectMatch): SubjectMatch {
+  const isCited =
     subject.meaning !== 'self' &&
-    /(?:holder of|holding|holds) (?:an? )?$/i.test(getLinePrefix(subject));
-  return isHeld ? { ...subject, meaning: 'foreign' } : subject;
+    CITATION_PREFIX_PATTERNS.some((pattern) => pattern.test(getLinePrefix(subject)));
+  return isCited ? { ...subject, meaning: 'foreign' } : subject;
+}
+
+/** "Course No." and "Course Date" are labels, but the "on" of "the course on 4 May" stands alone. */
+function acceptsAnySubject({ meaning, key }: PhraseMatch<Label['role']>): boolean {
+  return meaning === 'numberMarker' || (meaning === 'unspecified' && key !== 'on');
 }
 
 function createLabel(match: PhraseMatch<Label['role']>, subjects: SubjectMatch[]): Label {
@@ -127,13 +139,10 @@ export function findLabels(blocks: TextBlock[], values: Span[]) {
       !isPeriodStart(match) &&
       !values.some((value) => isOverlapping(value, match)),
   );
-  const subjects = filterByTable(matches, SUBJECTS).map(markHeldDocument);
+  const subjects = filterByTable(matches, SUBJECTS).map(markCitedDocument);
   const documentSubjects = subjects.filter(({ meaning }) => isDocumentSubject(meaning));
   const explicitLabels = filterByTable(matches, { ...DATE_LABELS, ...FIELD_LABELS }).map((match) =>
-    createLabel(
-      match,
-      ['numberMarker', 'unspecified'].includes(match.meaning) ? subjects : documentSubjects,
-    ),
+    createLabel(match, acceptsAnySubject(match) ? subjects : documentSubjects),
   );
   const impliedLabels = subjects
     .filter(

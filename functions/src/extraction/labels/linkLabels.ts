@@ -33,9 +33,10 @@ const MIN_LINK_SCORE = 0.45;
 const MAX_LINK_ROW_OFFSET = 4.5;
 const MAX_TABLE_ROW_PITCH = 3;
 const TABLE_CELL_SCORE_FACTOR = 0.95;
+const UNLIMITED_VALUE_PENALTY = 0.05;
 
-/** A value goes to a specific label even if a vague one, such as "on" or "Date", is closer. */
-const VAGUE_ROLE_PENALTIES: Partial<Record<Label['role'], number>> = {
+/** A value goes to a specific label even if a generic one, such as "on" or "Date", is closer. */
+const GENERIC_ROLE_PENALTIES: Partial<Record<Label['role'], number>> = {
   unspecified: 0.26,
   rangeStart: 0.2,
   rangeEnd: 0.2,
@@ -50,19 +51,24 @@ function isCompatible({ role }: Label, { kind }: Value): boolean {
 
 function getPriority({ label, value, score }: Link): number {
   // Where a date and a word such as "None" both fit an expiry label, the date is its value.
-  return score - (VAGUE_ROLE_PENALTIES[label.role] ?? 0) - (value.kind === 'unlimited' ? 0.05 : 0);
+  const valuePenalty = value.kind === 'unlimited' ? UNLIMITED_VALUE_PENALTY : 0;
+  return score - (GENERIC_ROLE_PENALTIES[label.role] ?? 0) - valuePenalty;
 }
 
 function listPossibleLinks(label: Label, labels: Label[], values: Value[]): Link[] {
-  const isNearby = (span: Span) =>
+  const isInRowRange = (span: Span) =>
     isOnSamePage(label, span) && Math.abs(getRowOffset(label.box, span.box)) < MAX_LINK_ROW_OFFSET;
-  const nearbyValues = values.filter((value) => isNearby(value) && !isOverlapping(label, value));
+  const valuesInRange = values.filter(
+    (value) => isInRowRange(value) && !isOverlapping(label, value),
+  );
   const unrelatedLabels = labels.filter(
     (other) =>
-      isNearby(other) && !(other.role in VAGUE_ROLE_PENALTIES) && !isTranslation(label, other),
+      isInRowRange(other) &&
+      !(other.role in GENERIC_ROLE_PENALTIES) &&
+      !isTranslation(label, other),
   );
-  const obstacles = [...unrelatedLabels, ...nearbyValues];
-  return nearbyValues
+  const obstacles = [...unrelatedLabels, ...valuesInRange];
+  return valuesInRange
     .filter((value) => isCompatible(label, value))
     .map((value) => ({ label, value, score: scorePlacement(label, value, obstacles) }))
     .filter(({ score }) => score >= MIN_LINK_SCORE);
@@ -115,7 +121,7 @@ function assignCaption(value: Value, possibleLinks: Link[], assignment: Assignme
   const link = possibleLinks.find(
     (candidate) =>
       candidate.value === value &&
-      !(candidate.label.role in VAGUE_ROLE_PENALTIES) &&
+      !(candidate.label.role in GENERIC_ROLE_PENALTIES) &&
       isBelow(candidate.label.box, value.box),
   );
   if (link === undefined) return false;

@@ -25,10 +25,25 @@ const ADJACENT_ROLES: Label['role'][] = [
   'impliedNumber',
   'numberMarker',
 ];
+const MAX_ADJACENT_GAP_LENGTH = 2;
 const MAX_INLINE_GAP_LENGTH = 45;
 const MAX_TRANSLATION_ROW_OFFSET = 1.2;
 const MAX_ROW_OFFSET_BELOW_LABEL = 4;
 const MAX_ROW_OFFSET_ABOVE_CAPTION = 2.2;
+const MIN_WRAP_ROW_OFFSET = 0.6;
+const MAX_WRAP_ROW_OFFSET = 2.2;
+const MIN_LINE_PITCH = 0.9;
+
+const BASE_SCORES = { inline: 1, beside: 0.96, wrapped: 0.75, stacked: 0.6 };
+const STACKED_PROXIMITY_BONUS = 0.3;
+const PENALTIES = {
+  perGapCharacter: 0.005,
+  perRowOffset: 0.2,
+  perColumnGap: 0.006,
+  prefix: 0.35,
+  caption: 0.05,
+  misalignment: 0.02,
+};
 
 /** Counts the characters of `text` that are not a format hint or a translation of the label. */
 function measureGap(text: string): number {
@@ -59,11 +74,12 @@ function getCellBox(label: Label, obstacles: Span[]): Box {
 }
 
 /**
- * Words before a value are probably a label of its own, unless they end in a comma as a
- * city does.
+ * Words before a value are probably a label of its own, unless they end in a comma (a city) or a
+ * slash (a translation of the value).
  */
 function getPrefixPenalty(value: Span): number {
-  return /[a-z]{3}[^\d,]*$/.test(getLinePrefix(value)) ? 0.35 : 0;
+  const prefix = getLinePrefix(value).trimEnd();
+  return /[a-z]{3}[^\d,]*$/.test(prefix) && !prefix.endsWith('/') ? PENALTIES.prefix : 0;
 }
 
 const scoreInline: ScoreArrangement = (label, value, obstacles) => {
@@ -73,14 +89,16 @@ const scoreInline: ScoreArrangement = (label, value, obstacles) => {
   const isFormField =
     /:\s*$/.test(textBetween) && label.role !== 'impliedNumber' && label.role !== 'unspecified';
   const maxGapLength =
-    ADJACENT_ROLES.includes(label.role) && !isFormField ? 2 : MAX_INLINE_GAP_LENGTH;
+    ADJACENT_ROLES.includes(label.role) && !isFormField
+      ? MAX_ADJACENT_GAP_LENGTH
+      : MAX_INLINE_GAP_LENGTH;
   const isObstructed = obstacles.some(
     (obstacle) =>
       getTextBetween(label, obstacle) !== null && getTextBetween(obstacle, value) !== null,
   );
   if (gapLength > maxGapLength || (isObstructed && gapLength > 0)) return 0;
   if (!EXPIRY_ROLES.includes(label.role) && /\b(?:until|till)\b/i.test(textBetween)) return 0;
-  return 1 - 0.005 * gapLength;
+  return BASE_SCORES.inline - PENALTIES.perGapCharacter * gapLength;
 };
 
 /** Returns the neighbouring lines that may hold the label in a language that was not recognized. */
@@ -99,16 +117,16 @@ const scoreBeside: ScoreArrangement = (label, value, obstacles) => {
   if (rowBox === undefined) return 0;
   if (obstacles.some(({ box }) => isRightOf(box, rowBox) && isRightOf(value.box, box))) return 0;
   const distancePenalty =
-    0.2 * Math.abs(getRowOffset(label.box, value.box)) +
-    0.006 * getColumnGap(label.lastLine.box, value.box);
-  return 0.96 - distancePenalty - getPrefixPenalty(value);
+    PENALTIES.perRowOffset * Math.abs(getRowOffset(label.box, value.box)) +
+    PENALTIES.perColumnGap * getColumnGap(label.lastLine.box, value.box);
+  return BASE_SCORES.beside - distancePenalty - getPrefixPenalty(value);
 };
 
 function scoreStacked(upperBox: Box, lowerBox: Box, maxRowOffset: number, obstacles: Span[]) {
   const rowOffset = getRowOffset(upperBox, lowerBox);
   if (!isBelow(lowerBox, upperBox) || rowOffset > maxRowOffset) return 0;
   if (obstacles.some(({ box }) => isBelow(box, upperBox) && isBelow(lowerBox, box))) return 0;
-  return 0.6 + 0.3 / Math.max(0.9, rowOffset);
+  return BASE_SCORES.stacked + STACKED_PROXIMITY_BONUS / Math.max(MIN_LINE_PITCH, rowOffset);
 }
 
 const scoreColumn: ScoreArrangement = (label, value, obstacles) => {
@@ -117,9 +135,9 @@ const scoreColumn: ScoreArrangement = (label, value, obstacles) => {
   const headerScore = scoreStacked(cellBox, value.box, MAX_ROW_OFFSET_BELOW_LABEL, obstacles);
   const isCaption = !getLineSuffix(label).includes(':');
   const captionScore = isCaption
-    ? scoreStacked(value.box, cellBox, MAX_ROW_OFFSET_ABOVE_CAPTION, obstacles) - 0.05
+    ? scoreStacked(value.box, cellBox, MAX_ROW_OFFSET_ABOVE_CAPTION, obstacles) - PENALTIES.caption
     : 0;
-  const alignmentPenalty = getColumnGap(label.box, value.box) < 0 ? 0 : 0.02;
+  const alignmentPenalty = getColumnGap(label.box, value.box) < 0 ? 0 : PENALTIES.misalignment;
   return Math.max(headerScore, captionScore) - alignmentPenalty - getPrefixPenalty(value);
 };
 
@@ -127,8 +145,12 @@ const scoreColumn: ScoreArrangement = (label, value, obstacles) => {
 const scoreWrapped: ScoreArrangement = (label, value) => {
   const rowOffset = getRowOffset(label.box, value.box);
   const isAdjacent = measureGap(getLineSuffix(label) + getLinePrefix(value)) === 0;
-  const isNextRow = rowOffset > 0.6 && rowOffset < 2.2 && value.box.left < label.box.right;
-  return isAdjacent && isNextRow && /(?:^| )[a-z]{2,} ?$/.test(getLinePrefix(label)) ? 0.75 : 0;
+  const isNextRow =
+    rowOffset > MIN_WRAP_ROW_OFFSET &&
+    rowOffset < MAX_WRAP_ROW_OFFSET &&
+    value.box.left < label.box.right;
+  const followsWord = /(?:^| )[a-z]{2,} ?$/.test(getLinePrefix(label));
+  return isAdjacent && isNextRow && followsWord ? BASE_SCORES.wrapped : 0;
 };
 
 /** Scores, 0 to 1, how well the position of `value` fits `label`. */

@@ -11,11 +11,13 @@ export interface IdentifierValue extends Span {
 const MIN_CHARACTER_COUNT = 3;
 
 const SEPARATOR = ' ?[/-] ?|_';
+// A long number wraps after a hyphen.
+const LINE_WRAP = '-\\n(?=[A-Z]*\\d)';
 // A full stop before a lower-case word ends a sentence.
 const INNER_FULL_STOP = '\\.(?!\\w?[a-z])| \\. ?|\\. (?=\\d)';
 // Short parentheses belong to the number, as in "AFF(R)/118".
 const PARENTHESIS = ' ?\\((?=\\w{1,5}\\))|(?<=\\(\\w{1,5})\\)[ /-]?';
-const CONNECTOR = [SEPARATOR, INNER_FULL_STOP, PARENTHESIS].join('|');
+const CONNECTOR = [SEPARATOR, LINE_WRAP, INNER_FULL_STOP, PARENTHESIS].join('|');
 // A space continues a number after a short upper-case prefix and before a group that has a digit.
 const INNER_SPACE = '(?<=\\b(?:[A-Z]{1,4}|Co[CP])|\\d) (?=(?:[A-Z]{1,4}[ ./-]{0,3}){0,2}\\d)';
 const IDENTIFIER_PATTERN = new RegExp(
@@ -31,11 +33,15 @@ function repairLookalikes(text: string): string {
 }
 
 function createIdentifierValue(span: Span): IdentifierValue {
-  const text = span.text.replace(/ ?([/.-]) ?/g, '$1');
+  const text = span.text.replace(/ ?([/.-])\s?/g, '$1');
   // Only a PDF's text layer gives every character a probability of 1.
   const isExact = getMinimumProbability(span, /\w/g) === 1;
+  // The label of a wrapped number is aligned with its first line.
+  const [firstLineText = ''] = span.text.split('\n');
+  const { box } = createSpan(span.block, span.startIndex, span.startIndex + firstLineText.length);
   return {
     ...span,
+    box,
     kind: 'identifier',
     identifier: (isExact ? text : repairLookalikes(text)).toUpperCase(),
   };

@@ -33,6 +33,10 @@ const LEADING_CUE_PATTERN = new RegExp(
 const TRAILING_CUE_PATTERN = /^ ?(?:of )?valid/;
 const OTHER_DURATION_PATTERN =
   /^'? ?(?:of )?(?:age|old|sea|service|approved|experience|before|prior)/;
+// Indonesian regulations are cited by number and year, as in "70 Tahun 2013".
+const CALENDAR_YEAR_PATTERN = /^ ?(?:19|20)\d\d\b/;
+// Matches "from 20 January" and "from January 20", which need not be the issue date.
+const START_DATE_PATTERN = /(?:from|since|after) (?:[a-z]+ )?\d/;
 const CONDITION_PATTERN = new RegExp(splitPhrases(CONDITION_STEMS).join('|'));
 
 function parseCount(text: string): number {
@@ -53,11 +57,14 @@ export function findValidityPeriod(documentText: string): ValidityPeriod | null 
     const hasCue =
       LEADING_CUE_PATTERN.test(precedingText) || TRAILING_CUE_PATTERN.test(followingText);
     if (!hasCue || OTHER_DURATION_PATTERN.test(followingText)) return [];
+    if (CALENDAR_YEAR_PATTERN.test(followingText)) return [];
     const count = parseCount(countText);
     return {
       monthCount: dayUnit ? 0 : count * (yearUnit ? 12 : 1),
       dayCount: dayUnit ? count : 0,
-      isConditional: CONDITION_PATTERN.test(`${precedingText.split('\n').at(-1)} ${followingText}`),
+      isConditional:
+        CONDITION_PATTERN.test(`${precedingText.split('\n').at(-1)} ${followingText}`) ||
+        START_DATE_PATTERN.test(followingText),
       startsAtEvent: /exam|complet|assess|test|course|training|vaccin|collect/.test(followingText),
     };
   });

@@ -27,7 +27,8 @@ export const DATE_LABELS = {
     dated | signed on | signed this | date signed | date of signature | place and date
     date and place | date of approval | approved on | date of registration | registered on
     fait à | dado en | expedición | emisión | place date | renewed on | date of renewal
-    date of revalidation | revalidated on | erteilt am | expedido en`,
+    date of revalidation | revalidated on | erteilt am | expedido en | report date
+    date of report | date reported | reported on`,
   expiry: `
     date of expiry | date of expiration | date of expire | expiry date | expiration date
     expire date | expired date | date expired | date expires | expired on | date of lapse
@@ -69,7 +70,9 @@ export const DATE_LABELS = {
   extension: `
     extended until | extended to | extended up to | extended till | revalidated until
     revalidated to | revalidated up to | renewed until | renewed up to | renewed till
-    new expiry date | new date of expiry`,
+    new expiry date | new date of expiry | prorogé jusqu'au | prorrogado hasta
+    prorrogado até | verlängert bis | przedłużono do | prelungit până la | diperpanjang sampai
+    diperpanjang hingga | gia hạn đến | 延期至`,
   /** Introduces either a range or only its end. */
   validity: `
     validity | valid | period of validity | validity period | term of validity | valid from to
@@ -91,7 +94,7 @@ export const DATE_LABELS = {
     exam date | examined on | date of medical | date of physical | date of screening
     screened on | date examined | examined | date of assessment | assessment date | assessed on
     date of test | test date | tested on | collection date | date collected | date of collection
-    sample taken | sample date | date of sampling | report date | date of report
+    sample taken | sample date | date of sampling
     date of vaccination | vaccination date | vaccinated on | date administered | date given
     date of completion | completion date | completed on | date completed | completed | passed on
     date passed | date achieved | date de l'examen | fecha del examen | fecha de reconocimiento

@@ -14,5 +14,6 @@ export const FIELD_LABELS = {
     issuing country | issued to | issued under | awarded to | granted to | valid for
     not valid for | number of entries | no of entries | entries | duration of stay | limitations
     limitation | limitations applying | restrictions | no restrictions | no limitations
-    tonnage | trading area | propulsion power | remarks | yes no`,
+    tonnage | trading area | propulsion power | remarks | yes no | issued pursuant to
+    issued in accordance with`,
 };

@@ -7,7 +7,8 @@ export const ORGANIZATION_WORDS = {
     deputy ministry | transport malta | transport canada | home affairs | home office
     immigration | embassy | consulate | high commission | marina | amsa | autoridad
     autoritatea | autorité | dirección general | direktorat | sjøfartsdirektoratet
-    urząd morski | bundesamt | müdürlüğü | 海事局`,
+    urząd morski | bundesamt | müdürlüğü | harbour master | harbor master
+    direction générale | direction interrégionale | direção-geral | kesyahbandaran | 海事局`,
   government:
     'ministry | department | government | ministerio | ministère | kementerian | bakanlığı',
   provider: `

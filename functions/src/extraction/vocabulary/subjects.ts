@@ -49,8 +49,9 @@ export const SUBJECTS = {
     o.r | invoice | application | national id | national identity | id card | identity card
     identity document | identification document | medical licence | medical license | pilot
     pilotage | omb | colour vision | color vision | colour vision test | color vision test
-    x-ray
-    primary certificate | parent certificate | base certificate`,
+    x-ray | primary certificate | parent certificate | base certificate | physician's licence
+    physician's certificate | doctor's licence | practitioner's licence | centre licence
+    quality system | qr code | link`,
   /** A person, an organization or a record that has a number but no validity. */
   otherRecord: `
     provider | centre | center | mti | course | class | session | blank | stock | printing
@@ -60,10 +61,10 @@ export const SUBJECTS = {
     charity | hospital | clinic | laboratory | sample | specimen | test | issue | revision
     version | policy | account | contact | tax | social security | indos | srn | fin | sds
     seafarer | seafarer's registration | mariner | student | candidate | delegate | learner
-    trainee | employee | patient | roll | vantage | membership | doctor | physician
+    applicant | trainee | employee | patient | roll | vantage | membership | doctor | physician
     practitioner | examiner | instructor | m.d | prc | gmc | ptr | medical council | imo
     official | tel | telephone | phone | mobile | fax | box | plot | street | road | jalan
-    room | company | vat | 印刷 | 身份证`,
+    room | company | co reg | vat | 印刷 | 身份证`,
 };
 
 export type Subject = keyof typeof SUBJECTS;

@@ -48,4 +48,4 @@ export const VALIDITY_STEMS = `
 /** Near one of these stems, a period is a limit, has exceptions or describes something else. */
 export const CONDITION_STEMS = `
   maximum | up to | exceed | more than | at least | unless | under the age | under 18 | vision
-  passport | stay | within | approval | accredit | begin`;
+  passport | stay | within | approval | accredit | begin | qr code | link`;

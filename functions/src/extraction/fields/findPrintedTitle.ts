@@ -49,7 +49,7 @@ function findHeadingAfter(cue: Span, headings: Span[]): Span | undefined {
  * Reads a title that is not in the catalogue: the course that was completed, or else the
  * largest heading.
  */
-export function readPrintedTitle(document: ParsedDocument): FieldReading<string> | null {
+export function findPrintedTitle(document: ParsedDocument): FieldReading<string> | null {
   const { blocks, lines, links } = document;
   const cues = findPhrases(blocks, CUES);
   const genericTitles = cues.filter(({ meaning }) => meaning === 'genericTitle');

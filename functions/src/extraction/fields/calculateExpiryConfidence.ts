@@ -1,3 +1,4 @@
+import { countDaysBetween } from '../../../../src/lib/dates/dateArithmetic';
 import type { DocumentCategory } from '../../../../src/lib/documents/documentFields';
 import { CONFIDENCE } from './fieldReading';
 import type { DateCandidate } from './listDateCandidates';
@@ -11,13 +12,15 @@ export const EXPIRY_ROLE_WEIGHTS: RoleWeights = {
   renewal: 0.78,
   rangeEnd: 0.76,
 };
+const ISSUE_ROLE_WEIGHTS: RoleWeights = { issue: 1, weakIssue: 1 };
 
 // A typical validity period confirms both the label and the digits, so it lowers the minimums.
 const TYPICAL_PERIOD_MINIMUMS = { score: 0.55, probability: 0.6 };
 const OTHER_PERIOD_MINIMUMS = { score: 0.7, probability: 0.95 };
 // An endorsement also prints the expiry of the certificate that it recognizes.
 const MIN_ENDORSEMENT_SCORE = 0.82;
-const CONTESTED_SCORE_RATIO = 0.72;
+const CONFLICT_SCORE_RATIO = 0.72;
+const MIN_REVALIDATION_DAY_COUNT = 365;
 
 function isImplausible(
   expiry: DateCandidate,
@@ -32,9 +35,9 @@ function isImplausible(
   );
 }
 
-function isContested(expiry: DateCandidate, candidates: DateCandidate[]): boolean {
+function hasConflict(expiry: DateCandidate, candidates: DateCandidate[]): boolean {
   const hasCompetingExpiry = rankDates(candidates, EXPIRY_ROLE_WEIGHTS).some(
-    ({ date, score }) => date !== expiry.date && score > CONTESTED_SCORE_RATIO * expiry.score,
+    ({ date, score }) => date !== expiry.date && score > CONFLICT_SCORE_RATIO * expiry.score,
   );
   // A later date without an expiry label may be an extension or the actual expiry.
   return (
@@ -49,32 +52,55 @@ function mayBelongToOtherDocument(
   category: DocumentCategory,
 ): boolean {
   if (category === 'flagEndorsement') return expiry.score < MIN_ENDORSEMENT_SCORE;
-  const issueDates = rankDates(startDates, { issue: 1, weakIssue: 1 });
+  const issueDates = rankDates(startDates, ISSUE_ROLE_WEIGHTS);
   // The period starts at an issue date other than the best supported one.
   return issueDates.findIndex(({ date }) => isTypicalPeriod(date, expiry.date, category)) > 0;
 }
 
+/** Detects an issue date long after the period's start, as in "Revalidated on 20 February 2029". */
+function mayBeSuperseded(
+  expiry: DateCandidate,
+  startDates: DateCandidate[],
+  category: DocumentCategory,
+): boolean {
+  const issueDates = rankDates(startDates, ISSUE_ROLE_WEIGHTS);
+  const start = issueDates.find(({ date }) => isTypicalPeriod(date, expiry.date, category));
+  if (start === undefined || category === 'flagEndorsement') return false;
+  return issueDates.some(
+    ({ date }) => countDaysBetween(start.date, date) > MIN_REVALIDATION_DAY_COUNT,
+  );
+}
+
 /** Returns the confidence in a labelled expiry, given all `candidates` of the document. */
-export function rateExpiry(
+export function calculateExpiryConfidence(
   expiry: DateCandidate,
   candidates: DateCandidate[],
   category: DocumentCategory,
 ): number {
-  const startDates = candidates.filter(({ role }) => !(role in EXPIRY_ROLE_WEIGHTS));
-  if (startDates.length === 0) return CONFIDENCE.doubtful;
-  if (isImplausible(expiry, startDates, category)) return CONFIDENCE.guessed;
-  if (isContested(expiry, candidates) || mayBelongToOtherDocument(expiry, startDates, category)) {
-    return CONFIDENCE.doubtful;
+  const startDates = candidates
+    .filter(({ role }) => !(role in EXPIRY_ROLE_WEIGHTS))
+    // A bilingual page repeats the expiry under a label that OCR cannot read.
+    .filter(({ role, date }) => role !== 'unlabelled' || date !== expiry.date);
+  if (startDates.length === 0) return CONFIDENCE.low;
+  if (isImplausible(expiry, startDates, category)) return CONFIDENCE.minimal;
+  if (
+    hasConflict(expiry, candidates) ||
+    mayBelongToOtherDocument(expiry, startDates, category) ||
+    mayBeSuperseded(expiry, startDates, category)
+  ) {
+    return CONFIDENCE.low;
   }
 
   const isTypical = startDates.some(({ date }) => isTypicalPeriod(date, expiry.date, category));
   const minimums = isTypical ? TYPICAL_PERIOD_MINIMUMS : OTHER_PERIOD_MINIMUMS;
   if (expiry.score < minimums.score || expiry.source.probability < minimums.probability) {
-    return CONFIDENCE.doubtful;
+    return CONFIDENCE.low;
   }
   if (isTypical) return CONFIDENCE.corroborated;
+  // A bare "until" does not say what ends on the date.
+  if (expiry.role === 'rangeEnd') return CONFIDENCE.low;
   const mayBeMisread = startDates.some(({ date }) =>
     isNearlyTypicalPeriod(date, expiry.date, category),
   );
-  return mayBeMisread ? CONFIDENCE.doubtful : CONFIDENCE.clear;
+  return mayBeMisread ? CONFIDENCE.low : CONFIDENCE.high;
 }
