@@ -51,7 +51,11 @@ describe('DataTransferScreen', () => {
         { name: '', expiryDate: null, extractionState: 'queued', pages: [createPage()] },
       ],
       voyages: [{ grossTonnage: 28_000 }],
-      profile: { displayName: 'Arnel Salonga', targetRank: 'master' },
+      profile: {
+        createdAt: '2026-03-01T09:00:00.000Z',
+        displayName: 'Arnel Salonga',
+        targetRank: 'master',
+      },
     });
     const expectedContent = await readVaultContent(await loadDeviceVault(app.device));
     await pressButton(app, 'Export all data');
