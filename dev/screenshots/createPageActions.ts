@@ -34,14 +34,6 @@ export function createPageActions(page: Page) {
       await pressButton(confirmLabel);
     },
 
-    selectOption: async (label: AccessibleName, optionName: string) => {
-      await pressButton(label);
-      await page.getByRole('radio').first().waitFor();
-      const searchField = page.getByRole('searchbox');
-      if (await searchField.isVisible()) await searchField.fill(optionName);
-      await page.getByRole('radio').getByText(optionName, { exact: true }).click();
-    },
-
     pickFiles: async (buttonName: AccessibleName, files: PickedFiles) => {
       const [fileChooser] = await Promise.all([
         page.waitForEvent('filechooser'),

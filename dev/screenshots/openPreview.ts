@@ -1,18 +1,7 @@
-import { chromium } from 'playwright-core';
+import { chromium, type ViewportSize } from 'playwright-core';
 
-import { getBackendPorts } from '../backend/backendAddresses';
 import { createPageActions } from './createPageActions';
 import { getLaunchOptions } from './launchChromium';
-
-export interface PreviewOptions {
-  url?: string;
-  width?: number;
-  height?: number;
-  colorScheme?: 'light' | 'dark';
-  locale?: string;
-  /** Keeps the sign-in and the vault between runs. Defaults to a temporary directory. */
-  profileDirectory?: string;
-}
 
 export type Preview = Awaited<ReturnType<typeof openPreview>>;
 
@@ -23,29 +12,19 @@ const ACTION_TIMEOUT_MS = 30_000;
 const NAVIGATION_TIMEOUT_MS = 240_000;
 
 /** Opens the browser preview in headless Chromium. Metro must be serving the dev entry. */
-export async function openPreview({
-  url = PREVIEW_URL,
-  width = 390,
-  height = 844,
-  colorScheme = 'light',
-  locale = 'en-GB',
-  profileDirectory = '',
-}: PreviewOptions = {}) {
-  const context = await chromium.launchPersistentContext(profileDirectory, {
+export async function openPreview(viewport: ViewportSize) {
+  // An empty path selects a temporary profile directory.
+  const context = await chromium.launchPersistentContext('', {
     ...getLaunchOptions(),
-    viewport: { width, height },
+    viewport,
     deviceScaleFactor: 2,
-    colorScheme,
-    locale,
+    locale: 'en-GB',
     permissions: ['clipboard-read', 'clipboard-write'],
   });
   context.setDefaultTimeout(ACTION_TIMEOUT_MS);
   context.setDefaultNavigationTimeout(NAVIGATION_TIMEOUT_MS);
   // Metro's sockets stay unconnected, so that a source edit does not reload the page.
   await context.routeWebSocket(/\/(hot|message)\b/, () => {});
-  // `npm test` starts the backend on other ports than `npm run dev`.
-  const env = { KEELBOOK_BACKEND_PORTS: JSON.stringify(getBackendPorts()) };
-  await context.addInitScript(`globalThis.process = ${JSON.stringify({ env })};`);
 
   const page = context.pages()[0] ?? (await context.newPage());
   const consoleErrors: string[] = [];
@@ -59,7 +38,7 @@ export async function openPreview({
   });
 
   try {
-    await page.goto(url);
+    await page.goto(PREVIEW_URL);
   } catch (error) {
     await context.close();
     throw error;

@@ -16,7 +16,7 @@ import type { Scenario, ScenarioContext, Step } from '../screenshots/scenario';
 import { SCREEN_SCENARIOS } from '../screenshots/scenarios/screenScenarios';
 import { SETUP_SCENARIO } from '../screenshots/scenarios/setupScenario';
 import { STATE_SCENARIOS } from '../screenshots/scenarios/stateScenarios';
-import { restoreVault } from '../screenshots/sessionFlows';
+import { restoreVault } from '../screenshots/restoreVault';
 import { runScript } from './runScript';
 
 // Usage: npm run screenshots -- [name pattern] [--language uk] [--theme nightWatch] [--width 320]
