@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 // Expo otherwise replaces Node's fetch with its native one, which cannot reach the emulators.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 
@@ -18,6 +20,9 @@ const sharedOptions = {
 
 module.exports = {
   testTimeout: 180_000,
+  // The workers share one backend and often wait for it: one leaves a core idle, many overload it.
+  maxWorkers: availableParallelism() > 2 ? 3 : 2,
+  workerIdleMemoryLimit: '1500MB',
   projects: [
     {
       ...sharedOptions,

@@ -1,4 +1,5 @@
 import * as documentTitleModule from '../../../src/lib/documents/getDocumentTitle';
+import { createTestDevice } from '../../support/createTestDevice';
 import {
   openDocument,
   PAGE_BYTES,
@@ -6,7 +7,9 @@ import {
   saveDocumentForm,
 } from '../../support/documentFlows';
 import { pressBackButton } from '../../support/nativeHeader';
+import { renderHome } from '../../support/renderHome';
 import { openTab, pressButton, pressControl, typeText } from '../../support/userActions';
+import { waitUntil } from '../../support/waitUntil';
 
 const DOCUMENTS = [
   { name: 'Hộ chiếu', category: 'passport', pages: [PAGE_BYTES] },
@@ -73,15 +76,16 @@ it('re-renders only the row of an edited document', async () => {
 });
 
 it('decrypts no image until a document is opened', async () => {
-  const firstLaunch = await renderVault();
-  const decryptBytes = jest.spyOn(firstLaunch.device.services.imageCipher, 'decryptBytes');
-  const app = await firstLaunch.restart();
+  // An upload decrypts the image to authenticate it, so this device has no MediaStore.
+  const device = createTestDevice({ mediaStore: null });
+  const decryptBytes = jest.spyOn(device.services.imageCipher, 'decryptBytes');
+  const app = await renderHome({ device, documents: DOCUMENTS });
 
   await openTab(app, 'Vault');
   await app.findByText('3 documents');
   expect(decryptBytes).not.toHaveBeenCalled();
 
   await pressButton(app, /Hộ chiếu/);
-  await app.findByRole('button', { name: 'Page 1 of 1' });
+  await waitUntil(() => decryptBytes.mock.calls.length > 0);
   expect(decryptBytes).toHaveBeenCalledTimes(1);
 });
