@@ -1,12 +1,10 @@
 import { Animated, type LayoutChangeEvent } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 
+import { clampValue } from '../../lib/numbers/clampValue';
+
 const MAX_SCALE = 6;
 const TOGGLED_SCALE = 2.5;
-
-function clampValue(value: number, minValue: number, maxValue: number): number {
-  return Math.min(maxValue, Math.max(minValue, value));
-}
 
 /** Pinch, pan and double-tap state. It drives Animated values, so a gesture causes no render. */
 export function createZoomController() {

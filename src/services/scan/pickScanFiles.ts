@@ -1,10 +1,7 @@
 import { MAX_EXTRACTION_BYTE_COUNT } from '../../lib/callables/extractDocument';
+import { hasPdfSignature } from '../../lib/documents/hasPdfSignature';
 import { UserFacingError } from '../../lib/localization/UserFacingError';
 import type { FilePicker } from '../interfaces/fileExchange';
-
-const PDF_SIGNATURE = '%PDF-';
-// PDF readers accept the signature anywhere in this many leading bytes.
-const PDF_HEADER_BYTE_COUNT = 1024;
 
 export async function pickGalleryPages(
   filePicker: FilePicker,
@@ -27,9 +24,8 @@ export async function pickPdf(filePicker: FilePicker): Promise<Uint8Array | null
       throw new UserFacingError(message, 'scan.pdfTooLarge');
     }
     const bytes = await file.readBytes(0, file.byteCount);
-    const header = String.fromCharCode(...bytes.subarray(0, PDF_HEADER_BYTE_COUNT));
-    if (!header.includes(PDF_SIGNATURE)) {
-      throw new UserFacingError(`File has no ${PDF_SIGNATURE} signature`, 'scan.notPdf');
+    if (!hasPdfSignature(bytes)) {
+      throw new UserFacingError('File has no PDF signature', 'scan.notPdf');
     }
     return bytes;
   } finally {

@@ -1,13 +1,10 @@
+import { clampValue } from '../../../../src/lib/numbers/clampValue';
 import { CHANNEL_COUNT, type RgbImage } from './rgbImage';
 import type { TextRegion } from './textRegion';
 
 const CROP_HEIGHT = 48;
 const MIN_CROP_WIDTH = 16;
 const MAX_CROP_WIDTH = 3200;
-
-function clampValue(value: number, minimum: number, maximum: number): number {
-  return Math.min(maximum, Math.max(minimum, value));
-}
 
 /** Samples `region` bilinearly into an upright strip of the recognition model's input height. */
 export function cropRegion(image: RgbImage, region: TextRegion): RgbImage {

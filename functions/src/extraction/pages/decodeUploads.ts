@@ -2,6 +2,7 @@ import {
   MAX_EXTRACTION_BYTE_COUNT,
   type ExtractDocumentRequest,
 } from '../../../../src/lib/callables/extractDocument';
+import { hasPdfSignature } from '../../../../src/lib/documents/hasPdfSignature';
 import { sumBy } from '../collections';
 import { UploadError } from './UploadError';
 
@@ -12,12 +13,10 @@ export interface Upload {
 
 export const PDF_MIME_TYPE = 'application/pdf';
 
-// The PDF format allows other bytes before its header, within this length.
-const HEADER_LENGTH = 1024;
-const FILE_SIGNATURES = new Map([
-  ['image/jpeg', /^\xff\xd8\xff/],
-  ['image/png', /^\x89PNG/],
-  [PDF_MIME_TYPE, /%PDF-/],
+const SIGNATURE_CHECKS = new Map<string, (content: Buffer) => boolean>([
+  ['image/jpeg', (content) => content.toString('latin1', 0, 3) === '\xff\xd8\xff'],
+  ['image/png', (content) => content.toString('latin1', 0, 4) === '\x89PNG'],
+  [PDF_MIME_TYPE, hasPdfSignature],
 ]);
 
 function decodeUpload(
@@ -25,7 +24,7 @@ function decodeUpload(
   index: number,
 ): Upload {
   const content = Buffer.from(contentBase64, 'base64');
-  if (!FILE_SIGNATURES.get(mimeType)?.test(content.toString('latin1', 0, HEADER_LENGTH))) {
+  if (!SIGNATURE_CHECKS.get(mimeType)?.(content)) {
     throw new UploadError(
       mimeType === PDF_MIME_TYPE ? 'pdfDamaged' : 'imageUnreadable',
       `The content of pages[${index}] does not have the file signature of its mimeType`,
