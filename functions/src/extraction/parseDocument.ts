@@ -1,3 +1,4 @@
+import { confirmAbbreviatedDates } from './labels/confirmAbbreviatedDates';
 import {
   findLabels,
   type Label,
@@ -6,8 +7,9 @@ import {
 } from './labels/findLabels';
 import { linkLabels, type Link, type Value } from './labels/linkLabels';
 import { buildTextBlocks, type TextBlock } from './layout/buildTextBlocks';
-import { listLineSpans, type Span } from './layout/span';
+import { isOverlapping, listLineSpans, type Span } from './layout/span';
 import type { TextPage } from './textLine';
+import { findAbbreviatedDates } from './values/findAbbreviatedDates';
 import { findDateValues, type DateValue } from './values/findDateValues';
 import { findIdentifiers, type IdentifierValue } from './values/findIdentifiers';
 import { findUnlimitedValues, type UnlimitedValue } from './values/findUnlimitedValues';
@@ -30,16 +32,25 @@ export interface ParsedDocument {
 export function parseDocument(pages: TextPage[]): ParsedDocument {
   const blocks = pages.flatMap(buildTextBlocks);
   const lines = listLineSpans(blocks);
-  const dates = blocks.flatMap(findDateValues);
+  const fullDates = blocks.flatMap(findDateValues);
   const unlimitedValues = findUnlimitedValues(blocks);
-  const { labels, subjects } = findLabels(blocks, [...dates, ...unlimitedValues]);
+  const { labels, subjects } = findLabels(blocks, [...fullDates, ...unlimitedValues]);
   const mrzLines = lines.filter(({ text }) => text.includes('<'));
   const explicitLabels = labels.filter(
     ({ role, text }) =>
       role !== 'impliedNumber' || text.length > MAX_NUMBER_PREFIX_LENGTH || /[a-z]$/.test(text),
   );
-  const identifiers = blocks.flatMap((block) =>
-    findIdentifiers(block, [...dates, ...explicitLabels, ...mrzLines]),
+  const possibleIdentifiers = blocks.flatMap((block) =>
+    findIdentifiers(block, [...fullDates, ...explicitLabels, ...mrzLines]),
+  );
+  const abbreviatedDates = confirmAbbreviatedDates(blocks.flatMap(findAbbreviatedDates), labels, [
+    ...fullDates,
+    ...possibleIdentifiers,
+    ...unlimitedValues,
+  ]);
+  const dates = [...fullDates, ...abbreviatedDates];
+  const identifiers = possibleIdentifiers.filter(
+    (value) => !abbreviatedDates.some((date) => isOverlapping(date, value)),
   );
   const links = linkLabels(labels, [...dates, ...identifiers, ...unlimitedValues]);
   const mrz = parseMrz(lines.map(({ text }) => text));

@@ -66,6 +66,7 @@ describe('name and category', () => {
     'CERTIFICATE\nThis is to certify that\nJOHN SMITH\nhas successfully completed\nSAFE MOORING OPERATIONS',
     'Certificate\nJohn Smith has completed the course Safe Mooring Operations at our premises',
     'Certificate\nPassport\nP4471882\nCourse title:     Safe Mooring Operations',
+    'TRAINING CERTIFICATE\nSafe Mooring Operations\n\nPart of the basic safety training standard of the wind industry',
   ])('reads a title outside the catalogue from %j', (heading) => {
     expect(extractUnderHeading(heading)).toMatchObject({
       name: 'Safe Mooring Operations',

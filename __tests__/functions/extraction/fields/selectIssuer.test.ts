@@ -42,6 +42,28 @@ describe('issuer selection', () => {
       'Buku Pelaut\n\nKantor Kesyahbandaran Belawan',
       'Kantor Kesyahbandaran Belawan',
     ],
+    [
+      'the authority field of a passport',
+      'PASSPORT\n\nBehörde/Authority\nSTADT KIEL',
+      'Stadt Kiel',
+    ],
+    ['the post that issued a visa', 'VISA\n\n签发地点 ISSUED AT     MUMBAI', 'Mumbai'],
+    [
+      'a division with its parent',
+      'CORAL FERRIES\nCrew Training Department\n\nBasic Training',
+      'Crew Training Department, Coral Ferries',
+    ],
+    [
+      'a word with a lower-case initial',
+      'Bluewave eTraining Academy\n\nBasic Training',
+      'Bluewave eTraining Academy',
+    ],
+    [
+      'a French name in lower case',
+      'Direction de la mer\n\nCertificate of Competency',
+      'Direction de la mer',
+    ],
+    ['a Brazilian directorate', "DIRETORIA DE PORTOS\n\nSeaman's Book", 'Diretoria de Portos'],
   ])('reads %s', (_, heading, expectedIssuer) => {
     expect(extractFromText(`${heading}\n\nDate of issue: 14 Mar 2024`).fields.issuer).toBe(
       expectedIssuer,

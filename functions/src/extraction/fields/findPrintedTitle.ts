@@ -72,11 +72,25 @@ export function findPrintedTitle(document: ParsedDocument): FieldReading<string>
     .filter(({ meaning }) => meaning === 'holder')
     .map((cue) => findHeadingAfter(cue, headings));
   const organizations = findPhrases(blocks, ORGANIZATIONS);
+  const titles = headings.filter(
+    (line) =>
+      !holderNames.includes(line) && !organizations.some((word) => isOverlapping(word, line)),
+  );
+  // The heading "Training Certificate" is followed by the name of the course.
+  const subtitle = titles.find((line) => {
+    const previousLine = lines[lines.indexOf(line) - 1];
+    return (
+      previousLine &&
+      isGeneric(previousLine) &&
+      /training|course/i.test(previousLine.text) &&
+      !cues.some((cue) => isOverlapping(cue, line)) &&
+      CAPITALIZED_WORDS_PATTERN.test(line.text)
+    );
+  });
+  if (subtitle) return createReading(formatHeading(subtitle.text), true);
+
   const title = findMaximum(
-    headings.filter(
-      (line) =>
-        !holderNames.includes(line) && !organizations.some((word) => isOverlapping(word, line)),
-    ),
+    titles,
     (line) =>
       getRelativeHeight(line, lines) +
       (/certificate|card|permit|licen[cs]e|credential|record/i.test(line.text) ? 0.5 : 0),

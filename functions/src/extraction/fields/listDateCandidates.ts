@@ -5,7 +5,7 @@ import { isRightOf } from '../layout/geometry';
 import { getTextBetween, isOnSamePage } from '../layout/span';
 import type { ParsedDocument } from '../parseDocument';
 import type { DateValue } from '../values/findDateValues';
-import type { DateRole } from '../vocabulary/dateLabels';
+import { RANGE_CONNECTOR_PATTERN, type DateRole } from '../vocabulary/dateLabels';
 import { resolveDateOrder } from './resolveDateOrder';
 import { findSentenceSubject, scoreOwnership } from './scoreOwnership';
 
@@ -19,8 +19,6 @@ export interface DateCandidate {
   score: number;
 }
 
-// Korean, Croatian and Hungarian dates end in a full stop, which precedes the connector.
-const RANGE_CONNECTOR_PATTERN = /^\.? ?(?:[-–—~/&至到一]{1,2}|to|and|al?|s[/.]d\.?)$/i;
 const MAX_CONNECTOR_LENGTH = 20;
 const VALIDITY_START_ROLES: DateCandidate['role'][] = ['validFrom', 'validity', 'expiry'];
 const MAX_COURSE_DAY_COUNT = 300;

@@ -22,9 +22,10 @@ export function toDateReading(
   { date, readings, source }: DateCandidate,
   confidence: number,
 ): DateReading {
+  const isUncertain = readings.length > 1 || source.isMonthOnly;
   return {
     value: date,
-    confidence: readings.length > 1 ? Math.min(confidence, CONFIDENCE.low) : confidence,
+    confidence: isUncertain ? Math.min(confidence, CONFIDENCE.low) : confidence,
     readings,
     rawText: source.text,
   };

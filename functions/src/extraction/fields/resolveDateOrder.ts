@@ -1,3 +1,5 @@
+import { isBelow } from '../layout/geometry';
+import { isOnSamePage, type Span } from '../layout/span';
 import type { ParsedDocument } from '../parseDocument';
 import type { DateValue } from '../values/findDateValues';
 import { countWholeMonths } from './validityPeriods';
@@ -17,6 +19,15 @@ function getSeparator({ match }: DateValue): string {
   return /[./-]/.exec(match.rawText)?.[0] ?? ' ';
 }
 
+/** Joins the "Day", "Month" and "Year" headers above a date that spans their columns. */
+function getColumnHeaderText(date: DateValue, lines: Span[]): string {
+  return lines
+    .filter((line) => isOnSamePage(line, date) && isBelow(date.lastLine.box, line.box))
+    .sort((first, second) => first.box.left - second.box.left)
+    .flatMap(({ text }) => /(?:^|\/ ?)(day|month|year|dd|mm|yyyy)$/i.exec(text)?.[1] ?? [])
+    .join(' ');
+}
+
 function isSupported(order: DateOrder, date: DateValue, { dates, lines, mrz }: ParsedDocument) {
   const otherOrder = order === 'dayFirst' ? 'monthFirst' : 'dayFirst';
   const isProvenBy = (other: DateValue) => {
@@ -26,7 +37,12 @@ function isSupported(order: DateOrder, date: DateValue, { dates, lines, mrz }: P
     if (reading === mrz?.expiryDate || reading === mrz?.birthDate) return true;
     return otherReading === null && other.probability >= MIN_EVIDENCE_PROBABILITY;
   };
-  return dates.some(isProvenBy) || lines.some(({ text }) => FORMAT_HINTS[order].test(text));
+  return (
+    dates.some(isProvenBy) ||
+    [...lines.map(({ text }) => text), getColumnHeaderText(date, lines)].some((text) =>
+      FORMAT_HINTS[order].test(text),
+    )
+  );
 }
 
 function hasWholeYearPeriod(order: DateOrder, { dates }: ParsedDocument): boolean {

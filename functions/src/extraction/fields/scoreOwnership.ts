@@ -1,6 +1,7 @@
 import type { DocumentCategory } from '../../../../src/lib/documents/documentFields';
+import { splitPhrases } from '../../../../src/lib/text/splitPhrases';
 import { findMaximum } from '../collections';
-import type { Label, SubjectMatch } from '../labels/findLabels';
+import { EXPIRY_ROLES, type Label, type SubjectMatch } from '../labels/findLabels';
 import type { Link } from '../labels/linkLabels';
 import { isProse } from '../layout/buildTextBlocks';
 import { getColumnGap, getRowOffset } from '../layout/geometry';
@@ -11,7 +12,7 @@ import {
   isOverlapping,
   type Span,
 } from '../layout/span';
-import { getOwnership } from '../vocabulary/subjects';
+import { getOwnership, OWN_SUBJECT_WORDS } from '../vocabulary/subjects';
 
 const MAX_SENTENCE_DISTANCE = 130;
 const MAX_SECTION_ROW_OFFSET = 9;
@@ -24,6 +25,13 @@ const UNKNOWN_SUBJECT_OWNERSHIP = 0.4;
 // Matches the end of "Expiry date of the vaccine".
 const UNKNOWN_SUBJECT_PATTERN =
   /^ of (?!this|(?:the )?(?:cert|document|card|booklet|report|validity))/i;
+// Matches the start of "Union membership expires": a clause without punctuation or a translation.
+const LEADING_CLAUSE_PATTERN = /(?:^|\n|\. )([A-Z][A-Za-z]+(?: [A-Za-z]+){0,5}) $/;
+const OWN_CLAUSE_PATTERN = /\b(?:this|there|it|its|and|fit|valid|validity)\b|^remains$/i;
+const OWN_SUBJECT_PATTERN = new RegExp(
+  `\\b(?:${splitPhrases(OWN_SUBJECT_WORDS).join('|')})(?: is| are| remains?)?$`,
+  'i',
+);
 
 // "… and is valid until" continues the main clause, whose subject is not the nearest one.
 const MAIN_CLAUSE_PATTERN = /and (?:is|remains|shall|will)[a-z ]{0,12}$|\bhas (?!been issued)\w+/;
@@ -105,6 +113,15 @@ export function scoreContextOwnership(
   return scaleOwnership(getOwnership(sectionSubject.meaning, category), MIN_SECTION_OWNERSHIP);
 }
 
+/** Detects a `span` whose sentence is about something that `SUBJECTS` does not list. */
+export function followsUnknownSubject(span: Span, subjects: SubjectMatch[]): boolean {
+  if (findSentenceSubject(span, subjects) !== null) return false;
+  const clause = LEADING_CLAUSE_PATTERN.exec(span.block.text.slice(0, span.startIndex))?.[1];
+  return (
+    clause !== undefined && !OWN_CLAUSE_PATTERN.test(clause) && !OWN_SUBJECT_PATTERN.test(clause)
+  );
+}
+
 /** Like `scoreContextOwnership`, but a subject in the label itself is decisive. */
 export function scoreOwnership(
   link: Link,
@@ -116,7 +133,8 @@ export function scoreOwnership(
   // Another document is not examined or attended, so only the label itself can disown these roles.
   if (role === 'event' || role === 'course') return 1;
   const ownership = scoreContextOwnership(link, subjects, category);
-  return UNKNOWN_SUBJECT_PATTERN.test(getLineSuffix(link.label))
-    ? Math.min(ownership, UNKNOWN_SUBJECT_OWNERSHIP)
-    : ownership;
+  const hasUnknownSubject =
+    UNKNOWN_SUBJECT_PATTERN.test(getLineSuffix(link.label)) ||
+    (EXPIRY_ROLES.includes(role) && followsUnknownSubject(link.label, subjects));
+  return hasUnknownSubject ? Math.min(ownership, UNKNOWN_SUBJECT_OWNERSHIP) : ownership;
 }

@@ -40,7 +40,9 @@ export function selectIssueDate(
   category: DocumentCategory,
 ): DateReading | null {
   const rankedDates = rankDates(candidates, ROLE_WEIGHTS).filter(
-    (candidate) => expiryDate === null || isPossibleIssueDate(candidate, expiryDate),
+    (candidate) =>
+      !candidate.source.isMonthOnly &&
+      (expiryDate === null || isPossibleIssueDate(candidate, expiryDate)),
   );
 
   // An endorsement expires with the certificate that it recognizes, whose period is

@@ -8,21 +8,15 @@ import {
   toPhraseKey,
   type PhraseMatch,
 } from '../layout/findPhrases';
-import { getRowOffset, isBelow, isRightOf } from '../layout/geometry';
+import { isIntroducedBy } from '../layout/isIntroducedBy';
 import { getRelativeHeight } from '../layout/prominence';
-import {
-  countAlphanumerics,
-  getLineSuffix,
-  getTextBetween,
-  isOnSamePage,
-  isOverlapping,
-  type Span,
-} from '../layout/span';
+import { countAlphanumerics, getLineSuffix, isOverlapping, type Span } from '../layout/span';
 import type { ParsedDocument } from '../parseDocument';
 import { ORGANIZATION_WORDS, OVERSIGHT_CUES } from '../vocabulary/issuers';
 import { extractOrganizationName } from './extractOrganizationName';
 import { createReading, type FieldReading } from './fieldReading';
 import { findIssuingCountry } from './findIssuingCountry';
+import { findIssuingOffice } from './findIssuingOffice';
 import { formatHeading } from './formatHeading';
 
 type OrganizationKind = keyof typeof ORGANIZATION_WORDS;
@@ -40,7 +34,6 @@ const STATE_ISSUER_WEIGHTS = { administration: 1, government: 0.7, provider: 0.5
 const COURSE_ISSUER_WEIGHTS = { administration: 0.95, government: 0.55, provider: 1, company: 0.8 };
 const MIN_SCORE = 0.45;
 const HIGH_CONFIDENCE_SCORE = 0.9;
-const MAX_CUE_DISTANCE = 40;
 const LETTERHEAD_LINE_COUNT = 3;
 const LETTERHEAD_SCORE = 0.7;
 const LABELLED_NAME_SCORE = 0.75;
@@ -53,17 +46,6 @@ const PROSE_PENALTY = 0.2;
 const OVERSIGHT_PENALTY = 0.6;
 const ENGLISH_NAME_BONUS = 0.08;
 const ENGLISH_NAME_PATTERN = /authority|administration|directorate|ministry|cent(?:re|er)\b/i;
-
-function isIntroducedBy(span: Span, cue: Span): boolean {
-  const textBetween = getTextBetween(cue, span);
-  if (textBetween !== null && textBetween.length < MAX_CUE_DISTANCE && !/\w.*\n/.test(textBetween))
-    return true;
-  if (!isOnSamePage(span, cue) || countAlphanumerics(getLineSuffix(cue)) > 0) return false;
-  const { box } = span.firstLine;
-  return (
-    isRightOf(box, cue.box) || (isBelow(box, cue.lastLine.box) && getRowOffset(cue.box, box) < 2)
-  );
-}
 
 function listCandidates(document: ParsedDocument, weights: Record<OrganizationKind, number>) {
   const { blocks, lines, labels } = document;
@@ -134,6 +116,8 @@ export function selectIssuer(
   const candidates = isStateIssued
     ? listCandidates(document, STATE_ISSUER_WEIGHTS)
     : [...listCandidates(document, COURSE_ISSUER_WEIGHTS), ...listLetterheadCandidates(document)];
+  const officeName = findIssuingOffice(document, category);
+  if (officeName !== null) candidates.push({ name: officeName, score: LABELLED_NAME_SCORE });
   // Of a bilingual name, the English one is the more useful to a crewing agency.
   const issuer = findMaximum(
     candidates,

@@ -7,9 +7,10 @@ import type { UnlimitedValue } from '../values/findUnlimitedValues';
 import { getOwnership } from '../vocabulary/subjects';
 import { applyValidityPeriod } from './applyValidityPeriod';
 import { CONFIDENCE, limitConfidence, type FieldReading } from './fieldReading';
+import { followsForeignNumber } from './followsForeignNumber';
 import { listDateCandidates, type DateCandidate } from './listDateCandidates';
 import type { DateReading } from './rankDates';
-import { findSentenceSubject, scoreOwnership } from './scoreOwnership';
+import { findSentenceSubject, followsUnknownSubject, scoreOwnership } from './scoreOwnership';
 import { selectIssueDate } from './selectIssueDate';
 import { selectPrintedExpiry } from './selectPrintedExpiry';
 
@@ -39,7 +40,10 @@ function calculateUnlimitedConfidence(
   }
   if (value.meaning !== 'statement') return 0;
   const subject = findSentenceSubject(value, subjects);
-  const isForeign = subject !== null && getOwnership(subject.meaning, category) === 0;
+  // The category `other` includes documents that no subject names, such as a vaccination.
+  const isForeign = subject
+    ? getOwnership(subject.meaning, category) === 0
+    : category !== 'other' && followsUnknownSubject(value, subjects);
   const isConditional = /unless|provided|subject to|\bbut\b|however|\bif\b/i.test(
     getLineSuffix(value),
   );
@@ -63,12 +67,12 @@ function buildUnlimitedValidity(
   return { issueDate, expiryDate: null, noExpiry };
 }
 
-/** Detects an extension whose date OCR could not read, which is usual for handwriting. */
-function hasIllegibleExtension({ labels, links }: ParsedDocument): boolean {
+/** Detects an extension that has a period instead of a date, or a date that OCR could not read. */
+function hasUndatedExtension({ labels, links }: ParsedDocument): boolean {
   const extensionLabels = labels.filter(({ role }) => role === 'extension');
   const linkedLines = [...links.values()].map(({ label }) => label.lastLine);
   return extensionLabels.some(
-    (label) => /\d/.test(getLineSuffix(label)) && !linkedLines.includes(label.lastLine),
+    (label) => /\d|year|month/i.test(getLineSuffix(label)) && !linkedLines.includes(label.lastLine),
   );
 }
 
@@ -106,9 +110,16 @@ export function selectValidity(
   const expiryCount = document.dates.filter(
     (date) => document.links.get(date)?.label.role === 'expiry',
   ).length;
+  const mayBeForeign =
+    expiry.value !== document.mrz?.expiryDate &&
+    candidates.some(
+      ({ date, source }) =>
+        date === expiry.value && followsForeignNumber(source, document, category),
+    );
   const isLowConfidence =
     unlimitedConfidence >= CONFIDENCE.high ||
-    hasIllegibleExtension(document) ||
+    mayBeForeign ||
+    hasUndatedExtension(document) ||
     (expiryCount > 1 && categoryReading.confidence < CONFIDENCE.high);
   const expiryDate = isLowConfidence ? limitConfidence(expiry, CONFIDENCE.low) : expiry;
   return { issueDate, expiryDate, noExpiry: { value: false, confidence: expiryDate.confidence } };

@@ -68,6 +68,11 @@ function isPeriodStart(span: Span): boolean {
   );
 }
 
+/** Detects "not valid until", which introduces the start of validity. */
+function isNegated(span: Span): boolean {
+  return /^valid ?(?:until|till|before)/i.test(span.text) && /\bnot $/i.test(getLinePrefix(span));
+}
+
 /** Detects "COC" in "No. COC 0041877". */
 function isNumberPrefix(subject: Span): boolean {
   return subject.text.length <= MAX_NUMBER_PREFIX_LENGTH && /^ ?\d/.test(getLineSuffix(subject));
@@ -137,6 +142,7 @@ export function findLabels(blocks: TextBlock[], values: Span[]) {
     (match) =>
       !isInsideIdentifier(match) &&
       !isPeriodStart(match) &&
+      !isNegated(match) &&
       !values.some((value) => isOverlapping(value, match)),
   );
   const subjects = filterByTable(matches, SUBJECTS).map(markCitedDocument);

@@ -33,6 +33,8 @@ const MAX_ROW_OFFSET_ABOVE_CAPTION = 2.2;
 const MIN_WRAP_ROW_OFFSET = 0.6;
 const MAX_WRAP_ROW_OFFSET = 2.2;
 const MIN_LINE_PITCH = 0.9;
+// "Issued in" introduces a city, so it is not the caption of a date above it.
+const PLACE_LABEL_PATTERN = / (?:in|at|te|en|[aà])$/i;
 
 const BASE_SCORES = { inline: 1, beside: 0.96, wrapped: 0.75, stacked: 0.6 };
 const STACKED_PROXIMITY_BONUS = 0.3;
@@ -133,7 +135,7 @@ const scoreColumn: ScoreArrangement = (label, value, obstacles) => {
   if (isInSentence(label) || label.role === 'impliedNumber') return 0;
   const cellBox = getCellBox(label, obstacles);
   const headerScore = scoreStacked(cellBox, value.box, MAX_ROW_OFFSET_BELOW_LABEL, obstacles);
-  const isCaption = !getLineSuffix(label).includes(':');
+  const isCaption = !getLineSuffix(label).includes(':') && !PLACE_LABEL_PATTERN.test(label.text);
   const captionScore = isCaption
     ? scoreStacked(value.box, cellBox, MAX_ROW_OFFSET_ABOVE_CAPTION, obstacles) - PENALTIES.caption
     : 0;

@@ -3,9 +3,9 @@ import { distance } from 'fastest-levenshtein';
 import { normalizeForSearch } from '../../../../src/lib/text/normalizeText';
 import { splitPhrases } from '../../../../src/lib/text/splitPhrases';
 import type { TextBlock } from './buildTextBlocks';
-import { createSpan, removeOverlaps, type Span } from './span';
+import { createSpan, getLinePrefix, getLineSuffix, removeOverlaps, type Span } from './span';
 
-export interface Phrase<Meaning> {
+interface Phrase<Meaning> {
   key: string;
   meaning: Meaning;
 }
@@ -79,6 +79,15 @@ function* findApproximateRanges(text: string, key: string) {
   }
 }
 
+/** Detects "Application Date" in the heading "Receipt of Application" above the label "Date:". */
+function joinsHeadingToLabel(match: Span): boolean {
+  return (
+    /[a-z] $/i.test(getLinePrefix(match)) &&
+    /\n[A-Z]/.test(match.text) &&
+    /^ ?[:\d]/.test(getLineSuffix(match))
+  );
+}
+
 function findBlockPhrases<Meaning>(block: TextBlock, phrases: Phrase<Meaning>[]) {
   const characterKeys = block.text.split('').map(toPhraseKey);
   const textIndexes = characterKeys.flatMap((key, index) => key.split('').map(() => index));
@@ -95,7 +104,11 @@ function findBlockPhrases<Meaning>(block: TextBlock, phrases: Phrase<Meaning>[])
       }
     }
   }
-  return removeOverlaps(matches.sort((first, second) => scoreMatch(second) - scoreMatch(first)));
+  return removeOverlaps(
+    matches
+      .filter((match) => !joinsHeadingToLabel(match))
+      .sort((first, second) => scoreMatch(second) - scoreMatch(first)),
+  );
 }
 
 /**

@@ -1,4 +1,5 @@
 import { findDates } from '../../../../src/lib/dates/findDates';
+import { parseMonthName } from '../../../../src/lib/dates/monthNames';
 import type { Box, TextLine } from '../textLine';
 import { getColumnGap, getRowOffset, hasSimilarHeight, mergeBoxes } from './geometry';
 
@@ -6,6 +7,11 @@ const MAX_FRAGMENT_GAP = 0.7;
 // Forms print the day, month and year of a date in separate boxes.
 const MAX_DATE_PART_GAP = 3.5;
 const MAX_FRAGMENT_ROW_OFFSET = 0.3;
+const MAX_DATE_CELL_GAP = 12;
+// A date has one cell per part or one cell per digit.
+const DATE_CELL_COUNTS = [3, 8];
+const DATE_CELLS_PATTERN =
+  /^(?:[0-3]?\d [0-3]?\d (?:19|20)\d\d|(?:19|20)\d\d [01]?\d [0-3]?\d|\d(?: \d){7})$/;
 
 function rescaleCharacters({ characters, box }: TextLine, target: Box) {
   return characters.map(({ offset, probability }) => ({
@@ -51,7 +57,31 @@ function isContinuation(line: TextLine, fragment: TextLine): boolean {
   );
 }
 
-/** Joins the fragments into which the detector split one line at a wide space. */
+function isDate(cells: TextLine[]): boolean {
+  const isContiguous = cells.every(
+    ({ box }, index) => getColumnGap(cells[index - 1]?.box ?? box, box) < MAX_DATE_CELL_GAP,
+  );
+  const parts = cells.map(({ text }) => parseMonthName(text) ?? text);
+  // The first cell may start with the label.
+  return isContiguous && DATE_CELLS_PATTERN.test(parts.join(' ').replace(/^\D+: ?/, ''));
+}
+
+/** Joins the table cells that hold the parts of one date. `lines` are sorted from left to right. */
+function mergeDateCells(lines: TextLine[]): TextLine[] {
+  const mergedCells = new Set<TextLine>();
+  return lines.flatMap((line, index) => {
+    if (mergedCells.has(line)) return [];
+    const rowCells = lines
+      .slice(index)
+      .filter(({ box }) => Math.abs(getRowOffset(line.box, box)) < MAX_FRAGMENT_ROW_OFFSET);
+    const dateCells = DATE_CELL_COUNTS.map((count) => rowCells.slice(0, count)).find(isDate);
+    if (dateCells === undefined) return line;
+    for (const cell of dateCells) mergedCells.add(cell);
+    return dateCells.reduce(joinFragments);
+  });
+}
+
+/** Joins the fragments into which the detector split one line or one date at a wide space. */
 export function mergeRowFragments(fragments: TextLine[]): TextLine[] {
   const lines: TextLine[] = [];
   for (const fragment of [...fragments].sort((first, second) => first.box.left - second.box.left)) {
@@ -59,5 +89,5 @@ export function mergeRowFragments(fragments: TextLine[]): TextLine[] {
     if (precedingLine) lines[lines.indexOf(precedingLine)] = joinFragments(precedingLine, fragment);
     else lines.push(fragment);
   }
-  return lines;
+  return mergeDateCells(lines);
 }

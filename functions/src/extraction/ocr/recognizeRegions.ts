@@ -8,7 +8,7 @@ import type { RgbImage } from './rgbImage';
 import { suppressColoredInk } from './suppressColoredInk';
 import type { TextRegion } from './textRegion';
 
-export interface RecognizedRegion extends RecognizedText {
+interface RecognizedRegion extends RecognizedText {
   region: TextRegion;
 }
 

@@ -1,7 +1,7 @@
 import { findMaximum, sumBy } from '../collections';
 import { CHANNEL_COUNT, type RgbImage } from './rgbImage';
 
-export interface CropSegment {
+interface CropSegment {
   image: RgbImage;
   /** The segment's first column in the crop. */
   left: number;

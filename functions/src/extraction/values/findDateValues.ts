@@ -16,9 +16,12 @@ export interface DateValue extends Span {
   match: DateMatch;
   /** The lowest OCR probability among the digits. */
   probability: number;
+  /** The page prints no day, so `match` holds the last day of the month. */
+  isMonthOnly?: boolean;
 }
 
 const UNSEPARATED_DATE_PATTERN = /^(\d\d)[ .,]{0,2}(\d\d)[ .,]{0,2}((?:19[4-9]|20[0-4])\d)\.?$/;
+const SPACED_DATE_PATTERN = /^(\d\d?|\d{4}) (\d\d?) (\d{4}|(?<=\d{4} \d+ )\d\d?)$/;
 
 /** Searches the characters of `text` at `indexes` as one string. */
 function findDatesAt(block: TextBlock, text: string, indexes: number[]): DateValue[] {
@@ -40,7 +43,9 @@ function findDatesAt(block: TextBlock, text: string, indexes: number[]): DateVal
 
 /** Reads a line that holds only a numeric date, although OCR has lost some or all separators. */
 function findUnseparatedDates(line: Span): DateValue[] {
-  const parts = UNSEPARATED_DATE_PATTERN.exec(line.text)?.slice(1) ?? [];
+  const text = /^\d(?: \d){7}$/.test(line.text) ? line.text.replaceAll(' ', '') : line.text;
+  const parts =
+    (SPACED_DATE_PATTERN.exec(text) ?? UNSEPARATED_DATE_PATTERN.exec(text))?.slice(1) ?? [];
   const probability = getMinimumProbability(line, /\d/g);
   return findDates(parts.join('.')).map((match) => ({ ...line, kind: 'date', match, probability }));
 }

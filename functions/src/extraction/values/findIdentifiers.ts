@@ -17,7 +17,9 @@ const LINE_WRAP = '-\\n(?=[A-Z]*\\d)';
 const INNER_FULL_STOP = '\\.(?!\\w?[a-z])| \\. ?|\\. (?=\\d)';
 // Short parentheses belong to the number, as in "AFF(R)/118".
 const PARENTHESIS = ' ?\\((?=\\w{1,5}\\))|(?<=\\(\\w{1,5})\\)[ /-]?';
-const CONNECTOR = [SEPARATOR, LINE_WRAP, INNER_FULL_STOP, PARENTHESIS].join('|');
+// The dotted line of a form shows between the groups of a number that is typed on it.
+const DOT_LEADER = '(?:[./-]\\.|\\.[/-])(?=\\d)';
+const CONNECTOR = [DOT_LEADER, SEPARATOR, LINE_WRAP, INNER_FULL_STOP, PARENTHESIS].join('|');
 // A space continues a number after a short upper-case prefix and before a group that has a digit.
 const INNER_SPACE = '(?<=\\b(?:[A-Z]{1,4}|Co[CP])|\\d) (?=(?:[A-Z]{1,4}[ ./-]{0,3}){0,2}\\d)';
 const IDENTIFIER_PATTERN = new RegExp(
@@ -33,7 +35,7 @@ function repairLookalikes(text: string): string {
 }
 
 function createIdentifierValue(span: Span): IdentifierValue {
-  const text = span.text.replace(/ ?([/.-])\s?/g, '$1');
+  const text = span.text.replace(/\.?([/-])\.?|(\.)\./g, '$1$2').replace(/ ?([/.-])\s?/g, '$1');
   // Only a PDF's text layer gives every character a probability of 1.
   const isExact = getMinimumProbability(span, /\w/g) === 1;
   // The label of a wrapped number is aligned with its first line.

@@ -13,6 +13,8 @@ export interface UnlimitedValue extends PhraseMatch<keyof typeof UNLIMITED_TERMS
 }
 
 const PHRASES = createVocabulary(UNLIMITED_TERMS);
+// Two edits turn a shorter phrase into another one, as "valid for life" into "valid for five".
+const MIN_MULTIPLE_EDIT_LENGTH = 18;
 
 /** Detects "No Expiry" in the adjacent column headers "Certificate No" and "Expiry Date". */
 function startsWithNumberMarker(span: Span): boolean {
@@ -31,6 +33,7 @@ export function findUnlimitedValues(blocks: TextBlock[]): UnlimitedValue[] {
       .filter(
         (match) =>
           !startsWithNumberMarker(match) &&
+          (match.editCount <= 1 || match.key.length >= MIN_MULTIPLE_EDIT_LENGTH) &&
           toPhraseKey(match.text).startsWith(match.key.slice(0, 2)),
       )
       .map((match) => ({ ...match, kind: 'unlimited' }))

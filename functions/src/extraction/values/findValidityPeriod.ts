@@ -1,15 +1,17 @@
 import { normalizeForSearch } from '../../../../src/lib/text/normalizeText';
 import { splitPhrases } from '../../../../src/lib/text/splitPhrases';
+import { sumBy } from '../collections';
 import {
   CONDITION_STEMS,
   DAY_UNITS,
   MONTH_UNITS,
   NUMBER_WORDS,
   VALIDITY_STEMS,
+  WEEK_UNITS,
   YEAR_UNITS,
 } from '../vocabulary/validityTerms';
 
-export interface ValidityPeriod {
+interface ValidityPeriod {
   monthCount: number;
   dayCount: number;
   /** The period is an upper limit, has exceptions, or may describe something else. */
@@ -20,11 +22,14 @@ export interface ValidityPeriod {
 
 const CONTEXT_LENGTH = 90;
 
-const COUNT = `(\\d{1,3}|(?<=\\b|for|of)(?:${NUMBER_WORDS.join('|')}))`;
-const UNIT = `(?:calendar )?(?:(${YEAR_UNITS})|(${MONTH_UNITS})|(${DAY_UNITS}))`;
-// Matches "5 years", "five-year", "five (5) years" and "24 (twenty-four) months".
+const NUMBER_WORD = `(?:${Object.values(NUMBER_WORDS).join('|')})`;
+const COUNT = `(\\d[.,]5|\\d{1,3}|(?<=\\b|for|of)(?<!hundred (?:and )?)${NUMBER_WORD}(?:(?<=ty)[ -]?${NUMBER_WORD})?)`;
+const UNIT = `(?:calendar )?(?:(${YEAR_UNITS})|(${MONTH_UNITS})|(${WEEK_UNITS})|${DAY_UNITS})`;
+const EXTRA_MONTHS = `(?: and ${COUNT} (?:\\(\\w+\\) )?(?:${MONTH_UNITS}))?`;
+// Matches "5 years", "five-year", "five (5) years", "24 (twenty-four) months" and
+// "1 year and 6 months".
 const DURATION_PATTERN = new RegExp(
-  `(?<!\\d)${COUNT}\\s?\\)?\\s?(?:\\([\\w -]+\\))?[\\s-]?${UNIT}`,
+  `(?<!\\d)${COUNT}\\s?\\)?\\s?(?:\\([\\w -]+\\))?[\\s-]?${UNIT}${EXTRA_MONTHS}`,
   'g',
 );
 const LEADING_CUE_PATTERN = new RegExp(
@@ -39,15 +44,32 @@ const CALENDAR_YEAR_PATTERN = /^ ?(?:19|20)\d\d\b/;
 const START_DATE_PATTERN = /(?:from|since|after) (?:[a-z]+ )?\d/;
 const CONDITION_PATTERN = new RegExp(splitPhrases(CONDITION_STEMS).join('|'));
 
+function parseNumber(text: string): number {
+  const entry = Object.entries(NUMBER_WORDS).find(([, words]) =>
+    new RegExp(`^(?:${words})$`).test(text),
+  );
+  return Number(entry?.[0] ?? text.replace(',', '.'));
+}
+
+/** Adds the tens and the ones of a compound such as "twenty-four". */
 function parseCount(text: string): number {
-  return Number(text) || NUMBER_WORDS.findIndex((words) => words.split('|').includes(text)) + 1;
+  return sumBy(text.split(/(?<=ty)[ -]?/), parseNumber);
+}
+
+function parseDuration(match: RegExpExecArray) {
+  const [, countText = '', yearUnit, monthUnit, weekUnit, extraMonthText = '0'] = match;
+  const count = parseCount(countText);
+  if (!yearUnit && !monthUnit)
+    return { monthCount: 0, dayCount: Math.floor(count * (weekUnit ? 7 : 1)) };
+  const monthCount = Math.floor(count * (yearUnit ? 12 : 1) + parseCount(extraMonthText));
+  return { monthCount, dayCount: 0 };
 }
 
 /** Finds a statement such as "valid for five years from the date of issue". */
 export function findValidityPeriod(documentText: string): ValidityPeriod | null {
   const text = normalizeForSearch(documentText);
   const periods = [...text.matchAll(DURATION_PATTERN)].flatMap((match) => {
-    const [duration, countText = '', yearUnit, , dayUnit] = match;
+    const [duration] = match;
     const precedingText = text.slice(0, match.index).slice(-CONTEXT_LENGTH).split('.').at(-1) ?? '';
     const followingText =
       text
@@ -58,11 +80,12 @@ export function findValidityPeriod(documentText: string): ValidityPeriod | null 
       LEADING_CUE_PATTERN.test(precedingText) || TRAILING_CUE_PATTERN.test(followingText);
     if (!hasCue || OTHER_DURATION_PATTERN.test(followingText)) return [];
     if (CALENDAR_YEAR_PATTERN.test(followingText)) return [];
-    const count = parseCount(countText);
+    // OCR cannot tell which of a form's options is ticked.
+    const hasAlternative = followingText.search(DURATION_PATTERN) >= 0;
     return {
-      monthCount: dayUnit ? 0 : count * (yearUnit ? 12 : 1),
-      dayCount: dayUnit ? count : 0,
+      ...parseDuration(match),
       isConditional:
+        hasAlternative ||
         CONDITION_PATTERN.test(`${precedingText.split('\n').at(-1)} ${followingText}`) ||
         START_DATE_PATTERN.test(followingText),
       startsAtEvent: /exam|complet|assess|test|course|training|vaccin|collect/.test(followingText),

@@ -48,6 +48,8 @@ const MISREAD_SEPARATOR_PATTERN =
 // "21 10 27" is a date only as a whole value; within a line, it may be a telephone number.
 const SPACED_SHORT_DATE_PATTERN = /(?<=^|: ?)(\d\d) (\d\d) (\d\d)$/gm;
 
+const NAMED_PARTS_PATTERN = /day:? ?\d\d? ?month:? ?\w{1,9} ?year:? ?(?=\d{4})/gi;
+
 function repairMonthName(word: string): string {
   if (parseMonthName(word) !== null) return word;
   const name = MONTH_NAMES.find(
@@ -67,6 +69,13 @@ function replaceWithSpaces(text: string): string {
   return ' '.repeat(text.length);
 }
 
+/** Converts "Day 27 Month 01 Year " to "27.01.", padded with spaces. */
+function removePartNames(text: string): string {
+  return text
+    .replace(/day:?/i, replaceWithSpaces)
+    .replace(/(?:month|year):?/gi, (name) => '.'.padEnd(name.length));
+}
+
 /** Corrects the OCR errors that are common in dates. Every character keeps its index. */
 export function repairDateText(text: string): string {
   return text
@@ -80,6 +89,7 @@ export function repairDateText(text: string): string {
     .replace(TRAILING_TRANSLATION_PATTERN, replaceWithSpaces)
     .replace(MISREAD_SEPARATOR_PATTERN, '.')
     .replace(ORDINAL_DAY_PATTERN, replaceOrdinalDay)
+    .replace(NAMED_PARTS_PATTERN, removePartNames)
     .replace(SPACED_SHORT_DATE_PATTERN, '$1.$2.$3')
     .replace(/[—一](?=\w)/g, '-')
     .replace(/[_"”*]/g, ' ');

@@ -20,7 +20,8 @@ export const DATE_LABELS = {
     data eliberării | data emiterii | emis la | eliberat la | veriliş tarihi | düzenleme tarihi
     düzenlenme tarihi | tanggal dikeluarkan | tanggal pengeluaran | tanggal terbit
     tanggal penerbitan | diterbitkan | tarikh dikeluarkan | ngày cấp | cấp ngày
-    petsa ng pagkakaloob | 签发日期 | 发证日期 | 發照日期 | 颁发日期 | 交付年月日`,
+    petsa ng pagkakaloob | 签发日期 | 发证日期 | 發照日期 | 颁发日期 | 交付年月日
+    fecha de otorgamiento | myönnetty | utfärdandedatum`,
   /** Words that usually, but not always, introduce the issue date. */
   weakIssue: `
     issued | issue | issuance | issued at | issued in | granted | awarded | given at | done at
@@ -28,7 +29,7 @@ export const DATE_LABELS = {
     date and place | date of approval | approved on | date of registration | registered on
     fait à | dado en | expedición | emisión | place date | renewed on | date of renewal
     date of revalidation | revalidated on | erteilt am | expedido en | report date
-    date of report | date reported | reported on`,
+    date of report | date reported | reported on | afgegeven te | ausgestellt in`,
   expiry: `
     date of expiry | date of expiration | date of expire | expiry date | expiration date
     expire date | expired date | date expired | date expires | expired on | date of lapse
@@ -53,7 +54,10 @@ export const DATE_LABELS = {
     sah hingga | sah sehingga | có giá trị đến | ngày hết hạn | petsa ng pagkawalang bisa | 有效期至
     有效期截止 | 截止日期 | 失效日期 | 到期日 | 有效期限
     ceases | have effect until | in effect until | runs out on | cannot be used after
-    vigente hasta`,
+    vigente hasta | fecha de término | data de vencimento | fin de validité | valevole fino al
+    udløber | utløper | voimassa | viimeinen voimassaolopäivä | giltig t.o.m
+    有効期間満了日 | must enter by | validity limited to | contract end date | limit of validity
+    limite de validade | limite de validité | date de fin de validité | good thru`,
   /** The holder must act by this date. It is the expiry date if no other is printed. */
   renewal: `
     renewal due | renewal date | renew by | renew before | renewed by | renewed before
@@ -66,13 +70,15 @@ export const DATE_LABELS = {
     due date | due on | due by | no later than | not later than | on or before
     ceases to have effect | renewal | renewable | to be renewed | revalidation date | next due
     review date | review by | booster due | next dose | due | last date | ends on | ending on
-    terminates on | termination date`,
+    terminates on | termination date | revalidation is required before
+    revalidation required before | revalidation is required by`,
   extension: `
     extended until | extended to | extended up to | extended till | revalidated until
     revalidated to | revalidated up to | renewed until | renewed up to | renewed till
     new expiry date | new date of expiry | prorogé jusqu'au | prorrogado hasta
     prorrogado até | verlängert bis | przedłużono do | prelungit până la | diperpanjang sampai
-    diperpanjang hingga | gia hạn đến | 延期至`,
+    diperpanjang hingga | gia hạn đến | 延期至 | validity extended | hereby extended for
+    has been extended`,
   /** Introduces either a range or only its end. */
   validity: `
     validity | valid | period of validity | validity period | term of validity | valid from to
@@ -87,7 +93,8 @@ export const DATE_LABELS = {
     có giá trị từ | 生效日期
     commences | commencement date | takes effect | validity begins`,
   rangeStart: 'from | du | vom | desde | dal | van',
-  rangeEnd: 'until | till | to | through | thru | up to | au | bis | hasta | tot',
+  rangeEnd:
+    'until | till | to | through | thru | up to | au | bis | hasta | tot | up to and including',
   /** The event that the document attests. It is the issue date if no other is printed. */
   event: `
     date of examination | examination date | date of medical examination | date of exam
@@ -130,3 +137,6 @@ export const DATE_LABELS = {
 };
 
 export type DateRole = keyof typeof DATE_LABELS;
+
+// Korean, Croatian and Hungarian dates end in a full stop, which precedes the connector.
+export const RANGE_CONNECTOR_PATTERN = /^\.? ?(?:[-–—~/&至到一]{1,2}|to|and|al?|s[/.]d\.?)$/i;

@@ -1,7 +1,8 @@
 export const FIELD_LABELS = {
+  /** OCR reads "№" as "Ne". */
   numberMarker: `
     no | nr | num | number | numbered | # | id | code | numéro | número | nummer | numer | număr
-    nomor | nombor | numarası | broj | číslo | số | số hiệu | 编号 | 号码 | 号`,
+    nomor | nombor | numarası | broj | číslo | số | số hiệu | 编号 | 号码 | 号 | nro | ne`,
   issuer: `
     issued by | issuing authority | issuing administration | issuing office | issuing body
     issuer | issuing post name | issuing organization | issuing institution | training provider
@@ -15,5 +16,6 @@ export const FIELD_LABELS = {
     not valid for | number of entries | no of entries | entries | duration of stay | limitations
     limitation | limitations applying | restrictions | no restrictions | no limitations
     tonnage | trading area | propulsion power | remarks | yes no | issued pursuant to
-    issued in accordance with`,
+    issued in accordance with | area of validity | scope of validity | territorial validity
+    geographical validity`,
 };

@@ -8,7 +8,9 @@ export const ORGANIZATION_WORDS = {
     immigration | embassy | consulate | high commission | marina | amsa | autoridad
     autoritatea | autorité | dirección general | direktorat | sjøfartsdirektoratet
     urząd morski | bundesamt | müdürlüğü | harbour master | harbor master
-    direction générale | direction interrégionale | direção-geral | kesyahbandaran | 海事局`,
+    direction générale | direction interrégionale | direção-geral | kesyahbandaran | 海事局
+    direction interrégionale de la mer | direction de la mer | affaires maritimes | diretoria
+    capitania | capitaneria | prefectura | søfartsstyrelsen | transportstyrelsen | jabatan laut`,
   government:
     'ministry | department | government | ministerio | ministère | kementerian | bakanlığı',
   provider: `
@@ -22,6 +24,16 @@ export const ORGANIZATION_WORDS = {
   company: `
     ltd | limited | inc | llc | pte | pvt | gmbh | b.v | a/s | s.a | srl | sdn bhd | corp
     corporation | company | services | group`,
+};
+
+/** Labels of the field that names the issuing office, by the category of the document. */
+export const OFFICE_LABELS = {
+  passport: `
+    authority | autorité | autoridad | autoridade | autorità | autoritatea | behörde | instantie
+    myndighet | organ wydający | kantor yang mengeluarkan`,
+  visa: `
+    issued at | issued in | place of issue | délivré à | expedido en | ausgestellt in
+    afgegeven te | rilasciato a | 签发地点`,
 };
 
 /** Precedes the name of an organization that oversees the issuer. */

@@ -51,7 +51,7 @@ export const SUBJECTS = {
     pilotage | omb | colour vision | color vision | colour vision test | color vision test
     x-ray | primary certificate | parent certificate | base certificate | physician's licence
     physician's certificate | doctor's licence | practitioner's licence | centre licence
-    quality system | qr code | link`,
+    quality system | qr code | link | kit | reagent | my commission | verification code`,
   /** A person, an organization or a record that has a number but no validity. */
   otherRecord: `
     provider | centre | center | mti | course | class | session | blank | stock | printing
@@ -66,6 +66,11 @@ export const SUBJECTS = {
     official | tel | telephone | phone | mobile | fax | box | plot | street | road | jalan
     room | company | co reg | vat | 印刷 | 身份证`,
 };
+
+/** Directly before an expiry label, these words also refer to the scanned document. */
+export const OWN_SUBJECT_WORDS = `
+  the | date | document | card | report | result | results | fitness | examination | qualification
+  training | refresher | course | stcw | agreement | contract | recommended`;
 
 export type Subject = keyof typeof SUBJECTS;
 
