@@ -137,3 +137,19 @@ it.each(['Will my certs cover me from 20 May to 20 Nov?', 'Are my documents vali
     expect(getReply(question)).toContain('ENG1: Expires 28 Jan 2027');
   },
 );
+
+it.each([
+  'Which expires last?',
+  'Which document is valid the longest?',
+  'Ce act expiră cel mai târziu?',
+  'কোনটার মেয়াদ সবার শেষে',
+  'Alin ang huling mageexpire?',
+  'sabse baad me kya expire hoga',
+  'ဘယ်လက်မှတ် နောက်ဆုံးမှ ကုန်မလဲ',
+  'වැඩිම කාලයක් වලංගු සහතිකය මොකක්ද',
+  'Що закінчується найпізніше?',
+  'Giấy nào hết hạn muộn nhất?',
+  '哪个证最晚到期',
+])('lists the latest expiry first for "%s"', (question) => {
+  expect(getReply(question)).toMatch(/^Last to expire:\n• PSCRB: .*\n• Passport: /);
+});

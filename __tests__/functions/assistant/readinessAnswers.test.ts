@@ -44,6 +44,13 @@ it('defaults to the planned contract', () => {
   expect(reply).toMatch(/from 10 Jun 2027 to 10 Oct 2027.*Chief Officer · Bulk carrier · Malta/);
 });
 
+it('does not call a saved contract length an assumption', () => {
+  const reply = getReply('I join on 1 July', { vault: { plannedContract: PLANNED_CONTRACT } });
+
+  expect(reply).toContain('to 1 Nov 2027. The contract length is the one you saved.');
+  expect(reply).not.toContain('I assumed');
+});
+
 it('omits a dismissed requirement', () => {
   expect(getReply('Am I ready?')).toContain('Radar');
   expect(getReply('Am I ready?', { vault: { dismissedRequirementIds: ['radar'] } })).not.toContain(

@@ -114,3 +114,21 @@ it('gives the last sign-off when no voyage is active', () => {
 it('puts no space between Chinese sentences', () => {
   expect(getReply('海龄', { language: 'zh' })).toContain('天。按');
 });
+
+it.each([
+  'Longest contract',
+  'What was my shortest voyage?',
+  'Cel mai lung contract',
+  'সবচেয়ে লম্বা কন্ট্রাক্ট কোনটা',
+  'Pinakamahabang kontrata ko',
+  'sabse lamba contract',
+  'အကြာဆုံး စာချုပ်',
+  'දිගම ගමන මොකක්ද',
+  'Найдовший рейс',
+  'Hợp đồng dài nhất',
+  '最长的合同是哪个',
+])('sorts the voyages by length for "%s"', (question) => {
+  expect(getReply(question)).toMatch(
+    /^Your voyages, from longest to shortest:.*Istros.*Nordic.*Pacific.*Baltic/s,
+  );
+});

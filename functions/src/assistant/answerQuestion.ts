@@ -7,6 +7,7 @@ import {
   answerExpiredDocuments,
   answerExpiryBeforeSignOff,
   answerExpiryInPeriod,
+  answerLastExpiry,
   answerNextExpiry,
   answerRenewalOrder,
 } from './answers/answerDocumentLists';
@@ -19,7 +20,7 @@ import { formatReply, type AnswerContext, type Reply } from './answers/reply';
 import { classifyIntent, type Intent } from './intents/classifyIntent';
 import { interpretQuestion } from './intents/interpretQuestion';
 
-export interface Answer {
+interface Answer {
   intent: Intent;
   text: string;
 }
@@ -30,6 +31,7 @@ const REPLY_BUILDERS: Record<Intent, (context: AnswerContext) => Reply> = {
   documentList: answerDocumentList,
   expired: answerExpiredDocuments,
   nextExpiry: answerNextExpiry,
+  lastExpiry: answerLastExpiry,
   expiryInPeriod: answerExpiryInPeriod,
   expiryBeforeSignOff: answerExpiryBeforeSignOff,
   renewalOrder: answerRenewalOrder,

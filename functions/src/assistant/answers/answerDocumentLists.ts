@@ -15,6 +15,7 @@ import { findSignOffDate } from './resolveContract';
 import { resolveFuturePeriod, resolvePastPeriod } from './resolvePeriod';
 
 const MIN_NEXT_DOCUMENT_COUNT = 3;
+const LAST_DOCUMENT_COUNT = 3;
 
 /** Omits employment records, and documents of which the vault holds a later issue. */
 function selectRenewableDocuments(
@@ -66,6 +67,12 @@ export const answerNextExpiry = createListAnswer(({ expired, upcoming }, context
     listExpiredDocuments(expired, context),
   ];
 });
+
+export const answerLastExpiry = createListAnswer(({ upcoming, undated }, context) => [
+  upcoming.length === 0 && context.t('answers.documents.noneUpcoming'),
+  listDocuments('last', upcoming.slice(-LAST_DOCUMENT_COUNT).reverse(), context),
+  listDocuments('noExpiry', undated, context),
+]);
 
 export const answerRenewalOrder = createListAnswer(({ expired, upcoming, undated }, context) => {
   const renewableDocuments = selectRenewableDocuments(

@@ -1,4 +1,5 @@
 import { findOverlappingVoyages } from '../../../../src/lib/seaService/overlaps';
+import { calculateSeaTime } from '../../../../src/lib/seaService/seaTime';
 import type { VoyageSummary } from '../../../../src/lib/seaService/voyage';
 import {
   findActiveVoyage,
@@ -12,15 +13,29 @@ import { filterVoyages } from './filterVoyages';
 import { joinSentences, type AnswerContext, type Reply } from './reply';
 import { resolvePastPeriod } from './resolvePeriod';
 
+function sortVoyagesLongestFirst(
+  voyages: readonly VoyageSummary[],
+  { currentDate }: AnswerContext,
+) {
+  return voyages
+    .map((voyage) => ({ voyage, dayCount: calculateSeaTime([voyage], currentDate).totalDays }))
+    .sort((first, second) => second.dayCount - first.dayCount)
+    .map(({ voyage }) => voyage);
+}
+
 function listVoyages(
-  listName: 'list' | 'overlaps',
+  listName: 'list' | 'byLength' | 'overlaps',
   voyages: readonly VoyageSummary[],
   context: AnswerContext,
 ) {
   const { t } = context;
+  const sortedVoyages =
+    listName === 'byLength'
+      ? sortVoyagesLongestFirst(voyages, context)
+      : sortVoyagesNewestFirst(voyages);
   return {
     heading: t(`answers.voyages.${listName}`, { count: voyages.length }),
-    items: sortVoyagesNewestFirst(voyages).map((voyage) =>
+    items: sortedVoyages.map((voyage) =>
       t('answers.listItem', {
         name: voyage.vesselName,
         detail: describeVoyageDates(voyage, context),
@@ -74,6 +89,9 @@ export function answerVoyages(context: AnswerContext): Reply {
     filterCaption && t('answers.readiness.position', { details: filterCaption }),
     question.voyageFilter.hasVesselSubtype && t('answers.seaTime.subtypeNote'),
   );
+  if (hasAnyConcept(question, 'longest', 'shortest')) {
+    return [scope, listVoyages('byLength', voyages, context)];
+  }
   const paragraphs = describeSingleVoyages(voyages, context);
   if (paragraphs.length > 0) return [scope, ...paragraphs];
 

@@ -17,7 +17,7 @@ interface DocumentGroups {
 }
 
 type ListName =
-  'all' | 'valid' | 'noExpiry' | 'next' | 'renewalOrder' | 'inPeriod' | 'beforeSignOff';
+  'all' | 'valid' | 'noExpiry' | 'next' | 'last' | 'renewalOrder' | 'inPeriod' | 'beforeSignOff';
 
 export function listDocuments(
   listName: ListName,

@@ -71,6 +71,9 @@ export function resolveContract(context: AnswerContext): ResolvedContract | null
   const { vesselTypes, flags } = question.voyageFilter;
   const ranks = listNamedRanks(context);
   const isSignOnAssumed = dates.signOn ? !dates.isSignOnExact : !savedContract;
+  const defaultLengthSentence = savedContract
+    ? t('answers.readiness.savedLength')
+    : t('answers.readiness.assumedLength', { count: defaults.contractMonths });
   return {
     contract: {
       signOn,
@@ -82,9 +85,7 @@ export function resolveContract(context: AnswerContext): ResolvedContract | null
     assumptions: joinSentences(
       !dates.signOn && savedContract && t('answers.readiness.savedSignOn'),
       isSignOnAssumed && t('answers.readiness.assumedSignOn', { date: formatDate(signOn) }),
-      !dates.signOff &&
-        !dates.length &&
-        t('answers.readiness.assumedLength', { count: length.count }),
+      !dates.signOff && !dates.length && defaultLengthSentence,
     ),
   };
 }

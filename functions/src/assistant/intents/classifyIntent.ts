@@ -5,9 +5,12 @@ import {
   asksExpiredDocuments,
   asksExpiryBeforeSignOff,
   asksExpiryInPeriod,
+  asksLastExpiry,
   asksNamedDocument,
+  asksNextExpiry,
   asksOutsideVault,
   asksPriority,
+  asksRenewalOrder,
   namesUnknownDocument,
 } from './documentRules';
 import { asksReadiness } from './readinessRules';
@@ -18,6 +21,7 @@ import {
   asksSeaTime,
   asksSingleVoyage,
   asksVoyages,
+  asksVoyagesByLength,
 } from './seaServiceRules';
 
 export type Intent =
@@ -26,6 +30,7 @@ export type Intent =
   | 'documentList'
   | 'expired'
   | 'nextExpiry'
+  | 'lastExpiry'
   | 'expiryInPeriod'
   | 'expiryBeforeSignOff'
   | 'renewalOrder'
@@ -49,6 +54,9 @@ const INTENT_RULES: readonly [Intent, (question: ParsedQuestion) => boolean][] =
   ['unsupported', asksOutsideVault],
   ['document', asksNamedDocument],
   ['readiness', asksReadiness],
+  ['renewalOrder', asksRenewalOrder],
+  ['lastExpiry', asksLastExpiry],
+  ['voyages', asksVoyagesByLength],
   ['expiryBeforeSignOff', asksExpiryBeforeSignOff],
   ['contract', asksContract],
   ['voyages', asksSingleVoyage],
@@ -59,7 +67,7 @@ const INTENT_RULES: readonly [Intent, (question: ParsedQuestion) => boolean][] =
   ['renewalOrder', (question) => hasAnyConcept(question, 'renew', 'revalidation')],
   ['documentList', asksDocumentList],
   ['expired', asksExpiredDocuments],
-  ['nextExpiry', asksValidity],
+  ['nextExpiry', asksNextExpiry],
   ['renewalOrder', asksPriority],
   ['thanks', (question) => hasAnyConcept(question, 'thanks')],
   ['help', (question) => hasAnyConcept(question, 'help')],

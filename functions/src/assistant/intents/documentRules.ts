@@ -49,6 +49,26 @@ export function asksNamedDocument(question: ParsedQuestion): boolean {
   return !filtersList;
 }
 
+/** In "Home for 2 months, what do I renew first?", the leave does not limit the list. */
+export function asksRenewalOrder(question: ParsedQuestion): boolean {
+  const hasDeadline = hasAnyConcept(question, 'before', 'until', 'contract');
+  const concernsLeave = hasAnyConcept(question, 'signOff') && question.periods.length === 0;
+  return (
+    hasAnyConcept(question, 'renew') &&
+    !hasDeadline &&
+    (concernsLeave || hasAnyConcept(question, 'first'))
+  );
+}
+
+/** Example: "Which expires last?" */
+export function asksLastExpiry(question: ParsedQuestion): boolean {
+  return (
+    hasAnyConcept(question, 'longest') &&
+    hasAnyConcept(question, 'expiry', 'valid', 'document') &&
+    !hasAnyConcept(question, 'expired')
+  );
+}
+
 /** Example: "Will anything lapse while I am on board?" */
 export function asksExpiryBeforeSignOff(question: ParsedQuestion): boolean {
   if (!hasAnyConcept(question, 'signOff', 'contract', 'onBoard') || hasTime(question)) return false;
@@ -56,6 +76,7 @@ export function asksExpiryBeforeSignOff(question: ParsedQuestion): boolean {
   if (hasAnyConcept(question, 'document')) return true;
   const asksList =
     hasAnyConcept(question, 'before') ||
+    (hasAnyConcept(question, 'valid') && hasAnyConcept(question, 'signOff')) ||
     (hasAnyConcept(question, 'which', 'all', 'possess') &&
       !hasAnyConcept(question, 'when') &&
       !asksDuration(question));
@@ -75,7 +96,7 @@ export function namesUnknownDocument(question: ParsedQuestion): boolean {
 /** Example: "What expires this year?" */
 export function asksExpiryInPeriod(question: ParsedQuestion): boolean {
   const asksRemainingTime =
-    hasAnyConcept(question, 'document') && hasAnyConcept(question, 'remaining', 'end');
+    hasAnyConcept(question, 'document', 'which') && hasAnyConcept(question, 'remaining', 'end');
   return hasTime(question) && (asksValidity(question) || asksRemainingTime);
 }
 
@@ -111,5 +132,13 @@ export function asksPriority(question: ParsedQuestion): boolean {
     question.unknownTokenCount === 0 &&
     hasAnyConcept(question, 'which', 'document') &&
     hasAnyConcept(question, 'first', 'soon')
+  );
+}
+
+/** Example: "What is ending soon?" */
+export function asksNextExpiry(question: ParsedQuestion): boolean {
+  return (
+    asksValidity(question) ||
+    (asksPriority(question) && hasAnyConcept(question, 'end', 'remaining'))
   );
 }

@@ -13,9 +13,18 @@ export function statesContract(question: ParsedQuestion): boolean {
   return question.periods.length > 0 || hasAnyConcept(question, 'contract');
 }
 
+/** Example: "Will my certificates cover me from 20 May to 20 November?" */
+function asksCoverageOfDateRange(question: ParsedQuestion): boolean {
+  if (question.periods.length !== 2 || hasAnyConcept(question, 'seaTime')) return false;
+  return (
+    hasAnyConcept(question, 'enough') ||
+    (hasAnyConcept(question, 'valid') && !hasAnyConcept(question, 'expiry', 'expired'))
+  );
+}
+
 /** Example: "Can I join on 1 July?" */
 export function asksReadiness(question: ParsedQuestion): boolean {
-  if (statesContract(question)) return true;
+  if (statesContract(question) || asksCoverageOfDateRange(question)) return true;
   const mentionsNextContract =
     hasAnyConcept(question, 'next') && hasAnyConcept(question, 'contract', 'vessel');
   const mentionsJoining = hasAnyConcept(question, 'join') || mentionsNextContract;
@@ -35,7 +44,8 @@ export function asksReadiness(question: ParsedQuestion): boolean {
       !isFilterEmpty(question.voyageFilter);
     const asksSufficiency =
       hasAnyConcept(question, 'need', 'enough', 'acceptable') &&
-      hasAnyConcept(question, 'document', 'which', 'all');
+      hasAnyConcept(question, 'document', 'which', 'all') &&
+      !hasAnyConcept(question, 'first');
     return (
       question.unknownTokenCount === 0 &&
       (asksSufficiency || (mentionsVoyage && hasAnyConcept(question, 'can')))

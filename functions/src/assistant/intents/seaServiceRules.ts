@@ -64,7 +64,7 @@ export function asksContract(question: ParsedQuestion): boolean {
   if (hasAnyConcept(question, 'seaTime', 'total')) {
     return hasAnyConcept(question, 'current', 'remaining') && hasAnyConcept(question, 'contract');
   }
-  if (hasAnyConcept(question, 'last', 'first', 'document')) return false;
+  if (hasAnyConcept(question, 'last', 'first', 'longest', 'document')) return false;
   if (
     hasAnyConcept(question, 'remaining') &&
     hasAnyConcept(question, 'contract', 'onBoard', 'vessel', 'signOff')
@@ -91,13 +91,22 @@ export function asksContract(question: ParsedQuestion): boolean {
   );
 }
 
+/** Example: "What was my longest contract?" */
+export function asksVoyagesByLength(question: ParsedQuestion): boolean {
+  return (
+    hasAnyConcept(question, 'longest', 'shortest') &&
+    hasAnyConcept(question, 'vessel', 'contract', 'onBoard') &&
+    !hasAnyConcept(question, 'rank', 'type', 'flag', 'remaining', 'signOff')
+  );
+}
+
 /** Example: "What was my last ship?" */
 export function asksSingleVoyage(question: ParsedQuestion): boolean {
   return (
     hasAnyConcept(question, 'vessel', 'contract', 'signOff', 'join', 'sail', 'onBoard') &&
     hasAnyConcept(question, 'last', 'first') &&
     !hasTime(question) &&
-    !hasAnyConcept(question, 'document', 'renew')
+    !hasAnyConcept(question, 'document', 'renew', 'shortest')
   );
 }
 
@@ -114,10 +123,10 @@ export function asksSeaTime(question: ParsedQuestion): boolean {
     !hasAnyConcept(question, 'vessel', 'contract', 'document');
   const asksTime =
     hasAnyConcept(question, 'time') &&
-    (hasAnyConcept(question, 'total', 'sail', 'rank', 'type') ||
+    (hasAnyConcept(question, 'total', 'sail', 'rank', 'currentRank', 'type') ||
       !isFilterEmpty(question.voyageFilter));
   const asksBreakdown =
-    hasAnyConcept(question, 'sail') &&
+    hasAnyConcept(question, 'sail', 'longest') &&
     hasAnyConcept(question, 'rank', 'type') &&
     question.unknownTokenCount === 0 &&
     isFilterEmpty(question.voyageFilter);

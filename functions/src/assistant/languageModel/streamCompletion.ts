@@ -17,7 +17,7 @@ interface CompletionChunk {
   error?: unknown;
 }
 
-export interface CompletionOptions {
+interface CompletionOptions {
   signal?: AbortSignal;
   /** The longest wait for the first event and between two events. */
   eventTimeoutMs?: number;

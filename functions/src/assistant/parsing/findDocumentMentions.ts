@@ -31,7 +31,7 @@ interface TermGroup {
   lastIndex: number;
 }
 
-function isDocumentTerm(term: Term): boolean {
+export function isDocumentTerm(term: Term): boolean {
   // A certificate's alias can also be a rank ("Chief Mate"), and its name can contain a vessel's.
   if (hasKind(term, 'rank', 'vesselName')) return false;
   return (

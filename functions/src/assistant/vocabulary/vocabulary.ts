@@ -37,6 +37,8 @@ type ContextConcept =
   | 'become'
   // A general noun that means a flag endorsement only beside a country.
   | 'confirmation'
+  // A noun, such as "flight" or "job", that is out of scope unless the question is about documents.
+  | 'travel'
   | 'sail'
   | 'time'
   | 'contract'
@@ -69,6 +71,8 @@ type ModifierConcept =
   | 'first'
   | 'next'
   | 'last'
+  | 'longest'
+  | 'shortest'
   | 'current'
   | 'soon'
   | 'already'

@@ -5,7 +5,8 @@ export const BENGALI_QUESTION_WORDS: Vocabulary = {
     expiry: `
       মেয়াদ* | এক্সপায়* | শেষ হ* | ফুরা* | ফুরি* | ভ্যালিডিটি | meyad* | mead | miyad | sesh ho*
       shesh ho* | মেয়াদ শেষ | meyad sesh | meyad shesh | কবে শেষ | কখন শেষ | kobe sesh
-      kobe shesh | শেষ কবে | sesh kobe
+      kobe shesh | শেষ কবে | sesh kobe | ডেট যাবে | ডেট চলে যা* | ডেট পার | ডেট শেষ | date jabe
+      date sesh | date shesh
     `,
     end: `
       শেষ হ* | সমাপ্ত* | sesh ho* | shesh ho* | কবে শেষ | কখন শেষ | kobe sesh | kobe shesh
@@ -13,7 +14,8 @@ export const BENGALI_QUESTION_WORDS: Vocabulary = {
     `,
     expired: `
       মেয়াদোত্তীর্ণ | মেয়াদ উত্তীর্ণ | এক্সপায়ার্ড | মেয়াদ নেই | মেয়াদ নাই | অবৈধ | বাতিল
-      শেষ হয়েছে
+      শেষ হয়েছে | চলে গেছে | চলে গিয়েছে | পার হয়ে গেছে | পেরিয়ে গেছে | ডেট ফেল | chole geche
+      chole gese | par hoye geche
     `,
     valid: 'বৈধ* | ভ্যালিড | কার্যকর | চলবে | boidho | cholbe',
     noExpiry: 'আজীবন | স্থায়ী | মেয়াদহীন | মেয়াদবিহীন',
@@ -21,6 +23,7 @@ export const BENGALI_QUESTION_WORDS: Vocabulary = {
     number: 'নম্বর* | নাম্বার* | নং | nombor | nambar',
     issuer: `
       কে | কারা | কর্তৃপক্ষ* | কোথা থেকে | প্রতিষ্ঠান* | ইস্যুকারী | প্রদানকারী | ke | kotha theke
+      কোন ডাক্তার* | কোন হাসপাতাল* | কোন ক্লিনিক*
     `,
     issue: 'ইস্যু* | দিয়েছে | প্রদান | জারি | diyeche | dise',
     missing: 'ঘাটতি | অভাব | কম | মিসিং | নেই | বাদ | kom',
@@ -28,9 +31,13 @@ export const BENGALI_QUESTION_WORDS: Vocabulary = {
       প্রস্তুত* | রেডি | তৈরি | ঠিক আছে | ঠিকঠাক | prostut | toiri | thik ache | thik ase
     `,
     signOff: `
-      সাইন অফ* | সাইনঅফ* | নামব* | নামার | নামতে | বাড়ি | bari | nambo | namar | namte
+      সাইন অফ* | সাইনঅফ* | নামব* | নামার | নামতে | বাড়ি | bari | nambo | namar | namte | রিলিভার*
+      রিলিফ
     `,
-    onBoard: 'অনবোর্ড | জাহাজে আছি | jahaje achi | jahaje asi',
+    onBoard: `
+      অনবোর্ড | জাহাজে আছি | jahaje achi | jahaje asi | জাহাজে থাকতে | জাহাজে থাকা*
+      jahaje thakte
+    `,
     seaTime: `
       সি টাইম* | সী টাইম* | সিটাইম* | সি সার্ভিস* | সী সার্ভিস* | সমুদ্র* সেবা* | সমুদ্রসেবা*
       সমুদ্র* সময়* | সামুদ্রিক | অভিজ্ঞতা* | সমুদ্র* চাকরি* | oviggota
@@ -88,7 +95,7 @@ export const BENGALI_QUESTION_WORDS: Vocabulary = {
     enough: 'যথেষ্ট | পর্যাপ্ত | যোগ্য | jothesto',
     remaining: 'বাকি | বাকী | অবশিষ্ট | আর কত* | baki | ar koto* | r koto*',
     total: 'মোট | সর্বমোট | টোটাল | সব মিলিয়ে | এ পর্যন্ত | এখন পর্যন্ত | mot',
-    first: 'প্রথম* | সবার আগে | সবচেয়ে আগে | prothom* | sobar age',
+    first: 'প্রথম* | সবার আগে | সবচেয়ে আগে | prothom* | sobar age | সবচেয়ে ছোট | sobcheye choto',
     next: `
       পরবর্তী | পরের | আগামী | সামনে* | এরপর* | নতুন | porer | agami | samne* | erpor | notun
     `,
@@ -105,6 +112,11 @@ export const BENGALI_QUESTION_WORDS: Vocabulary = {
     currentRank: 'বর্তমান পদ* | বর্তমান র‍্যাঙ্ক*',
     start: 'যেতে | যাওয়ার | শুরু | jete',
     become: 'হতে | হওয়ার জন্য | hote',
+    longest: `
+      সবচেয়ে লম্বা | সবচেয়ে দীর্ঘ | দীর্ঘতম | সবচেয়ে পরে | সবার শেষে | সবার পরে
+      সবচেয়ে দেরিতে | সবচেয়ে বেশি দিন | sobcheye lomba | sobar pore
+    `,
+    shortest: 'সবচেয়ে ছোট | sobcheye choto',
     unsupportedFilter: 'ছাড়া | বাদে | বাদ দিয়ে | ব্যতীত | chara | bade',
   },
   stopWords: `
@@ -125,6 +137,6 @@ export const BENGALI_QUESTION_WORDS: Vocabulary = {
     একটার একটা একটি আরেকটার apni tumi egulo ja jokhon kintu tahole tobe shudhu khub beshi accha
     kemon hobo hoyni hoyse jay thake thakbo royeche korlam nite pabo bol janao jante chai dao diye
     niye ektu ekta kii ফির* দুইটা দুটি দুটো করবে korbe ভিত্তিতে dekho থাকি থাকলে পিছিয়ে পড়ে
-    পড়েছে পড়ছে thaki thakle
+    পড়েছে পড়ছে thaki thakle আসবে gular
   `,
 };

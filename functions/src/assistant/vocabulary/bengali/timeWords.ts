@@ -4,7 +4,9 @@ export const BENGALI_TIME_WORDS: Vocabulary = {
   concepts: {
     before: 'আগে | পূর্বে | age',
     until: 'পর্যন্ত | মধ্যে | নাগাদ | porjonto | moddhe',
-    after: 'থেকে | পর | পরে | theke | por | pore',
+    after: `
+      থেকে | পর | পরে | theke | por | pore | বাড়ি গিয়ে | বাড়ি ফিরে | bari giye | bari fire
+    `,
     offsetSuffix: 'পর | পরে | por | pore',
     day: 'দিন* | din | diner | dine',
     week: 'সপ্তাহ* | soptah*',

@@ -65,7 +65,7 @@ export const ENGLISH_NAMES: Vocabulary = {
     visa: 'visa',
     stcw: 'stcw | course | training | cop | stcw 95 | stcw 2010',
     flagEndorsement: `
-      endorsement | flag endorsement | flag state endorsement | flag document | flag doc
+      endorsement | flag endorsement | flag state endorsement | flag document | flag doc | coe
     `,
     medical: 'medical document | medical doc | medical paper',
   },
@@ -96,7 +96,7 @@ export const ENGLISH_NAMES: Vocabulary = {
   },
   countries: {
     US: 'us | u s | america',
-    AU: 'australian | aussie',
+    AU: 'australian | aussie | oz',
     BR: 'brazilian',
     CA: 'canadian',
     SA: 'saudi',

@@ -10,7 +10,7 @@ export const ENGLISH_TIME_WORDS: Vocabulary = {
     after: 'after | since | from | beyond',
     offsetPrefix: 'in | after',
     offsetSuffix: 'later | from now | from today',
-    day: 'day | number of day',
+    day: 'day | number of day | sleep',
     week: 'week | wk | wks',
     month: 'month | mth | mo | mos | mnth | mon',
     year: 'year | yr | yrs',
@@ -25,9 +25,12 @@ export const ENGLISH_TIME_WORDS: Vocabulary = {
     lastMonth: 'last month',
     thisMonth: 'this month | end of the month | end of month | month end',
     nextMonth: 'next month | coming month',
-    lastYear: 'last year',
-    thisYear: 'this year | end of the year | end of year | year end | current year',
-    nextYear: 'next year',
+    lastYear: 'last year | last yr',
+    thisYear: `
+      this year | end of the year | end of year | year end | current year | this yr
+      before new year | by new year
+    `,
+    nextYear: 'next year | next yr',
     periodMiddle: 'mid | middle',
     periodEnd: `
       end of | late | end of the month | end of month | month end | end of the year | end of year

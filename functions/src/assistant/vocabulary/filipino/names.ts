@@ -3,7 +3,7 @@ import type { Vocabulary } from '../vocabulary';
 export const FILIPINO_NAMES: Vocabulary = {
   documents: {
     passport: 'pasaporte*',
-    medicalFitness: 'medikal',
+    medicalFitness: 'medikal | nagpamedical | saan ako nagpamedical',
     certificateOfCompetency: 'lisensya* | lisensiya*',
     seamansBook: 'libreta',
     yellowFever: 'bakuna*',

@@ -5,24 +5,27 @@ export const FILIPINO_QUESTION_WORDS: Vocabulary = {
     expiry: `
       mapaso | mapapaso | pagkapaso | magpapaso | mageexpire | magexpire | maeexpire | maexpire
       eexpire | nageexpire | mawawalan ng bisa | hanggang kailan | hanggang kelan | paexpire
+      huling mageexpire | huling mag e expire | huling mag expire | huling mapapaso
     `,
     when: `
       hanggang kailan | hanggang kelan | kailan | kelan | kailang | petsa* | anong petsa
     `,
     expired: `
       paso | pasong | napaso | expired* | nagexpire | naexpire | nag expire | na expire
-      expire na | wala* bisa | wala nang bisa | hindi na valid | di na valid | lipas
+      expire na | wala* bisa | wala nang bisa | hindi na valid | di na valid | lipas | lagpas*
+      lampas*
     `,
     valid: 'bisa | balido | valid pa | aabot | abot | tatagal | buhay',
     noExpiry: 'walang expir* | hindi nag e expire | hindi nageexpire | panghabambuhay',
     renew: `
       irenew | irerenew | magrenew | magrerenew | marenew | rerenew* | iparenew | ipaparenew
-      ayusin | asikasuhin | aasikasuhin | palitan | uunahin | unahin
+      ayusin | asikasuhin | aasikasuhin | palitan | uunahin | unahin | lakarin | lalakarin
+      ulitin | uulitin
     `,
     number: 'numero*',
     issuer: `
       sino* | saan ko kinuha | saan kinuha | saan ko nakuha | saan galing | saan inisyu
-      saan na issue | ahensya*
+      saan na issue | ahensya* | saan ako nagpamedical
     `,
     issue: `
       isyu | inisyu | nagisyu | naisyu | nagissue | inissue | naissue | nagbigay | ibinigay
@@ -34,7 +37,7 @@ export const FILIPINO_QUESTION_WORDS: Vocabulary = {
     `,
     signOff: `
       baba | bababa | bumaba | pagbaba | makababa | makakababa | uwi | uuwi | umuwi | uwian
-      makauwi | makakauwi | paguwi
+      makauwi | makakauwi | paguwi | kapalitan | karelyebo | dating ng kapalitan | bakasyon
     `,
     onBoard: 'nakasakay | nakasampa | nasa barko',
     seaTime: `
@@ -61,7 +64,7 @@ export const FILIPINO_QUESTION_WORDS: Vocabulary = {
     document: `
       dokumento* | papel* | sertipiko* | sertipikasyon | lisensya* | lisensiya* | kurso*
     `,
-    possess: 'meron* | mayroon* | may | hawak',
+    possess: 'meron* | mayroon* | may | hawak | nabakunahan | bakunado',
     join: `
       sampa | sasampa | sumampa | pagsampa | makasampa | makakasampa | sakay | sasakay | sumakay
       pagsakay | makasakay | makakasakay | alis | aalis | umalis | makaalis | makakaalis | magjoin
@@ -83,7 +86,7 @@ export const FILIPINO_QUESTION_WORDS: Vocabulary = {
       mayroon bang
     `,
     all: 'lahat | bawat | kada | ipakita | pakita',
-    howMany: 'ilan | ilang | gaano | gano | ilan pa',
+    howMany: 'ilan | ilang | gaano | gano | ilan pa | nakailan | nakailang',
     howLong: 'katagal | tagal | kahaba | katagal pa | matagal',
     can: `
       pwede* | puwede* | pede* | maaari* | kaya ko | makakasampa | makakasakay | makakaalis
@@ -97,6 +100,7 @@ export const FILIPINO_QUESTION_WORDS: Vocabulary = {
     total: 'kabuuan* | lahat lahat | suma',
     first: `
       una | unang | mauuna* | pinakauna* | pinakamalapit | pinakamaaga* | uunahin | unahin
+      pinakamaikli* | pinakamaiksi*
     `,
     next: 'susunod | sunod | kasunod | darating | paparating | bagong',
     last: 'huli | huling | nakaraan* | dati* | pinakahuli*',
@@ -113,6 +117,11 @@ export const FILIPINO_QUESTION_WORDS: Vocabulary = {
     time: 'oras',
     start: 'simula | magsisimula | babalik',
     become: 'maging',
+    longest: `
+      pinakamahaba* | pinakamatagal* | huling mageexpire | huling mag e expire | huling mag expire
+      huling mapapaso
+    `,
+    shortest: 'pinakamaikli* | pinakamaiksi*',
     unsupportedFilter: 'maliban | bukod sa | hindi kasama | di kasama',
   },
   stopWords: `

@@ -4,23 +4,29 @@ export const HINDI_QUESTION_WORDS: Vocabulary = {
   concepts: {
     expiry: `
       एक्सपाय* | समाप्त* | खत्म | ख़तम | वैधता | मियाद | वैलिडिटी | कब तक | khatam | khatm | khtm
-      samapt | kab tak
+      samapt | kab tak | डेट निकल* | तारीख निकल* | date nikal* | date nikl* | date sabse pehle
+      डेट सबसे पहले
     `,
     end: 'समाप्त* | खत्म | ख़तम | पूरा | पूरी | khatam | khatm | khtm | pura | poora',
     when: 'कब तक | kab tak | कब | तारीख* | तिथि* | डेट | kab | tarikh | tareekh',
-    expired: 'एक्सपायर्ड | अमान्य | अवैध',
+    expired: `
+      एक्सपायर्ड | अमान्य | अवैध | डेट निकल गई | डेट निकल गयी | डेट निकल चुक* | तारीख निकल गई
+      तारीख निकल चुक* | date nikal gay* | date nikal gai | date nikal chuk*
+    `,
     valid: `
       वैध | मान्य | वैलिड | चलेगा | चलेगी | चालू | chalega | chalegi | chalenge | vaidh | manya
       chal jay* | चल जाए* | चल जाय* | चलेंगे
     `,
     noExpiry: 'आजीवन | स्थायी | कभी एक्सपायर नहीं | kabhi expire nahi*',
     renew: `
-      रिन्यू* | रीन्यू* | नवीनी* | नवीकर* | नवीनकर* | बदल* | अपडेट | badal* | रिफ्रेशर*
+      रिन्यू* | रीन्यू* | नवीनी* | नवीकर* | नवीनकर* | बदल* | अपडेट | badal* | रिफ्रेशर* | दोबारा
+      फिर से | बनवाना | बनवानी | सबसे ज़रूरी | dobara | dubara | phir se | banwana | sabse zaruri
+      sabse jaruri
     `,
     number: 'नंबर | नम्बर | संख्या | क्रमांक | nambar',
     issuer: `
       किसने | किस ने | जारीकर्ता | कहाँ से | प्राधिकरण | संस्था* | kisne | kis ne | kaha se
-      kahan se
+      kahan se | किस डॉक्टर | किस अस्पताल | किस क्लिनिक
     `,
     issue: 'जारी | इश्यू | बना | बनवाया | jari | jaari | bana | banaya',
     missing: 'कमी | कम | गायब | मिसिंग | kami | kam',
@@ -28,7 +34,8 @@ export const HINDI_QUESTION_WORDS: Vocabulary = {
       तैयार* | रेडी | पूरे हैं | ठीक हैं | taiyar | tayar | taiyaar | tayyar | theek hain
     `,
     signOff: `
-      साइन ऑफ | साइनऑफ | साइन आफ | उतर* | घर | छुट्टी | utar* | utr* | ghar | chutti
+      साइन ऑफ | साइनऑफ | साइन आफ | उतर* | घर | छुट्टी | utar* | utr* | ghar | chutti | रिलीवर
+      रिलीफ
     `,
     onBoard: 'ऑनबोर्ड | ऑन बोर्ड',
     seaTime: `
@@ -88,6 +95,7 @@ export const HINDI_QUESTION_WORDS: Vocabulary = {
     total: 'कुल | टोटल | अब तक | मिलाकर | kul | ab tak | abhi tak',
     first: `
       सबसे पहले | पहला | पहली | सबसे जल्दी | sabse pehle | sabse pahle | pehla | pehli | pahla
+      सबसे छोट* | sabse chot* | sabse chhot* | date sabse pehle | डेट सबसे पहले
     `,
     next: 'अगल* | आने वाल* | नए | नया | आगामी | agl* | aane wal* | naya | naye',
     last: `
@@ -108,6 +116,11 @@ export const HINDI_QUESTION_WORDS: Vocabulary = {
     currentRank: 'मौजूदा रैंक | वर्तमान रैंक | वर्तमान पद',
     start: 'जाना | जाने | जा | शुरू | jana | jaana | jane | jaane | ja | jaa | shuru',
     become: 'बनने | बन | बनूंगा | banne | ban | banunga',
+    longest: `
+      सबसे लंब* | सबसे लम्ब* | सबसे बाद | सबसे देर | सबसे आखिर में | sabse lamb* | sabse baad
+      sabse der
+    `,
+    shortest: 'सबसे छोट* | sabse chot* | sabse chhot*',
     unsupportedFilter: `
       छोड़कर | छोड़ कर | अलावा | बिना | सिवा* | chhodkar | chodkar | chod ke | alawa | bina
     `,
@@ -134,6 +147,6 @@ export const HINDI_QUESTION_WORDS: Vocabulary = {
     accha acha haan han hy hei hoge hongi hote jata jati jaega jaegi rahunga rehna dekho dekh
     dekhna pata batana bataye bolo de dena liya mila milega lagega lagenge padenge kr krna krne
     krni kru karwa karwane karaun karein baare bare hisab hisaab waqt nhi nai mene k bhej* भेज*
-    chal reh milegi मिलेगी zara जरा रुकूं* रुकना टल हुये ruku rukna
+    chal reh milegi मिलेगी zara जरा रुकूं* रुकना टल हुये ruku rukna आएगा आएगी aayega aayegi aa
   `,
 };

@@ -4,7 +4,10 @@ export const HINDI_TIME_WORDS: Vocabulary = {
   concepts: {
     before: 'पहले | pehle | pahle | phle',
     until: 'तक | tak',
-    after: 'बाद | baad',
+    after: `
+      बाद | baad | घर जाकर | घर जाके | घर जा कर | ghar jaake | ghar jake | ghar jakar
+      ghar jaakar
+    `,
     offsetSuffix: 'बाद | में | baad | me | mein',
     day: 'दिन | दिनों | din | dino',
     week: 'हफ्त* | सप्ताह | haft*',

@@ -4,11 +4,12 @@ export const ROMANIAN_QUESTION_WORDS: Vocabulary = {
   concepts: {
     expiry: `
       expir* | valabilitat* | scaden* | termen* | pana cand e valabil* | pana cand este valabil*
-      iese din termen | ies din termen
+      iese din termen | ies din termen | expira ultim* | pica
     `,
     expired: `
       expirat* | nu mai e valabil* | nu mai este valabil* | nu mai sunt valabil* | nevalabil*
-      depasit* | iesit* din valabilitate | iesit* din termen
+      depasit* | iesit* din valabilitate | iesit* din termen | nu mai sunt bun* | nu mai e bun*
+      nu mai este bun*
     `,
     valid: `
       valabil* | valid* | in termen | la zi | acoper* | tine | tin | mai e bun* | mai este bun*
@@ -30,7 +31,10 @@ export const ROMANIAN_QUESTION_WORDS: Vocabulary = {
     ready: `
       pregatit* | gata | in regula | in ordine | apt de | apt pentru | ok cu | ok pentru
     `,
-    signOff: 'debarc* | cobor* | acasa | plec de pe nava | plec acasa | dau jos',
+    signOff: `
+      debarc* | cobor* | acasa | plec de pe nava | plec acasa | dau jos | schimbul
+      schimb de echipaj | inlocuitor* | scap de aici
+    `,
     onBoard: 'la bord | m am imbarcat | m am ambarcat | am urcat',
     seaTime: `
       stagiu* | stagii* | vechime* | vechimi* | timp* pe mare | timp* de mare | zile de mare
@@ -81,7 +85,8 @@ export const ROMANIAN_QUESTION_WORDS: Vocabulary = {
     remaining: 'ramas* | raman* | mai am | cat mai | mai sunt | mai stau',
     total: 'total* | pana acum | cumulat*',
     first: `
-      prim* | intai | ordine* | cel mai curand | cel mai repede | cel mai devreme
+      prim* | intai | ordine* | cel mai curand | cel mai repede | cel mai devreme | cel mai scurt*
+      cea mai scurt*
     `,
     next: 'urmato* | viito* | urmeaza | nou | noul | noua nava',
     last: 'ultim* | anterio* | precedent* | trecut*',
@@ -100,6 +105,11 @@ export const ROMANIAN_QUESTION_WORDS: Vocabulary = {
     start: 'incep* | merg*',
     become: 'ajung | devin | deveni',
     vesselSubtype: 'chimic*',
+    longest: `
+      cel mai lung* | cea mai lung* | cel mai tarziu | cel mai mult timp
+      cea mai mare valabilitate | expira ultim*
+    `,
+    shortest: 'cel mai scurt* | cea mai scurt*',
     unsupportedFilter: 'fara | except* | in afara de | penultim*',
   },
   stopWords: `

@@ -4,14 +4,17 @@ export const SINHALA_QUESTION_WORDS: Vocabulary = {
   concepts: {
     expiry: `
       කල් ඉකුත්* | ඉකුත්* | කල්ඉකුත්* | එක්ස්පය* | ඉවර* | අවසන් වෙ* | අවසන් වන* | වලංගු කාල*
-      අහෝසි | iwara | ivara | ikuth
+      අහෝසි | iwara | ivara | ikuth | අන්තිමට* ඉවර* | අන්තිමට* කල් ඉකුත් ව* | දිනය යන* | ඩේට් යන*
     `,
     end: 'ඉවර* | අවසන් වෙ* | අවසන් වන* | අවසන් වීම* | iwara | ivara',
-    expired: 'වලංගු නැ* | අවලංගු | කල් පැන* | කල් ගිය',
+    expired: `
+      වලංගු නැ* | අවලංගු | කල් පැන* | කල් ගිය | දිනය පැන* | දින පැන* | ඩේට් පැන* | date panala
+      kal panala
+    `,
     valid: 'වලංගු* | වැලිඩ්* | walangu* | valangu*',
     noExpiry: 'කල් ඉකුත් නොවන | ඉකුත් නොවන | සදාකාලික | ජීවිත කාල*',
     renew: 'අලුත් | අළුත් | අලුත්ක* | රිනිව්* | රිනියු* | යාවත්කාලීන | දීර්ඝ | aluth',
-    number: 'අංක* | නම්බර්* | නොම්මර* | නම්බරය | ankaya',
+    number: 'අංක* | නම්බර්* | නොම්මර* | නම්බරය | ankaya | nombar* | nommar*',
     issuer: 'කවුද | කවුරු* | කොහෙන්* | ආයතන* | කා විසින්* | kawda | kauda | kohenda',
     issue: 'නිකුත්* | දුන්නේ | ගත්තේ | nikuth | dunne',
     missing: 'අඩු* | නැති | මදි* | adu',
@@ -86,7 +89,7 @@ export const SINHALA_QUESTION_WORDS: Vocabulary = {
     enough: 'ප්‍රමාණවත්* | ඇතිද | සෑහේ* | සුදුසු* | athida',
     remaining: 'ඉතිරි* | ඉතුරු* | තව | thawa | ithuru',
     total: 'මුළු | මුලු | සම්පූර්ණ | එකතුව* | සමස්ත | මෙතෙක් | mulu',
-    first: 'මුලින්* | පළමු* | ඉස්සෙල්ල* | ඉස්සර වෙලා* | මුල්* | mulin* | issella*',
+    first: 'මුලින්* | පළමු* | ඉස්සෙල්ල* | ඉස්සර වෙලා* | මුල්* | mulin* | issella* | කෙටිම | ketima',
     next: `
       ඊළඟ* | ඊලඟ* | ඊළග* | ඊලග* | මීළඟ* | ලබන | ඉදිරි* | එන | ilanga* | eelanga* | labana
     `,
@@ -99,6 +102,10 @@ export const SINHALA_QUESTION_WORDS: Vocabulary = {
     currentRank: 'වත්මන් තනතුර* | දැනට තනතුර*',
     start: 'යන්න | යනවා | පටන් | yanna | yanawa',
     become: 'කෙනෙක් වෙන්න | කෙනෙකු වීමට',
+    longest: `
+      දිගම | දීර්ඝම | වැඩිම කාල* | වැඩිම කල් | digama | අන්තිමට* ඉවර* | අන්තිමට* කල් ඉකුත් ව*
+    `,
+    shortest: 'කෙටිම | ketima',
     unsupportedFilter: 'හැර | ඇරෙන්න | නැතුව | නැතිව | nathuwa',
   },
   stopWords: `

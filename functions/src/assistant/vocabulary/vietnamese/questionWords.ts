@@ -4,11 +4,11 @@ export const VIETNAMESE_QUESTION_WORDS: Vocabulary = {
   concepts: {
     expiry: `
       hết hạn | hạn | thời hạn | đến hạn | tới hạn | hết hiệu lực | hạn sử dụng | đáo hạn
-      hết date
+      hết date | hết hạn sau cùng | hết hạn cuối cùng | hết đát
     `,
     expired: `
       quá hạn | đã hết hạn | hết hạn rồi | bị hết hạn | không còn hiệu lực | không còn hạn
-      hết hạn chưa
+      hết hạn chưa | quá đát | quá date
     `,
     valid: `
       còn hạn | hiệu lực | còn hiệu lực | hợp lệ | giá trị | còn giá trị | dùng được
@@ -18,21 +18,23 @@ export const VIETNAMESE_QUESTION_WORDS: Vocabulary = {
     `,
     renew: `
       gia hạn | làm lại | đổi | cấp lại | cấp đổi | làm mới | cập nhật | học lại | ưu tiên | gấp
-      khám lại
+      khám lại | cần lo | phải lo
     `,
     number: 'số | mã số | số hiệu',
     issuer: `
       ai | cơ quan | nơi cấp | đơn vị | cấp ở đâu | nơi nào | trung tâm | bệnh viện | đâu cấp
+      trường nào | học ở đâu | khám ở đâu | viện nào | phòng khám nào | bác sĩ nào
     `,
-    issue: 'cấp | phát hành | ngày cấp',
+    issue: 'cấp | phát hành | ngày cấp | làm hồi nào | học hồi nào',
     when: `
       ngày cấp | khi nào | bao giờ | ngày nào | lúc nào | chừng nào | ngày mấy | ngày bao nhiêu
-      năm nào
+      năm nào | hồi nào | làm hồi nào | học hồi nào
     `,
     missing: 'thiếu',
     ready: 'sẵn sàng | đầy đủ | ổn không | ổn chưa | đủ giấy tờ | có ổn',
     signOff: `
       rời tàu | về nhà | về nước | được về | về bờ | lên bờ | hồi hương | thay ca | nghỉ phép
+      người thay
     `,
     onBoard: 'trên tàu này | đang trên tàu | ở trên tàu | đã lên tàu',
     seaTime: `
@@ -44,12 +46,16 @@ export const VIETNAMESE_QUESTION_WORDS: Vocabulary = {
       chức danh tiếp theo
     `,
     revalidation: 'tái xác nhận | tái cấp | xác nhận lại | tái chứng nhận | tái công nhận',
-    overlap: 'trùng | trùng lặp | chồng | chồng chéo | chồng lấn | trùng nhau | xung đột',
+    overlap: `
+      trùng | trùng lặp | chồng | chồng chéo | chồng lấn | trùng nhau | xung đột | đè ngày
+      đè nhau
+    `,
     outOfScope: `
       thời tiết | giá bao nhiêu | giá vé | giá dầu | chi phí | lệ phí | phí | bao nhiêu tiền
       lương | thuế | ở đâu | làm sao | làm thế nào | cách nào | thủ tục | quy định | luật
       máy bay | bị mất | vợ | tại sao | nghĩa là | tuyển | bóng đá | điện thoại | tỷ giá
-      chuyện cười | mất bao lâu | xin visa | thông thường | thường có
+      chuyện cười | mất bao lâu | xin visa | thông thường | thường có | nhiêu tiền | uy tín
+      trường nào tốt | trung tâm nào tốt
     `,
     document: `
       giấy tờ | giấy | chứng chỉ | chứng nhận | giấy chứng nhận | tài liệu | hồ sơ | bằng
@@ -90,7 +96,7 @@ export const VIETNAMESE_QUESTION_WORDS: Vocabulary = {
     enough: 'đủ | đủ điều kiện',
     remaining: 'còn lại | nữa | còn bao nhiêu | còn mấy | còn bao lâu | đếm ngược',
     total: 'tổng | tổng cộng | tổng số | tích lũy',
-    first: 'đầu tiên | trước tiên | sớm nhất | trước nhất',
+    first: 'đầu tiên | trước tiên | sớm nhất | trước nhất | ngắn nhất',
     next: `
       tiếp theo | sắp tới | kế tiếp | tiếp | hợp đồng mới | chuyến sau | chuyến tới | hợp đồng tới
       chuyến đi tới
@@ -119,6 +125,10 @@ export const VIETNAMESE_QUESTION_WORDS: Vocabulary = {
     start: 'bắt đầu | đi',
     become: 'lên | trở thành',
     vesselSubtype: 'hóa chất',
+    longest: `
+      dài nhất | lâu nhất | muộn nhất | trễ nhất | xa nhất | hết hạn sau cùng | hết hạn cuối cùng
+    `,
+    shortest: 'ngắn nhất',
     unsupportedFilter: 'ngoại trừ | không tính | không kể',
   },
   stopWords: `
