@@ -15,12 +15,10 @@ export function buildTextPage(pageText, probability = 0.99) {
         top: rowIndex * LINE_PITCH,
         bottom: rowIndex * LINE_PITCH + LINE_HEIGHT,
       },
-      characters: text
-        .split('')
-        .map((_, characterIndex) => ({
-          offset: (characterIndex + 0.5) / text.length,
-          probability,
-        })),
+      characters: text.split('').map((_, characterIndex) => ({
+        offset: (characterIndex + 0.5) / text.length,
+        probability,
+      })),
     })),
   );
 }

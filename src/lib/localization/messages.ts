@@ -13,19 +13,19 @@ type MessagePath<Tree> = {
 export type TranslationKey = MessagePath<Messages>;
 
 // `require` defers evaluation, so startup evaluates only the active language.
-const MESSAGE_LOADERS: Record<Language, () => unknown> = {
-  en: () => require('../../i18n/locales/en.json'),
-  ro: () => require('../../i18n/locales/ro.json'),
-  bn: () => require('../../i18n/locales/bn.json'),
-  fil: () => require('../../i18n/locales/fil.json'),
-  hi: () => require('../../i18n/locales/hi.json'),
-  my: () => require('../../i18n/locales/my.json'),
-  si: () => require('../../i18n/locales/si.json'),
-  uk: () => require('../../i18n/locales/uk.json'),
-  vi: () => require('../../i18n/locales/vi.json'),
-  zh: () => require('../../i18n/locales/zh.json'),
+const MESSAGE_LOADERS: Record<Language, () => Messages> = {
+  en: () => require('../../i18n/locales/en.json') as Messages,
+  ro: () => require('../../i18n/locales/ro.json') as Messages,
+  bn: () => require('../../i18n/locales/bn.json') as Messages,
+  fil: () => require('../../i18n/locales/fil.json') as Messages,
+  hi: () => require('../../i18n/locales/hi.json') as Messages,
+  my: () => require('../../i18n/locales/my.json') as Messages,
+  si: () => require('../../i18n/locales/si.json') as Messages,
+  uk: () => require('../../i18n/locales/uk.json') as Messages,
+  vi: () => require('../../i18n/locales/vi.json') as Messages,
+  zh: () => require('../../i18n/locales/zh.json') as Messages,
 };
 
 export function loadMessages(language: Language): Messages {
-  return MESSAGE_LOADERS[language]() as Messages;
+  return MESSAGE_LOADERS[language]();
 }
