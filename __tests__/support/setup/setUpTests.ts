@@ -11,6 +11,15 @@ for (const method of ['error', 'warn']) {
   console[method] = (...values) => consoleMessages.push(`console.${method}: ${format(...values)}`);
 }
 
+// Loading a test file can block the event loop for longer than the emulators' keep-alive timeout.
+// A pooled socket would then be reused after the server has closed it.
+const pooledFetch = globalThis.fetch;
+globalThis.fetch = (url, options) => {
+  const headers = new Headers(options?.headers);
+  headers.set('Connection', 'close');
+  return pooledFetch(url, { ...options, headers });
+};
+
 afterEach(async () => {
   await runCleanupTasks();
   const unexpectedMessages = consoleMessages
