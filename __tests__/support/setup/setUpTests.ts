@@ -1,5 +1,6 @@
 import { format } from 'node:util';
 
+import { getBackendPorts } from '../../../dev/backend/backendAddresses';
 import { runCleanupTasks } from '../cleanupTasks';
 
 // react-native-toast-notifications renders React Native's own SafeAreaView.
@@ -14,7 +15,9 @@ for (const method of ['error', 'warn']) {
 // Loading a test file can block the event loop for longer than the emulators' keep-alive timeout.
 // A pooled socket would then be reused after the server has closed it.
 const pooledFetch = globalThis.fetch;
+const backendPorts = Object.values(getBackendPorts());
 globalThis.fetch = (url, options) => {
+  if (!backendPorts.includes(Number(new URL(url).port))) return pooledFetch(url, options);
   const headers = new Headers(options?.headers);
   headers.set('Connection', 'close');
   return pooledFetch(url, { ...options, headers });
