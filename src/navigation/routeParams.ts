@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { ScanTarget } from '../store/scanDraftStore';
+
 export type TabParams = {
   Home: undefined;
   Vault: undefined;
@@ -12,8 +14,7 @@ export type TabParams = {
 export type RootStackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
 
-  /** Without parameters, the scan creates a new document. */
-  Scan: { purpose: 'replace' | 'renew'; documentId: string } | undefined;
+  Scan: ScanTarget;
   /** Reviews or edits `documentId`. Without it, creates a document that has no scan. */
   DocumentForm: { documentId?: string; predecessorId?: string } | undefined;
   DocumentDetail: { documentId: string };

@@ -10,12 +10,14 @@ import { createExtractionStore, type ExtractionQueueState } from './extractionSt
 import { createImageStore, type ImageState } from './imageStore';
 import { createPushStore, type PushState } from './pushStore';
 import { createRecordStore, type RecordState } from './recordStore';
+import { createScanDraftStore, type ScanDraftState } from './scanDraftStore';
 import { createSyncStore, type SyncState } from './syncStore';
 import type { VaultContext } from './VaultContext';
 
 export interface VaultStates {
   records: RecordState;
   images: ImageState;
+  scanDrafts: ScanDraftState;
   account: AccountState;
   consent: ConsentState;
   sync: SyncState;
@@ -32,6 +34,7 @@ export type VaultStores = { [Name in keyof VaultStates]: StoreApi<VaultStates[Na
 export function createVaultStores(context: VaultContext): VaultStores {
   const records = createRecordStore(context);
   const images = createImageStore(context, { records });
+  const scanDrafts = createScanDraftStore(context, { images });
   const account = createAccountStore(context);
   const consent = createConsentStore(context);
   const sync = createSyncStore(context, { records, images, account });
@@ -40,13 +43,26 @@ export function createVaultStores(context: VaultContext): VaultStores {
   const chat = createChatStore(context, { records, consent });
   const billing = createBillingStore(context, { account });
   const push = createPushStore(context, { sync });
-  return { records, images, account, consent, sync, extraction, alerts, chat, billing, push };
+  return {
+    records,
+    images,
+    scanDrafts,
+    account,
+    consent,
+    sync,
+    extraction,
+    alerts,
+    chat,
+    billing,
+    push,
+  };
 }
 
 /** Reads the local data that Home needs. It makes no network request. */
 export async function loadVaultStores(stores: VaultStores): Promise<void> {
   await Promise.all([
     stores.records.getState().loadRecords(),
+    stores.scanDrafts.getState().loadDrafts(),
     stores.account.getState().loadAccount(),
     stores.consent.getState().loadConsent(),
     stores.sync.getState().loadSyncState(),

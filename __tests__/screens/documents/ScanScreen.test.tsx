@@ -1,4 +1,4 @@
-import { fireEvent } from '@testing-library/react-native';
+import { fireEvent, waitFor } from '@testing-library/react-native';
 
 import { CallableError } from '../../../src/lib/callables/CallableError';
 import { readStoredDocuments, readStoredPages } from '../../support/deviceVault';
@@ -84,6 +84,34 @@ describe('pages', () => {
     await app.findByLabelText('Name');
 
     expect(await readStoredDocuments(app)).toHaveLength(1);
+  });
+});
+
+describe('draft', () => {
+  it('restores the captured pages from Home after a restart', async () => {
+    const firstLaunch = await renderScanScreen();
+    await capturePage(firstLaunch);
+    await capturePage(firstLaunch, SECOND_PAGE);
+    await firstLaunch.findByRole('button', { name: 'Page 2 of 2' });
+    const app = await firstLaunch.restart();
+
+    await pressButton(app, 'Continue');
+    await app.findByRole('button', { name: 'Page 2 of 2' });
+    await continueToForm(app);
+
+    expect(await readStoredPages(app)).toEqual([PAGE_BYTES, SECOND_PAGE]);
+  });
+
+  it('deletes the files of discarded pages', async () => {
+    const app = await renderScanScreen();
+    const { files } = app.device.services.fileStorage;
+    await capturePage(app);
+    await waitFor(() => expect(files.size).toBe(1));
+
+    await pressBackButton(app);
+    await pressButton(app, 'Discard');
+
+    await waitFor(() => expect(files.size).toBe(0));
   });
 });
 

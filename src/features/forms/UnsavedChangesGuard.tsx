@@ -7,10 +7,11 @@ import { ConfirmationSheet } from '../../ui/ConfirmationSheet';
 interface UnsavedChangesGuardProps {
   /** Must be `false` while the form is saving, so that navigation after the save proceeds. */
   hasUnsavedChanges: boolean;
+  onDiscard?: () => void;
 }
 
 /** Asks for confirmation before any navigation action removes the screen. */
-export function UnsavedChangesGuard({ hasUnsavedChanges }: UnsavedChangesGuardProps) {
+export function UnsavedChangesGuard({ hasUnsavedChanges, onDiscard }: UnsavedChangesGuardProps) {
   const { t } = useTranslator();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
@@ -26,6 +27,7 @@ export function UnsavedChangesGuard({ hasUnsavedChanges }: UnsavedChangesGuardPr
       isDestructive
       onConfirm={() => {
         setBlockedAction(null);
+        onDiscard?.();
         navigation.dispatch(blockedAction);
       }}
       onCancel={() => setBlockedAction(null)}

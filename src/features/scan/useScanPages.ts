@@ -1,11 +1,27 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
+import { useVaultStore } from '../../hooks/useVaultStore';
 import { MAX_PAGE_COUNT } from '../../lib/callables/extractDocument';
+import type { ScanTarget } from '../../store/scanDraftStore';
 
-/** The pages of a scan that has not been saved. They exist only in memory. */
-export function useScanPages() {
+/** The pages of a scan that has not been saved. They are restored from its draft and copied to it. */
+export function useScanPages(target: ScanTarget) {
+  const readDraftPages = useVaultStore('scanDrafts', (state) => state.readDraftPages);
+  const writeDraftPages = useVaultStore('scanDrafts', (state) => state.writeDraftPages);
+  const [isRestored, setIsRestored] = useState(false);
   const [pages, setPages] = useState<readonly Uint8Array[]>([]);
   const [retakeIndex, setRetakeIndex] = useState<number | null>(null);
+
+  useEffect(() => {
+    void readDraftPages(target).then((draftPages) => {
+      setPages(draftPages);
+      setIsRestored(true);
+    });
+  }, [readDraftPages, target]);
+
+  useEffect(() => {
+    if (isRestored) void writeDraftPages(target, pages);
+  }, [isRestored, pages, target, writeDraftPages]);
 
   /** Appends `newPages`, or replaces the page at `retakeIndex` with the first of them. */
   function addPages(newPages: readonly Uint8Array[]) {
@@ -23,7 +39,15 @@ export function useScanPages() {
   }
 
   const acceptedPageCount = retakeIndex === null ? MAX_PAGE_COUNT - pages.length : 1;
-  return { pages, retakeIndex, acceptedPageCount, addPages, removePage, setRetakeIndex };
+  return {
+    isRestored,
+    pages,
+    retakeIndex,
+    acceptedPageCount,
+    addPages,
+    removePage,
+    setRetakeIndex,
+  };
 }
 
 export type ScanPages = ReturnType<typeof useScanPages>;

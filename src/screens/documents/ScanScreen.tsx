@@ -7,19 +7,22 @@ import { LockedFeatureContent } from '../../features/subscription/LockedFeatureC
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useArePaidFeaturesLocked } from '../../hooks/useEntitlement';
 import { useServices } from '../../hooks/useServices';
+import { useVaultStore } from '../../hooks/useVaultStore';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import type { ScreenProps } from '../../navigation/routeParams';
 import { pickGalleryPages, pickPdf } from '../../services/scan/pickScanFiles';
 import { Button } from '../../ui/Button';
 import { Columns } from '../../ui/Columns';
+import { LoadingIndicator } from '../../ui/LoadingIndicator';
 import { ScreenLayout } from '../../ui/ScreenLayout';
 
 export function ScanScreen({ navigation, route: { params } }: ScreenProps<'Scan'>) {
   const { t } = useTranslator();
   const { filePicker } = useServices();
   const arePaidFeaturesLocked = useArePaidFeaturesLocked();
+  const deleteDraft = useVaultStore('scanDrafts', (state) => state.deleteDraft);
   const saveScan = useScanSaving(params);
-  const scanPages = useScanPages();
+  const scanPages = useScanPages(params);
   const { pages, acceptedPageCount, addPages } = scanPages;
   const hasPages = pages.length > 0;
 
@@ -34,6 +37,14 @@ export function ScanScreen({ navigation, route: { params } }: ScreenProps<'Scan'
     const bytes = await pickPdf(filePicker);
     if (bytes) await saveScan({ mimeType: 'application/pdf', files: [bytes] });
   }, 'errors.saveFailed');
+
+  if (!scanPages.isRestored) {
+    return (
+      <ScreenLayout>
+        <LoadingIndicator />
+      </ScreenLayout>
+    );
+  }
 
   // Pages captured just before the trial ended can still be saved.
   if (arePaidFeaturesLocked && !hasPages) {
@@ -79,7 +90,10 @@ export function ScanScreen({ navigation, route: { params } }: ScreenProps<'Scan'
         onCapture={(page) => addPages([page])}
         onOpenGallery={openGallery}
       />
-      <UnsavedChangesGuard hasUnsavedChanges={hasPages && !isSaving} />
+      <UnsavedChangesGuard
+        hasUnsavedChanges={hasPages && !isSaving}
+        onDiscard={() => void deleteDraft(params)}
+      />
     </ScreenLayout>
   );
 }

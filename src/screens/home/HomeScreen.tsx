@@ -5,6 +5,7 @@ import { SyncStatusLine } from '../../features/backup/SyncStatusLine';
 import { EmptyVaultContent } from '../../features/documents/EmptyVaultContent';
 import { ExpiringNextSection } from '../../features/home/ExpiringNextSection';
 import { PendingScansBanner } from '../../features/home/PendingScansBanner';
+import { ScanDraftBanner } from '../../features/home/ScanDraftBanner';
 import { ReadinessCard } from '../../features/readiness/ReadinessCard';
 import { ContractCountdownCard } from '../../features/seaService/ContractCountdownCard';
 import { EarlierOpenVoyageBanner } from '../../features/seaService/EarlierOpenVoyageBanner';
@@ -35,6 +36,7 @@ export function HomeScreen() {
       </View>
       <SubscriptionBanner />
       <AlertPermissionBanner />
+      <ScanDraftBanner />
       <PendingScansBanner />
       <EarlierOpenVoyageBanner />
       <ContractCountdownCard />
