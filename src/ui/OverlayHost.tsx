@@ -1,6 +1,7 @@
 import { createContext, useState, type ReactNode, type Dispatch, type SetStateAction } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+// Pinned to 3.3.1, because 3.4.0 renders React Native's deprecated SafeAreaView.
 import { ToastProvider } from 'react-native-toast-notifications';
 
 import { SPACING } from '../theme/tokens';
@@ -21,15 +22,13 @@ export const SheetOutletContext = createContext<Dispatch<SetStateAction<ReactNod
  */
 export function OverlayHost({ children }: OverlayHostProps) {
   const insets = useSafeAreaInsets();
-  // ToastProvider applies the safe area itself, but only on iOS.
-  const toastInsets = Platform.OS === 'ios' ? { top: 0, bottom: 0 } : insets;
   const [sheet, setSheet] = useState<ReactNode>(null);
 
   return (
     <ToastProvider
       duration={4000}
-      offsetTop={toastInsets.top + SPACING.sm}
-      offsetBottom={toastInsets.bottom + TOAST_BOTTOM_OFFSET}
+      offsetTop={insets.top + SPACING.sm}
+      offsetBottom={insets.bottom + TOAST_BOTTOM_OFFSET}
       renderToast={({ message, type }) => (
         <ToastMessage message={message as string} isError={type === 'danger'} />
       )}

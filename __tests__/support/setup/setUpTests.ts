@@ -3,9 +3,6 @@ import { format } from 'node:util';
 import { getBackendPorts } from '../../../dev/backend/backendAddresses';
 import { runCleanupTasks } from '../cleanupTasks';
 
-// react-native-toast-notifications renders React Native's own SafeAreaView.
-const TOAST_LIBRARY_WARNING = 'SafeAreaView has been deprecated';
-
 // A test that expects console output replaces the method with `jest.spyOn`.
 const consoleMessages = [];
 for (const method of ['error', 'warn']) {
@@ -25,8 +22,6 @@ globalThis.fetch = (url, options) => {
 
 afterEach(async () => {
   await runCleanupTasks();
-  const unexpectedMessages = consoleMessages
-    .splice(0)
-    .filter((message) => !message.includes(TOAST_LIBRARY_WARNING));
+  const unexpectedMessages = consoleMessages.splice(0);
   if (unexpectedMessages.length > 0) throw new Error(unexpectedMessages.join('\n\n'));
 });
