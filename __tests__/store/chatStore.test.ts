@@ -3,6 +3,7 @@ import { CallableError } from '../../src/lib/callables/CallableError';
 import { streamAnswer } from '../../src/services/assistant/streamAnswer';
 import { MAX_STORED_MESSAGE_COUNT } from '../../src/store/chatStore';
 import { createAppStores } from '../../src/store/createAppStores';
+import { buildVoyageContent } from '../support/builders';
 import { loadOfflineStores } from '../support/loadOfflineStores';
 
 jest.mock('../../src/services/assistant/streamAnswer');
@@ -57,6 +58,23 @@ it('sends the ten messages before the question as chatHistory', async () => {
 
   expect(chatHistory).toHaveLength(10);
   expect(chatHistory[0]).toEqual({ role: 'user', text: 'Question 1' });
+});
+
+it('sends an earlier open voyage as ending at the next signOn', async () => {
+  const { chat, records } = await openChat();
+  await records
+    .getState()
+    .createRecords('voyage', [
+      buildVoyageContent({ signOn: '2024-03-01', signOff: null }),
+      buildVoyageContent({ signOn: '2025-01-01', signOff: null }),
+    ]);
+
+  await sendQuestion(chat);
+
+  expect(streamAnswer.mock.lastCall[1].vaultSummary.voyages).toMatchObject([
+    { plannedSignOff: '2025-01-01' },
+    { plannedSignOff: null },
+  ]);
 });
 
 it('retains only the newest MAX_STORED_MESSAGE_COUNT messages', async () => {

@@ -6,6 +6,7 @@ import { createSerialQueue } from '../lib/async/createSerialQueue';
 import { MAX_CHAT_HISTORY_LENGTH, type AskAssistantRequest } from '../lib/callables/askAssistant';
 import { CallableError, type CallableErrorReason } from '../lib/callables/CallableError';
 import { createUuid } from '../lib/crypto/createUuid';
+import { truncateEarlierOpenVoyages } from '../lib/seaService/earlierOpenVoyages';
 import { createChatStorage } from '../services/assistant/createChatStorage';
 import { streamAnswer } from '../services/assistant/streamAnswer';
 import type { ConsentState } from './consentStore';
@@ -64,15 +65,21 @@ export function createChatStore(
     if (consent.getState().aiConsent !== 'granted') {
       throw new CallableError('askAssistant', 'noConsent');
     }
+    const { currentDate } = appStores.environment.getState();
+    const { documents, voyages, profile } = records.getState();
     return {
       ...settings,
       hasConsent: true,
       question,
-      currentDate: appStores.environment.getState().currentDate,
+      currentDate,
       chatHistory: earlierMessages
         .slice(-MAX_CHAT_HISTORY_LENGTH)
         .map(({ role, text }) => ({ role, text })),
-      vaultSummary: buildVaultSummary(records.getState()),
+      vaultSummary: buildVaultSummary({
+        documents,
+        voyages: truncateEarlierOpenVoyages(voyages, currentDate),
+        profile,
+      }),
     };
   }
 

@@ -114,6 +114,25 @@ describe('sea service', () => {
     expect(getColumnValues(model, 'rankTotals', 'Days')).toEqual(['10', '181', '191']);
   });
 
+  describe('with an earlier voyage that has no end date', () => {
+    const voyages = [buildVoyage({ signOn: '2026-12-01', signOff: null }), activeVoyage];
+
+    it('prints only the active voyage as on board', () => {
+      expect(getColumnValues(buildModel({ voyages }), 'seaService', 'Sign-off')).toEqual([
+        'On board',
+        '30 Dec 2026, Planned',
+      ]);
+    });
+
+    it('counts the earlier rank only until the next signOn', () => {
+      expect(getColumnValues(buildModel({ voyages }), 'rankTotals', 'Days')).toEqual([
+        '10',
+        '30',
+        '39',
+      ]);
+    });
+  });
+
   it('counts overlapping days once in a total', () => {
     const voyages = [buildVoyage(), buildVoyage({ signOn: '2025-06-01', signOff: '2025-10-01' })];
 

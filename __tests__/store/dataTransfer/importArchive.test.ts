@@ -127,6 +127,21 @@ describe('importArchive', () => {
     expect(target.records.getState().voyages).toHaveLength(1);
   });
 
+  it('adds a second open voyage without changing the dates of either', async () => {
+    const exportedVoyage = buildVoyageContent({ signOn: '2026-09-30', signOff: null });
+    const localVoyage = buildVoyageContent({ signOn: '2027-05-01', signOff: null });
+    await source.records.getState().createRecord('voyage', exportedVoyage);
+    await target.records.getState().createRecord('voyage', localVoyage);
+
+    await importBytes(target, await exportToBytes(source));
+
+    expect(target.records.getState().voyages).toMatchObject([
+      localVoyage,
+      buildVoyageContent(),
+      exportedVoyage,
+    ]);
+  });
+
   it('fills only the unset fields of the later profile of another account', async () => {
     await target.records.getState().updateProfile({ displayName: 'Arnel Salonga' });
 

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
+import { useCountedVoyages } from '../../hooks/useCountedVoyages';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
-import { useVoyages } from '../../hooks/useVoyages';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { calculateRevalidationStanding } from '../../lib/seaService/revalidation';
 import { AppText } from '../../ui/AppText';
@@ -12,7 +12,7 @@ import { RequirementBar } from './RequirementBar';
 
 export function RevalidationSection() {
   const { t } = useTranslator();
-  const voyages = useVoyages();
+  const voyages = useCountedVoyages();
   const currentDate = useCurrentDate();
   const { isMet, lastFiveYears, lastSixMonths } = useMemo(
     () => calculateRevalidationStanding(voyages, currentDate),

@@ -1,7 +1,7 @@
 import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { useVoyages } from '../../hooks/useVoyages';
 import { useTranslator } from '../../i18n/TranslatorContext';
-import { findEarlierOpenVoyage } from '../../lib/seaService/voyageDates';
+import { findEarlierOpenVoyage } from '../../lib/seaService/earlierOpenVoyages';
 import { Banner } from '../../ui/Banner';
 import { EndDateButton } from './EndDateButton';
 

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
+import { useCountedVoyages } from '../../hooks/useCountedVoyages';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
-import { useVoyages } from '../../hooks/useVoyages';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { getRankName, joinCaptionParts } from '../../lib/localization/displayNames';
 import { calculateSeaTimeBy, formatMonthsAndDays } from '../../lib/seaService/seaTime';
@@ -15,7 +15,7 @@ interface SeaTimeTotalsProps {
 
 export function SeaTimeTotals({ groupField }: SeaTimeTotalsProps) {
   const { t } = useTranslator();
-  const voyages = useVoyages();
+  const voyages = useCountedVoyages();
   const currentDate = useCurrentDate();
   const groups = useMemo(
     () =>

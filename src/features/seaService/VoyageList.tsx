@@ -1,9 +1,9 @@
 import { useMemo, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
+import { useCountedVoyages } from '../../hooks/useCountedVoyages';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { useSyncRefreshControl } from '../../hooks/useSyncRefreshControl';
-import { useVoyages } from '../../hooks/useVoyages';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { findOverlappingVoyages } from '../../lib/seaService/overlaps';
 import { sortVoyagesNewestFirst } from '../../lib/seaService/voyageDates';
@@ -21,7 +21,7 @@ const VIEWS = ['voyages', 'rank', 'vesselType'] as const;
 
 export function VoyageList() {
   const { t } = useTranslator();
-  const voyages = useVoyages();
+  const voyages = useCountedVoyages();
   const currentDate = useCurrentDate();
   const refreshControl = useSyncRefreshControl();
   const [selectedView, setSelectedView] = useState<(typeof VIEWS)[number]>('voyages');

@@ -1,6 +1,7 @@
 import type { IsoDate } from '../dates/isoDate';
 import type { Translator } from '../localization/createTranslator';
 import { getCountryName, getRankName } from '../localization/displayNames';
+import { truncateEarlierOpenVoyages } from '../seaService/earlierOpenVoyages';
 import { calculateSeaTime, calculateSeaTimeBy, formatMonthsAndDays } from '../seaService/seaTime';
 import type { VoyageContent } from '../seaService/voyage';
 import { getVoyageEnd, getVoyageStatus, sortVoyagesNewestFirst } from '../seaService/voyageDates';
@@ -121,7 +122,7 @@ export function buildSeaServiceTables(
   translator: Translator,
 ): CvTable[] {
   const servedVoyages = sortVoyagesNewestFirst(
-    voyages.filter(({ signOn }) => signOn <= currentDate),
+    truncateEarlierOpenVoyages(voyages, currentDate).filter(({ signOn }) => signOn <= currentDate),
   );
   if (servedVoyages.length === 0) return [];
   const rankTotals = listRankTotals(servedVoyages, currentDate, translator);

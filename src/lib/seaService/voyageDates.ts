@@ -73,12 +73,3 @@ export function haveSameDates(first: VoyageDates, second: VoyageDates): boolean 
     first.plannedSignOff === second.plannedSignOff
   );
 }
-
-/** Returns an open voyage other than the active one. Sync and import can leave one. */
-export function findEarlierOpenVoyage<Entry extends VoyageDates>(
-  voyages: readonly Entry[],
-  currentDate: IsoDate,
-): Entry | undefined {
-  const activeVoyage = findActiveVoyage(voyages, currentDate);
-  return voyages.find((voyage) => voyage !== activeVoyage && isVoyageActive(voyage, currentDate));
-}
