@@ -11,3 +11,12 @@ it('replaces malformed preferences with the defaults, so that the app still star
 
   expect(preferencesStore.getState().preferences).toEqual(DEFAULT_PREFERENCES);
 });
+
+it('applies both of two concurrent updates', async () => {
+  const preferencesStore = createPreferencesStore(createFakeDeviceServices());
+  const { updatePreferences } = preferencesStore.getState();
+
+  await Promise.all([updatePreferences({ language: 'vi' }), updatePreferences({ theme: 'dark' })]);
+
+  expect(preferencesStore.getState().preferences).toMatchObject({ language: 'vi', theme: 'dark' });
+});

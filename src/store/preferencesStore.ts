@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
+import { createSerialQueue } from '../lib/async/createSerialQueue';
 import { DEFAULT_PREFERENCES, type Preferences } from '../lib/preferences/preferences';
 import { parseJsonOrNull } from '../lib/text/parseJsonOrNull';
 import type { AppServices } from '../services/AppServices';
@@ -13,6 +14,8 @@ export interface PreferencesState {
 const STORAGE_KEY = 'preferences';
 
 export function createPreferencesStore({ keyValueStorage }: Pick<AppServices, 'keyValueStorage'>) {
+  const enqueueWrite = createSerialQueue();
+
   return createStore<PreferencesState>((set, get) => ({
     preferences: DEFAULT_PREFERENCES,
 
@@ -26,10 +29,11 @@ export function createPreferencesStore({ keyValueStorage }: Pick<AppServices, 'k
       });
     },
 
-    updatePreferences: async (changes) => {
-      const preferences = { ...get().preferences, ...changes };
-      await keyValueStorage.setItem(STORAGE_KEY, JSON.stringify(preferences));
-      set({ preferences });
-    },
+    updatePreferences: (changes) =>
+      enqueueWrite(async () => {
+        const preferences = { ...get().preferences, ...changes };
+        await keyValueStorage.setItem(STORAGE_KEY, JSON.stringify(preferences));
+        set({ preferences });
+      }),
   }));
 }
