@@ -11,11 +11,14 @@ import {
   answerNextExpiry,
   answerRenewalOrder,
 } from './answers/answerDocumentLists';
-import { answerHelp, declineQuestion } from './answers/answerHelp';
-import { answerPromotion, answerRevalidation } from './answers/answerQualification';
+import { answerHelp, answerThanks } from './answers/answerHelp';
+import { answerOverlaps } from './answers/answerOverlaps';
+import { answerPromotion } from './answers/answerPromotion';
 import { answerReadiness } from './answers/answerReadiness';
+import { answerRevalidation } from './answers/answerRevalidation';
 import { answerSeaTime } from './answers/answerSeaTime';
-import { answerOverlaps, answerVoyages } from './answers/answerVoyages';
+import { answerVoyages } from './answers/answerVoyages';
+import { declineQuestion, declineUnknownDocument } from './answers/declineQuestion';
 import { formatReply, type AnswerContext, type Reply } from './answers/reply';
 import { classifyIntent, type Intent } from './intents/classifyIntent';
 import { interpretQuestion } from './intents/interpretQuestion';
@@ -42,12 +45,12 @@ const REPLY_BUILDERS: Record<Intent, (context: AnswerContext) => Reply> = {
   voyages: answerVoyages,
   overlaps: answerOverlaps,
   help: answerHelp,
-  thanks: ({ t }) => [t('answers.help.thanks')],
-  unknownDocument: ({ t }) => [t('answers.help.unknownDocument')],
+  thanks: answerThanks,
+  unknownDocument: declineUnknownDocument,
   unsupported: declineQuestion,
 };
 
-function describeDateReadings({ question, t, formatDate }: AnswerContext): Reply {
+function describeAmbiguousDates({ question, t, formatDate }: AnswerContext): Reply {
   return question.periods.map(
     ({ ambiguousText, startDate }) =>
       ambiguousText !== undefined &&
@@ -62,6 +65,6 @@ export function answerQuestion(request: AskAssistantRequest): Answer {
   const intent = classifyIntent(question);
   const { vaultSummary: vault, currentDate } = request;
   const context = { ...translator, question, vault, currentDate };
-  const reply = [...describeDateReadings(context), ...REPLY_BUILDERS[intent](context)];
+  const reply = [...describeAmbiguousDates(context), ...REPLY_BUILDERS[intent](context)];
   return { intent, text: formatReply(reply, translator.t) };
 }

@@ -7,7 +7,7 @@ import {
   getVoyageStatus,
   sortVoyagesNewestFirst,
 } from '../../../../src/lib/seaService/voyageDates';
-import { hasAnyConcept } from '../parsing/parseQuestion';
+import { hasAnyConcept } from '../parsing/question';
 import { joinSentences, type AnswerContext, type Reply } from './reply';
 
 function describeActiveVoyage(

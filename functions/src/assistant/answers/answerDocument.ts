@@ -1,18 +1,21 @@
 import { getCatalogueEntry } from '../../../../src/lib/catalogue/documentCatalogue';
 import type { IsoDate } from '../../../../src/lib/dates/isoDate';
+import type { DocumentFields } from '../../../../src/lib/documents/documentFields';
 import { isConfirmedDocument } from '../../../../src/lib/documents/documentStatus';
 import { getCountryName, joinCaptionParts } from '../../../../src/lib/localization/displayNames';
 import { asksDocumentField } from '../intents/commonRules';
 import type { DocumentMention } from '../parsing/findDocumentMentions';
-import { hasAnyConcept, hasTime } from '../parsing/parseQuestion';
+import { hasAnyConcept, hasTimeExpression } from '../parsing/question';
 import {
   createDocumentResolver,
   findRelatedCategory,
   type DocumentMatch,
 } from './createDocumentResolver';
+import { declineUnknownDocument } from './declineQuestion';
 import { describeDocument, describeUnreviewedScans, expiresBefore } from './describeDocument';
+import { findSignOffDate } from './findSignOffDate';
 import type { AnswerContext, Reply } from './reply';
-import { findSignOffDate, resolveContract } from './resolveContract';
+import { resolveContract } from './resolveContract';
 import { resolveFuturePeriod } from './resolvePeriod';
 
 /** Returns the date through which the question expects the document to be valid, if it has one. */
@@ -24,7 +27,7 @@ function findCoverageDate(context: AnswerContext): IsoDate | null {
   ) {
     return resolveContract(context)?.contract.signOff ?? null;
   }
-  if (hasTime(question)) {
+  if (hasTimeExpression(question)) {
     const endDate = resolveFuturePeriod(context)?.endDate;
     return endDate && endDate >= currentDate ? endDate : null;
   }
@@ -60,9 +63,10 @@ function describeMatch(match: DocumentMatch, context: AnswerContext): Reply {
   return items.length > 1 ? [{ heading, items }] : [[heading, ...items].join('\n').trim()];
 }
 
-function describeAbsence(mention: DocumentMention, { vault, t }: AnswerContext): Reply {
+function describeUnmatchedMention(mention: DocumentMention, context: AnswerContext): Reply {
+  const { vault, t } = context;
   const { category, catalogueIds, countries, nameTokens } = mention;
-  if (nameTokens.length > 0) return [t('answers.help.unknownDocument')];
+  if (nameTokens.length > 0) return declineUnknownDocument(context);
   const name = joinCaptionParts([
     category
       ? t(`categories.${category}`)
@@ -81,9 +85,9 @@ function describeAbsence(mention: DocumentMention, { vault, t }: AnswerContext):
 
 export function answerDocument(context: AnswerContext): Reply {
   const resolveMention = createDocumentResolver(context.vault.documents, context.language);
-  const describedDocuments = new Set();
+  const describedDocuments = new Set<DocumentFields>();
   const reply: Reply = [];
-  let hasAbsence = false;
+  let hasUnmatchedMention = false;
 
   for (const mention of context.question.mentions) {
     const match = resolveMention(mention);
@@ -92,9 +96,9 @@ export function answerDocument(context: AnswerContext): Reply {
     for (const document of documents) describedDocuments.add(document);
     if (documents.length > 0) reply.push(...describeMatch({ ...match, documents }, context));
     if (match.documents.length === 0) {
-      reply.push(...describeAbsence(mention, context));
-      hasAbsence = true;
+      reply.push(...describeUnmatchedMention(mention, context));
+      hasUnmatchedMention = true;
     }
   }
-  return [...reply, hasAbsence && describeUnreviewedScans(context)];
+  return [...reply, hasUnmatchedMention && describeUnreviewedScans(context)];
 }

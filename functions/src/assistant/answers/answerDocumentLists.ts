@@ -7,11 +7,12 @@ import { expiresBeforeSignOff } from '../../../../src/lib/documents/documentList
 import { getDocumentStatus } from '../../../../src/lib/documents/documentStatus';
 import { classifyDocuments } from '../../../../src/lib/readiness/classifyDocuments';
 import { listAdditionalItems } from '../../../../src/lib/readiness/listAdditionalItems';
-import { hasAnyConcept } from '../parsing/parseQuestion';
-import { declineUnclearDate } from './answerHelp';
-import { createListAnswer, listDocuments, listExpiredDocuments } from './createListAnswer';
+import { hasAnyConcept } from '../parsing/question';
+import { buildDocumentList, buildExpiredList } from './buildDocumentList';
+import { createListAnswer } from './createListAnswer';
+import { declineUnclearDate } from './declineQuestion';
+import { findSignOffDate } from './findSignOffDate';
 import type { AnswerContext } from './reply';
-import { findSignOffDate } from './resolveContract';
 import { resolveFuturePeriod, resolvePastPeriod } from './resolvePeriod';
 
 const MIN_NEXT_DOCUMENT_COUNT = 3;
@@ -22,6 +23,7 @@ function selectRenewableDocuments(
   documents: readonly DocumentFields[],
   { currentDate }: AnswerContext,
 ) {
+  // Every document that is due for renewal expires during a contract of this length.
   const signOff = addDaysToDate(currentDate, MAX_ALERT_WINDOW_DAYS + 1);
   const contract = { signOn: currentDate, signOff, rank: null, vesselType: null, flag: null };
   const input = {
@@ -34,7 +36,7 @@ function selectRenewableDocuments(
 
 export const answerExpiredDocuments = createListAnswer(({ expired }, context) => [
   expired.length === 0 && context.t('answers.documents.none.expired'),
-  listExpiredDocuments(expired, context),
+  buildExpiredList(expired, context),
 ]);
 
 export const answerDocumentList = createListAnswer(({ expired, upcoming, undated }, context) => {
@@ -43,16 +45,16 @@ export const answerDocumentList = createListAnswer(({ expired, upcoming, undated
   if (hasAnyConcept(question, 'noExpiry')) {
     return [
       undated.length === 0 && t('answers.documents.none.noExpiry'),
-      listDocuments('noExpiry', undated, context),
+      buildDocumentList('noExpiry', undated, context),
     ];
   }
   if (!hasAnyConcept(question, 'valid')) {
-    return [listDocuments('all', [...expired, ...validDocuments], context)];
+    return [buildDocumentList('all', [...expired, ...validDocuments], context)];
   }
   return [
     validDocuments.length === 0 && t('answers.documents.none.valid'),
-    listDocuments('valid', validDocuments, context),
-    listExpiredDocuments(expired, context),
+    buildDocumentList('valid', validDocuments, context),
+    buildExpiredList(expired, context),
   ];
 });
 
@@ -63,15 +65,15 @@ export const answerNextExpiry = createListAnswer(({ expired, upcoming }, context
   const nextDocuments = upcoming.slice(0, Math.max(MIN_NEXT_DOCUMENT_COUNT, lastExpiringIndex + 1));
   return [
     upcoming.length === 0 && context.t('answers.documents.noneUpcoming'),
-    listDocuments('next', nextDocuments, context),
-    listExpiredDocuments(expired, context),
+    buildDocumentList('next', nextDocuments, context),
+    buildExpiredList(expired, context),
   ];
 });
 
 export const answerLastExpiry = createListAnswer(({ upcoming, undated }, context) => [
   upcoming.length === 0 && context.t('answers.documents.noneUpcoming'),
-  listDocuments('last', upcoming.slice(-LAST_DOCUMENT_COUNT).reverse(), context),
-  listDocuments('noExpiry', undated, context),
+  buildDocumentList('last', upcoming.slice(-LAST_DOCUMENT_COUNT).reverse(), context),
+  buildDocumentList('noExpiry', undated, context),
 ]);
 
 export const answerRenewalOrder = createListAnswer(({ expired, upcoming, undated }, context) => {
@@ -84,10 +86,10 @@ export const answerRenewalOrder = createListAnswer(({ expired, upcoming, undated
       renewableDocuments.has(document) &&
       getDocumentStatus(document, context.currentDate) !== 'valid',
   );
-  if (dueDocuments.length > 0) return [listDocuments('renewalOrder', dueDocuments, context)];
+  if (dueDocuments.length > 0) return [buildDocumentList('renewalOrder', dueDocuments, context)];
   return [
     context.t('answers.documents.noneDue'),
-    listDocuments('next', upcoming.slice(0, 1), context),
+    buildDocumentList('next', upcoming.slice(0, 1), context),
   ];
 });
 
@@ -111,8 +113,8 @@ export const answerExpiryInPeriod = createListAnswer(({ expired, upcoming }, con
   const range = { start: formatDate(startDate), end: formatDate(endDate) };
   return [
     documents.length === 0 && t('answers.documents.noneInPeriod', range),
-    listDocuments('inPeriod', documents, context, range),
-    !includesPast && listExpiredDocuments(expired, context),
+    buildDocumentList('inPeriod', documents, context, range),
+    !includesPast && buildExpiredList(expired, context),
   ];
 });
 
@@ -126,7 +128,7 @@ export const answerExpiryBeforeSignOff = createListAnswer(({ expired, upcoming }
   );
   return [
     documents.length === 0 && t('answers.documents.noneBeforeSignOff', { date }),
-    listDocuments('beforeSignOff', documents, context, { date }),
-    listExpiredDocuments(expired, context),
+    buildDocumentList('beforeSignOff', documents, context, { date }),
+    buildExpiredList(expired, context),
   ];
 });

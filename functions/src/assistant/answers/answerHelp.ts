@@ -7,10 +7,6 @@ export function answerHelp({ t }: AnswerContext): Reply {
   return [{ heading: t('answers.help.heading'), items }];
 }
 
-export function declineQuestion(context: AnswerContext): Reply {
-  return [context.t('answers.help.unsupported'), ...answerHelp(context)];
-}
-
-export function declineUnclearDate({ t }: AnswerContext): Reply {
-  return [t('answers.help.unclearDate')];
+export function answerThanks({ t }: AnswerContext): Reply {
+  return [t('answers.help.thanks')];
 }

@@ -1,7 +1,7 @@
 import { checkReadiness } from '../../../../src/lib/readiness/checkReadiness';
 import { READINESS_STATUSES, type ReadinessItem } from '../../../../src/lib/readiness/readiness';
 import { describeItem, getItemTitle } from '../../../../src/lib/readiness/readinessText';
-import { declineUnclearDate } from './answerHelp';
+import { declineUnclearDate } from './declineQuestion';
 import { describePosition } from './describeVoyage';
 import { joinSentences, type AnswerContext, type Reply } from './reply';
 import { resolveContract } from './resolveContract';

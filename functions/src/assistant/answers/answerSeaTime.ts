@@ -9,9 +9,9 @@ import {
 } from '../../../../src/lib/seaService/seaTime';
 import type { VoyageSummary } from '../../../../src/lib/seaService/voyage';
 import { getVoyageEnd } from '../../../../src/lib/seaService/voyageDates';
-import { hasAnyConcept, hasTime } from '../parsing/parseQuestion';
+import { hasAnyConcept, hasTimeExpression } from '../parsing/question';
 import type { Period } from '../parsing/timeExpression';
-import { declineQuestion, declineUnclearDate } from './answerHelp';
+import { declineQuestion, declineUnclearDate } from './declineQuestion';
 import { filterVoyages } from './filterVoyages';
 import { joinSentences, type AnswerContext, type Reply } from './reply';
 import { resolvePastPeriod } from './resolvePeriod';
@@ -25,7 +25,7 @@ function clipVoyage(voyage: VoyageSummary, { startDate, endDate }: Period, curre
   };
 }
 
-function listBreakdowns(voyages: readonly VoyageSummary[], context: AnswerContext): Reply {
+function buildBreakdownLists(voyages: readonly VoyageSummary[], context: AnswerContext): Reply {
   const { question, currentDate, t } = context;
 
   function formatGroup(name: string, { totalDays, servedDays }: SeaTime): string {
@@ -59,7 +59,7 @@ export function answerSeaTime(context: AnswerContext): Reply {
   // In "Do I have 12 months of sea time?", the duration is an amount and not a period.
   const isAmount =
     question.durations.some(({ isOffset }) => !isOffset) && !hasAnyConcept(question, 'last');
-  const hasPeriod = hasTime(question) && !isAmount;
+  const hasPeriod = hasTimeExpression(question) && !isAmount;
   const period = hasPeriod ? resolvePastPeriod(context) : null;
   if (hasPeriod && !period) return declineUnclearDate(context);
 
@@ -81,6 +81,6 @@ export function answerSeaTime(context: AnswerContext): Reply {
         t('answers.seaTime.planned', { days: t('common.days', { count: servedDays }) }),
     ),
     question.voyageFilter.hasVesselSubtype && t('answers.seaTime.subtypeNote'),
-    ...listBreakdowns(countedVoyages, context),
+    ...buildBreakdownLists(countedVoyages, context),
   ];
 }

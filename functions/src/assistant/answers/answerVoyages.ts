@@ -1,4 +1,3 @@
-import { findOverlappingVoyages } from '../../../../src/lib/seaService/overlaps';
 import { calculateSeaTime } from '../../../../src/lib/seaService/seaTime';
 import type { VoyageSummary } from '../../../../src/lib/seaService/voyage';
 import {
@@ -6,9 +5,9 @@ import {
   sortVoyagesNewestFirst,
 } from '../../../../src/lib/seaService/voyageDates';
 import { toLookupKey } from '../../../../src/lib/text/lookupKey';
-import { hasAnyConcept, hasTime } from '../parsing/parseQuestion';
-import { declineQuestion, declineUnclearDate } from './answerHelp';
-import { describePosition, describeVoyageDates } from './describeVoyage';
+import { hasAnyConcept, hasTimeExpression } from '../parsing/question';
+import { declineQuestion, declineUnclearDate } from './declineQuestion';
+import { buildVoyageList, describePosition, describeVoyageDates } from './describeVoyage';
 import { filterVoyages } from './filterVoyages';
 import { joinSentences, type AnswerContext, type Reply } from './reply';
 import { resolvePastPeriod } from './resolvePeriod';
@@ -23,27 +22,6 @@ function sortVoyagesLongestFirst(
     .map(({ voyage }) => voyage);
 }
 
-function listVoyages(
-  listName: 'list' | 'byLength' | 'overlaps',
-  voyages: readonly VoyageSummary[],
-  context: AnswerContext,
-) {
-  const { t } = context;
-  const sortedVoyages =
-    listName === 'byLength'
-      ? sortVoyagesLongestFirst(voyages, context)
-      : sortVoyagesNewestFirst(voyages);
-  return {
-    heading: t(`answers.voyages.${listName}`, { count: voyages.length }),
-    items: sortedVoyages.map((voyage) =>
-      t('answers.listItem', {
-        name: voyage.vesselName,
-        detail: describeVoyageDates(voyage, context),
-      }),
-    ),
-  };
-}
-
 /** Describes the first, last or current voyage. Returns no paragraph when the question asks for a list. */
 function describeSingleVoyages(
   voyages: readonly VoyageSummary[],
@@ -51,20 +29,22 @@ function describeSingleVoyages(
 ): string[] {
   const { question, currentDate, t } = context;
 
-  function describeVoyage(role: 'current' | 'last' | 'first', voyage?: VoyageSummary | null) {
+  function describeVoyage(messageKey: 'current' | 'last' | 'first', voyage?: VoyageSummary | null) {
     if (!voyage) return [];
-    const sentence = t(`answers.voyages.${role}`, { vessel: voyage.vesselName });
+    const sentence = t(`answers.voyages.${messageKey}`, { vessel: voyage.vesselName });
     return [
       [sentence, describePosition(voyage, t), describeVoyageDates(voyage, context)].join('\n'),
     ];
   }
 
-  if (hasTime(question) || !hasAnyConcept(question, 'first', 'last', 'current')) return [];
+  if (hasTimeExpression(question) || !hasAnyConcept(question, 'first', 'last', 'current'))
+    return [];
   const begunVoyages = sortVoyagesNewestFirst(voyages).filter(
     ({ signOn }) => signOn <= currentDate,
   );
-  if (!hasAnyConcept(question, 'last', 'current'))
+  if (!hasAnyConcept(question, 'last', 'current')) {
     return describeVoyage('first', begunVoyages.at(-1));
+  }
   // On board, "my last vessel" can mean this one or the one before it.
   const activeVoyage = findActiveVoyage(voyages, currentDate);
   const completedVoyage = begunVoyages.find(({ signOff }) => signOff !== null);
@@ -81,7 +61,7 @@ export function answerVoyages(context: AnswerContext): Reply {
   if (question.hasUnknownFilter) return declineQuestion(context);
   if (vault.voyages.length === 0) return [t('answers.voyages.empty')];
   const period = resolvePastPeriod(context);
-  if (hasTime(question) && !period) return declineUnclearDate(context);
+  if (hasTimeExpression(question) && !period) return declineUnclearDate(context);
 
   const { voyages, filterCaption } = filterVoyages(period, context);
   if (voyages.length === 0) return [t('answers.seaTime.noMatch', { filter: filterCaption })];
@@ -90,7 +70,7 @@ export function answerVoyages(context: AnswerContext): Reply {
     question.voyageFilter.hasVesselSubtype && t('answers.seaTime.subtypeNote'),
   );
   if (hasAnyConcept(question, 'longest', 'shortest')) {
-    return [scope, listVoyages('byLength', voyages, context)];
+    return [scope, buildVoyageList('byLength', sortVoyagesLongestFirst(voyages, context), context)];
   }
   const paragraphs = describeSingleVoyages(voyages, context);
   if (paragraphs.length > 0) return [scope, ...paragraphs];
@@ -98,14 +78,7 @@ export function answerVoyages(context: AnswerContext): Reply {
   const vesselCount = new Set(voyages.map(({ vesselName }) => toLookupKey(vesselName))).size;
   return [
     scope,
-    listVoyages('list', voyages, context),
+    buildVoyageList('list', sortVoyagesNewestFirst(voyages), context),
     hasAnyConcept(question, 'howMany') && t('answers.voyages.vesselCount', { value: vesselCount }),
   ];
-}
-
-export function answerOverlaps(context: AnswerContext): Reply {
-  const { vault, currentDate, t } = context;
-  const voyages = [...findOverlappingVoyages(vault.voyages, currentDate)];
-  if (voyages.length === 0) return [t('answers.voyages.noOverlaps')];
-  return [listVoyages('overlaps', voyages, context), t('answers.voyages.overlapNote')];
 }

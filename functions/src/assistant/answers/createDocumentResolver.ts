@@ -10,7 +10,7 @@ import type { Language } from '../../../../src/lib/localization/languages';
 import { classifyDocuments } from '../../../../src/lib/readiness/classifyDocuments';
 import { createIssuingCountryFinder } from '../../../../src/lib/readiness/createIssuingCountryFinder';
 import { findTerms } from '../lexicon/findTerms';
-import { LEXICONS_BY_LANGUAGE } from '../lexicon/recognizeTerms';
+import { LEXICONS_BY_LANGUAGE } from '../lexicon/languageLexicons';
 import { hasConcept, isUnknownTerm, listValues, type Term } from '../lexicon/term';
 import { tokenizeText } from '../lexicon/tokenizeText';
 import type { DocumentMention } from '../parsing/findDocumentMentions';
@@ -57,15 +57,18 @@ function containsTokens({ nameTokens }: IndexedDocument, tokens: readonly string
   return tokens.every((token) => nameTokens.includes(token));
 }
 
-function namesType({ nameTerms }: IndexedDocument, { catalogueIds }: DocumentMention): boolean {
+function hasMentionedTypeInName(
+  { nameTerms }: IndexedDocument,
+  { catalogueIds }: DocumentMention,
+): boolean {
   return listValues(nameTerms, 'catalogueId').some((id) => catalogueIds.includes(id));
 }
 
-/** The catalogue has few names outside English, so other names are read with the vocabulary. */
+/** The catalogue has few names outside English, so other names are matched with the vocabulary. */
 function hasEquivalentName(entry: IndexedDocument, mention: DocumentMention): boolean {
   const { document, nameTerms } = entry;
   if (
-    !namesType(entry, mention) ||
+    !hasMentionedTypeInName(entry, mention) ||
     nameTerms.some((term) => hasConcept(term, 'otherDocument', 'outOfScope'))
   ) {
     return false;
@@ -103,7 +106,7 @@ function isApproximateMatch(entry: IndexedDocument, mention: DocumentMention): b
   const isUnclassified =
     entry.catalogueId === null || entry.catalogueId === 'merchantMarinerCredential';
   return (
-    namesType(entry, mention) ||
+    hasMentionedTypeInName(entry, mention) ||
     (isUnclassified && entry.document.category === findRelatedCategory(mention))
   );
 }

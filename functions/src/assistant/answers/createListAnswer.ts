@@ -1,10 +1,7 @@
 import { compareDates, type IsoDate } from '../../../../src/lib/dates/isoDate';
 import type { DocumentFields } from '../../../../src/lib/documents/documentFields';
 import { hasExpiryDate, isConfirmedDocument } from '../../../../src/lib/documents/documentStatus';
-import type { MessageValues } from '../../../../src/lib/localization/createTranslator';
-import { joinCaptionParts } from '../../../../src/lib/localization/displayNames';
-import { describeUnreviewedScans, formatDocumentItem } from './describeDocument';
-import { findSupersededDocuments } from './findSupersededDocuments';
+import { describeUnreviewedScans } from './describeDocument';
 import type { AnswerContext, Reply } from './reply';
 
 type DatedDocument = DocumentFields & { expiryDate: IsoDate };
@@ -14,36 +11,6 @@ interface DocumentGroups {
   expired: DatedDocument[];
   upcoming: DatedDocument[];
   undated: DocumentFields[];
-}
-
-type ListName =
-  'all' | 'valid' | 'noExpiry' | 'next' | 'last' | 'renewalOrder' | 'inPeriod' | 'beforeSignOff';
-
-export function listDocuments(
-  listName: ListName,
-  documents: readonly DocumentFields[],
-  context: AnswerContext,
-  values: MessageValues = {},
-) {
-  return {
-    heading: context.t(`answers.documents.${listName}`, { ...values, count: documents.length }),
-    items: documents.map((document) => formatDocumentItem(document, context)),
-  };
-}
-
-/** Marks each document that has a later issue, because it needs no renewal. */
-export function listExpiredDocuments(documents: readonly DocumentFields[], context: AnswerContext) {
-  const { vault, t } = context;
-  const supersededDocuments = findSupersededDocuments(vault.documents);
-  return {
-    heading: t('answers.documents.expired', { count: documents.length }),
-    items: documents.map((document) =>
-      joinCaptionParts([
-        formatDocumentItem(document, context),
-        supersededDocuments.has(document) && t('answers.documents.superseded'),
-      ]),
-    ),
-  };
 }
 
 /** Passes `buildReply` the documents in the question's scope, and states what was left out. */

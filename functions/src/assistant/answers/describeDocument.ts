@@ -3,8 +3,8 @@ import type { IsoDate } from '../../../../src/lib/dates/isoDate';
 import type { DocumentFields } from '../../../../src/lib/documents/documentFields';
 import { hasExpiryDate, isConfirmedDocument } from '../../../../src/lib/documents/documentStatus';
 import { asksDocumentField, asksValidity } from '../intents/commonRules';
-import { hasAnyConcept, type ParsedQuestion } from '../parsing/parseQuestion';
-import type { Concept } from '../vocabulary/vocabulary';
+import { hasAnyConcept, type ParsedQuestion } from '../parsing/question';
+import type { Concept } from '../vocabulary/concepts';
 import { joinSentences, type AnswerContext } from './reply';
 
 const DETAIL_FIELDS = ['number', 'issuer', 'issueDate'] as const;
@@ -32,8 +32,9 @@ function listRequestedFields(question: ParsedQuestion): DetailField[] {
   const asksIssue = hasAnyConcept(question, 'issue');
   const fields: DetailField[] = [];
   if (hasAnyConcept(question, 'number')) fields.push('number');
-  if (hasAnyConcept(question, 'issuer') || (asksIssue && !hasAnyConcept(question, 'when')))
+  if (hasAnyConcept(question, 'issuer') || (asksIssue && !hasAnyConcept(question, 'when'))) {
     fields.push('issuer');
+  }
   if (asksIssue && (hasAnyConcept(question, 'when') || !hasAnyConcept(question, 'issuer'))) {
     fields.push('issueDate');
   }
@@ -98,18 +99,6 @@ export function describeDocument(
     describeValidity(document, context),
     coverageDate && t(`answers.document.${coverageKey}`, { date: formatDate(coverageDate) }),
   );
-}
-
-/** Example: "Passport: Expires 3 Aug 2029". `document` must be confirmed. */
-export function formatDocumentItem(
-  document: DocumentFields,
-  { currentDate, t, formatDate }: AnswerContext,
-): string {
-  const tense = expiresBefore(document, currentDate) ? 'expired' : 'expires';
-  const detail = hasExpiryDate(document)
-    ? t(`readiness.reasons.${tense}`, { date: formatDate(document.expiryDate) })
-    : t('readiness.reasons.noExpiry');
-  return t('answers.listItem', { name: document.name, detail });
 }
 
 /** An unreviewed scan can be any document, so it qualifies every list and every "not found". */

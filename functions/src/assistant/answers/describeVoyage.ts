@@ -9,7 +9,7 @@ import type { PlannedContract } from '../../../../src/lib/profile/profile';
 import { calculateSeaTime } from '../../../../src/lib/seaService/seaTime';
 import type { VoyageSummary } from '../../../../src/lib/seaService/voyage';
 import { getVoyageStatus } from '../../../../src/lib/seaService/voyageDates';
-import type { AnswerContext } from './reply';
+import type { AnswerContext, ReplyList } from './reply';
 
 /** Example: "Second Officer · Tanker · Liberia". */
 export function describePosition(
@@ -35,4 +35,21 @@ export function describeVoyageDates(voyage: VoyageSummary, context: AnswerContex
       ? t('seaTime.daysOfTotal', { days: servedDays, count: totalDays })
       : t('common.days', { count: totalDays }),
   ]);
+}
+
+export function buildVoyageList(
+  listName: 'list' | 'byLength' | 'overlaps',
+  voyages: readonly VoyageSummary[],
+  context: AnswerContext,
+): ReplyList {
+  const { t } = context;
+  return {
+    heading: t(`answers.voyages.${listName}`, { count: voyages.length }),
+    items: voyages.map((voyage) =>
+      t('answers.listItem', {
+        name: voyage.vesselName,
+        detail: describeVoyageDates(voyage, context),
+      }),
+    ),
+  };
 }

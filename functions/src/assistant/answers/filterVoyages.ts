@@ -8,7 +8,7 @@ import { selectCurrentRank } from '../../../../src/lib/seaService/rankSelection'
 import type { VoyageSummary } from '../../../../src/lib/seaService/voyage';
 import { getVoyageEnd } from '../../../../src/lib/seaService/voyageDates';
 import { tokenizeText } from '../lexicon/tokenizeText';
-import { hasAnyConcept } from '../parsing/parseQuestion';
+import { hasAnyConcept } from '../parsing/question';
 import type { Period } from '../parsing/timeExpression';
 import type { AnswerContext } from './reply';
 

@@ -7,6 +7,7 @@ import { getEquivalenceKey } from '../../../../src/lib/readiness/listAdditionalI
 export function findSupersededDocuments(documents: readonly DocumentFields[]): Set<DocumentFields> {
   const latestExpiryDates = new Map<string, string>();
   const supersededDocuments = new Set<DocumentFields>();
+  // classifyDocuments returns the latest expiry date first.
   for (const classifiedDocument of classifyDocuments(documents.filter(hasExpiryDate))) {
     const { document } = classifiedDocument;
     const key = getEquivalenceKey(classifiedDocument);

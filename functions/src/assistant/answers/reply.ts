@@ -2,7 +2,7 @@ import { LIST_ITEM_PREFIX, MAX_MESSAGE_LENGTH } from '../../../../src/lib/assist
 import type { VaultSummary } from '../../../../src/lib/assistant/vaultSummary';
 import type { IsoDate } from '../../../../src/lib/dates/isoDate';
 import type { Translate, Translator } from '../../../../src/lib/localization/createTranslator';
-import type { ParsedQuestion } from '../parsing/parseQuestion';
+import type { ParsedQuestion } from '../parsing/question';
 
 export interface AnswerContext extends Translator {
   question: ParsedQuestion;
@@ -10,7 +10,7 @@ export interface AnswerContext extends Translator {
   currentDate: IsoDate;
 }
 
-interface ReplyList {
+export interface ReplyList {
   heading?: string;
   items: readonly string[];
 }

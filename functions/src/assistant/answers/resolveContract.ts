@@ -3,11 +3,9 @@ import type { IsoDate } from '../../../../src/lib/dates/isoDate';
 import {
   createDefaultContract,
   getUpcomingContract,
-  toReadinessContract,
 } from '../../../../src/lib/readiness/plannedContract';
 import type { ReadinessContract } from '../../../../src/lib/readiness/readiness';
-import { findActiveVoyage } from '../../../../src/lib/seaService/voyageDates';
-import { hasAnyConcept } from '../parsing/parseQuestion';
+import { hasAnyConcept } from '../parsing/question';
 import { addDuration, type Period } from '../parsing/timeExpression';
 import { listNamedRanks } from './listNamedRanks';
 import { joinSentences, type AnswerContext } from './reply';
@@ -18,7 +16,8 @@ interface ResolvedContract {
   assumptions: string;
 }
 
-function selectDay(
+/** Returns the day that "in May", "mid May" or "end of May" stands for. */
+function selectSignOnDate(
   { startDate, endDate }: Period,
   { question, currentDate }: AnswerContext,
 ): IsoDate {
@@ -31,21 +30,21 @@ function selectDay(
 }
 
 /** Returns the stated sign-on, sign-off and length, or `null` if the question's dates conflict. */
-function readContractDates(context: AnswerContext) {
+function getStatedDates(context: AnswerContext) {
   const { question, currentDate } = context;
   const { periods, durations, hasUnparsedTime } = question;
-  const givesOnlyEnd =
+  const statesOnlySignOff =
     periods.length === 1 &&
     durations.length === 0 &&
     hasAnyConcept(question, 'until') &&
     !hasAnyConcept(question, 'join');
-  const [signOnPeriod, signOffPeriod] = givesOnlyEnd ? [undefined, ...periods] : periods;
+  const [signOnPeriod, signOffPeriod] = statesOnlySignOff ? [undefined, ...periods] : periods;
   const offset = signOnPeriod ? undefined : durations.find(({ isOffset }) => isOffset);
   const lengths = durations.filter((duration) => duration !== offset);
   if (hasUnparsedTime || periods.length > 2 || lengths.length > 1) return null;
 
   const statedSignOn = signOnPeriod
-    ? selectDay(signOnPeriod, context)
+    ? selectSignOnDate(signOnPeriod, context)
     : offset && addDuration(currentDate, offset);
   return {
     signOn: statedSignOn ?? (hasAnyConcept(question, 'today') ? currentDate : undefined),
@@ -58,7 +57,7 @@ function readContractDates(context: AnswerContext) {
 /** Completes the contract in the question from the one on the Readiness screen. */
 export function resolveContract(context: AnswerContext): ResolvedContract | null {
   const { question, vault, currentDate, t, formatDate } = context;
-  const dates = readContractDates(context);
+  const dates = getStatedDates(context);
   if (!dates) return null;
 
   const savedContract = getUpcomingContract(vault, currentDate);
@@ -88,14 +87,4 @@ export function resolveContract(context: AnswerContext): ResolvedContract | null
       !dates.signOff && !dates.length && defaultLengthSentence,
     ),
   };
-}
-
-/** Returns the planned sign-off of the current voyage or, ashore, of the saved next contract. */
-export function findSignOffDate({ vault, currentDate }: AnswerContext): IsoDate | null {
-  const activeVoyage = findActiveVoyage(vault.voyages, currentDate);
-  const savedContract = getUpcomingContract(vault, currentDate);
-  const signOff = activeVoyage
-    ? activeVoyage.plannedSignOff
-    : savedContract && toReadinessContract(savedContract).signOff;
-  return signOff !== null && signOff >= currentDate ? signOff : null;
 }

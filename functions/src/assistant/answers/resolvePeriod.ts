@@ -1,6 +1,6 @@
 import { addDaysToDate } from '../../../../src/lib/dates/dateArithmetic';
 import type { IsoDate } from '../../../../src/lib/dates/isoDate';
-import { hasAnyConcept, type ParsedQuestion } from '../parsing/parseQuestion';
+import { hasAnyConcept, type ParsedQuestion } from '../parsing/question';
 import { addDuration, type Period } from '../parsing/timeExpression';
 import type { AnswerContext } from './reply';
 

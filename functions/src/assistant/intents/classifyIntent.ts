@@ -1,4 +1,4 @@
-import { hasAnyConcept, type ParsedQuestion } from '../parsing/parseQuestion';
+import { hasAnyConcept, type ParsedQuestion } from '../parsing/question';
 import { asksValidity, isUnsupported } from './commonRules';
 import {
   asksDocumentList,
@@ -13,11 +13,10 @@ import {
   asksRenewalOrder,
   namesUnknownDocument,
 } from './documentRules';
+import { asksPromotion, asksRevalidation } from './qualificationRules';
 import { asksReadiness } from './readinessRules';
 import {
   asksContract,
-  asksPromotion,
-  asksRevalidation,
   asksSeaTime,
   asksSingleVoyage,
   asksVoyages,
@@ -45,7 +44,10 @@ export type Intent =
   | 'unknownDocument'
   | 'unsupported';
 
-/** The first rule that matches applies. */
+/**
+ * The first rule that matches applies. A rule that matches without a topic concept also limits
+ * `unknownTokenCount`, because an unknown word may be the topic.
+ */
 const INTENT_RULES: readonly [Intent, (question: ParsedQuestion) => boolean][] = [
   ['unsupported', isUnsupported],
   ['overlaps', (question) => hasAnyConcept(question, 'overlap') && !asksValidity(question)],

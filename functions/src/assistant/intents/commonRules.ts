@@ -1,4 +1,4 @@
-import { hasAnyConcept, hasTime, type ParsedQuestion } from '../parsing/parseQuestion';
+import { hasAnyConcept, hasTimeExpression, type ParsedQuestion } from '../parsing/question';
 
 const MAX_UNKNOWN_TOKEN_SHARE = 0.4;
 
@@ -14,7 +14,7 @@ export function asksDuration(question: ParsedQuestion): boolean {
   return (
     hasAnyConcept(question, 'howLong') ||
     (hasAnyConcept(question, 'day', 'week', 'month', 'year') &&
-      (hasAnyConcept(question, 'howMany', 'total') || !hasTime(question)))
+      (hasAnyConcept(question, 'howMany', 'total') || !hasTimeExpression(question)))
   );
 }
 

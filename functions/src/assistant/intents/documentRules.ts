@@ -1,4 +1,4 @@
-import { hasAnyConcept, hasTime, type ParsedQuestion } from '../parsing/parseQuestion';
+import { hasAnyConcept, hasTimeExpression, type ParsedQuestion } from '../parsing/question';
 import { asksDocumentField, asksDuration, asksValidity } from './commonRules';
 
 /** "Do I need a visa?" and "How much is an ENG1?" name a document but ask for nothing in the vault. */
@@ -18,7 +18,7 @@ export function asksOutsideVault(question: ParsedQuestion): boolean {
   if (hasAnyConcept(question, 'need')) return true;
 
   const asksCoverage =
-    hasTime(question) ||
+    hasTimeExpression(question) ||
     hasAnyConcept(question, 'acceptable', 'ready', 'enough', 'join', 'signOff', 'contract');
   if (asksCoverage || hasAnyConcept(question, 'possess', 'missing')) return false;
   const namesCategory = mentions.some(({ category }) => category !== null);
@@ -43,7 +43,7 @@ export function asksNamedDocument(question: ParsedQuestion): boolean {
     mentions.length === 1 &&
     mentions[0]?.category === 'stcw' &&
     mentions[0].nameTokens.length === 0 &&
-    (hasTime(question) ||
+    (hasTimeExpression(question) ||
       question.unknownTokenCount > 0 ||
       hasAnyConcept(question, 'expired', 'renew', 'soon', 'next', 'first', 'signOff'));
   return !filtersList;
@@ -71,7 +71,8 @@ export function asksLastExpiry(question: ParsedQuestion): boolean {
 
 /** Example: "Will anything lapse while I am on board?" */
 export function asksExpiryBeforeSignOff(question: ParsedQuestion): boolean {
-  if (!hasAnyConcept(question, 'signOff', 'contract', 'onBoard') || hasTime(question)) return false;
+  if (!hasAnyConcept(question, 'signOff', 'contract', 'onBoard') || hasTimeExpression(question))
+    return false;
   if (hasAnyConcept(question, 'first') && !hasAnyConcept(question, 'before')) return false;
   if (hasAnyConcept(question, 'document')) return true;
   const asksList =
@@ -97,15 +98,16 @@ export function namesUnknownDocument(question: ParsedQuestion): boolean {
 export function asksExpiryInPeriod(question: ParsedQuestion): boolean {
   const asksRemainingTime =
     hasAnyConcept(question, 'document', 'which') && hasAnyConcept(question, 'remaining', 'end');
-  return hasTime(question) && (asksValidity(question) || asksRemainingTime);
+  return hasTimeExpression(question) && (asksValidity(question) || asksRemainingTime);
 }
 
 /** Example: "Which documents are valid?" */
 export function asksDocumentList(question: ParsedQuestion): boolean {
   if (hasAnyConcept(question, 'noExpiry')) return true;
   if (hasAnyConcept(question, 'expired', 'renew', 'soon', 'end', 'next', 'first')) return false;
-  if (hasAnyConcept(question, 'expiry'))
+  if (hasAnyConcept(question, 'expiry')) {
     return hasAnyConcept(question, 'all') && hasAnyConcept(question, 'when');
+  }
   if (hasAnyConcept(question, 'valid')) return hasAnyConcept(question, 'which', 'howMany');
   const mentionsVault =
     hasAnyConcept(question, 'document') ||

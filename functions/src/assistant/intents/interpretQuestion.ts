@@ -1,7 +1,8 @@
 import type { AskAssistantRequest } from '../../../../src/lib/callables/askAssistant';
 import { buildVaultLexicon } from '../lexicon/lexicon';
 import { recognizeTerms } from '../lexicon/recognizeTerms';
-import { parseQuestion, type ParsedQuestion } from '../parsing/parseQuestion';
+import { parseQuestion } from '../parsing/parseQuestion';
+import type { ParsedQuestion } from '../parsing/question';
 import { resolveFollowUp } from './resolveFollowUp';
 
 /** Parses the request's question in the context of the earlier questions. */

@@ -8,6 +8,9 @@ const MIN_LENGTH_FOR_ONE_EDIT = 5;
 const MIN_LENGTH_FOR_SUBSTITUTION = 6;
 const MIN_LENGTH_FOR_TWO_EDITS = 8;
 const MIN_STEM_LENGTH = 6;
+const COMMON_PREFIX_LENGTH_FOR_TWO_EDITS = 3;
+/** Orders a stem with one edit after a whole word with one edit and before a word with two. */
+const STEM_MATCH_DISTANCE = 1.5;
 
 function isTransposition(token: string, word: string): boolean {
   const index = [...token].findIndex((character, position) => character !== word[position]);
@@ -24,17 +27,18 @@ function measureWordDistance(token: string, word: string): number {
   if (word.length < minLength) return Infinity;
   const allowsTwoEdits =
     Math.min(token.length, word.length) >= MIN_LENGTH_FOR_TWO_EDITS &&
-    word.startsWith(token.slice(0, 3));
+    word.startsWith(token.slice(0, COMMON_PREFIX_LENGTH_FOR_TWO_EDITS));
   const maxDistance = allowsTwoEdits ? 2 : 1;
   const editDistance = distance(token, word);
   return editDistance <= maxDistance ? editDistance : Infinity;
 }
 
-/** A stem that is one edit from a prefix of `token` ranks between a one-edit and a two-edit word. */
+/** Returns `Infinity` unless `stem` is one edit from a prefix of `token`. */
 function measureStemDistance(token: string, stem: string): number {
   if (stem.length < MIN_STEM_LENGTH) return Infinity;
   const prefixes = [-1, 0, 1].map((offset) => token.slice(0, stem.length + offset));
-  return prefixes.some((prefix) => measureWordDistance(prefix, stem) === 1) ? 1.5 : Infinity;
+  const hasMatch = prefixes.some((prefix) => measureWordDistance(prefix, stem) === 1);
+  return hasMatch ? STEM_MATCH_DISTANCE : Infinity;
 }
 
 /** Returns the nearest word of `lexicons` that has the same first letter, or `token` itself. */
@@ -48,8 +52,9 @@ export function correctSpelling(token: string, lexicons: readonly Lexicon[]): st
       const word = candidate.replace(STEM_MARKER, '');
       const measureDistance = word === candidate ? measureWordDistance : measureStemDistance;
       const candidateDistance = token === word ? 0 : measureDistance(token, word);
-      if (candidateDistance < nearestMatch.distance)
+      if (candidateDistance < nearestMatch.distance) {
         nearestMatch = { word, distance: candidateDistance };
+      }
     }
   }
   return nearestMatch.word;

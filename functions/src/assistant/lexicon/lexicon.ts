@@ -20,6 +20,9 @@ export interface Lexicon {
   isFallback: boolean;
 }
 
+// A number or a single letter does not identify a name.
+const NAME_WORD_PATTERN = /^\D{2,}$/;
+
 function createNode(): TrieNode {
   return { meanings: [], children: new Map() };
 }
@@ -80,7 +83,7 @@ export function buildVaultLexicon({ documents, voyages }: VaultSummary): Lexicon
         // A Chinese or Burmese word has at least two syllables.
         const tokenCount = /[\p{Script=Han}\p{Script=Myanmar}]/u.test(token) ? 2 : 1;
         const word = tokens.slice(index, index + tokenCount);
-        if (word.length === tokenCount && /^\D{2,}$/.test(word.join(''))) {
+        if (word.length === tokenCount && NAME_WORD_PATTERN.test(word.join(''))) {
           addPhrase(lexicon, word, { kind, value: name });
         }
       }

@@ -2,7 +2,7 @@ import type { CatalogueId } from '../../../../src/lib/catalogue/documentCatalogu
 import type { DocumentCategory } from '../../../../src/lib/documents/documentFields';
 import type { Rank } from '../../../../src/lib/seaService/ranks';
 import type { VesselType } from '../../../../src/lib/seaService/voyage';
-import type { Concept } from '../vocabulary/vocabulary';
+import type { Concept } from '../vocabulary/concepts';
 
 interface MeaningValues {
   concept: Concept;

@@ -59,7 +59,3 @@ export function findVoyageFilter(terms: readonly Term[]): VoyageFilter {
     vesselNames: findVesselNames(terms),
   };
 }
-
-export function isFilterEmpty({ ranks, vesselTypes, flags, vesselNames }: VoyageFilter): boolean {
-  return [ranks, vesselTypes, flags, vesselNames].every((values) => values.length === 0);
-}

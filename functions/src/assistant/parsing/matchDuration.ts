@@ -1,6 +1,6 @@
 import { DAYS_PER_MONTH } from '../../../../src/lib/seaService/seaTime';
 import { getTermText, hasConcept, hasKind, listValues, type Term } from '../lexicon/term';
-import type { Concept } from '../vocabulary/vocabulary';
+import type { Concept } from '../vocabulary/concepts';
 import type { Duration, TimeMatch } from './timeExpression';
 
 type DurationTable = Partial<Record<Concept, Duration>>;

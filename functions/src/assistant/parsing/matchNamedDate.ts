@@ -19,10 +19,10 @@ function parseYear(term: Term | undefined): number | null {
 
 /** Matches "2027", "2027 年", "năm 2027" or "next year". */
 const matchYear: NumberMatcher = ([first, second], { currentDate }) => {
-  const relativeIndex = (['lastYear', 'thisYear', 'nextYear'] as const).findIndex((concept) =>
-    hasConcept(first, concept),
-  );
-  if (relativeIndex >= 0) return { value: getYear(currentDate) + relativeIndex - 1, termCount: 1 };
+  const currentYear = getYear(currentDate);
+  if (hasConcept(first, 'lastYear')) return { value: currentYear - 1, termCount: 1 };
+  if (hasConcept(first, 'thisYear')) return { value: currentYear, termCount: 1 };
+  if (hasConcept(first, 'nextYear')) return { value: currentYear + 1, termCount: 1 };
   const year = parseYear(hasConcept(first, 'year') ? second : first);
   const hasUnit = hasConcept(first, 'year') || hasConcept(second, 'year');
   return year === null ? null : { value: year, termCount: hasUnit ? 2 : 1 };

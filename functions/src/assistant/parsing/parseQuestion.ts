@@ -1,68 +1,46 @@
 import type { IsoDate } from '../../../../src/lib/dates/isoDate';
 import type { Language } from '../../../../src/lib/localization/languages';
 import { hasConcept, hasKind, isUnknownTerm, listValues, type Term } from '../lexicon/term';
-import type { Concept } from '../vocabulary/vocabulary';
-import { findDocumentMentions, type DocumentMention } from './findDocumentMentions';
-import { findVoyageFilter, type VoyageFilter } from './findVoyageFilter';
-import { parseTimeExpressions, type TimeExpressions } from './parseTimeExpressions';
-import { listConcepts, resolveGeneralWords } from './resolveGeneralWords';
-
-export interface ParsedQuestion extends TimeExpressions {
-  concepts: readonly Concept[];
-  mentions: DocumentMention[];
-  voyageFilter: VoyageFilter;
-  countries: string[];
-  tokenCount: number;
-  unknownTokenCount: number;
-  /** Whether `voyageFilter` omits a condition, as in "with Maersk" or "excluding cadet time". */
-  hasUnknownFilter: boolean;
-  /** Whether an unknown word stands where a document's name would, as in "my forklift card". */
-  hasUnknownName: boolean;
-}
+import type { Concept } from '../vocabulary/concepts';
+import { disambiguateTerms } from './disambiguateTerms';
+import { findDocumentMentions } from './findDocumentMentions';
+import { findVoyageFilter } from './findVoyageFilter';
+import { inferConcepts } from './inferConcepts';
+import { parseTimeExpressions } from './parseTimeExpressions';
+import { hasAnyConcept, type ParsedQuestion } from './question';
 
 const MONTH_FIRST_LANGUAGES: readonly Language[] = ['fil', 'zh'];
+const FUTURE_CONCEPTS: readonly Concept[] = [
+  'ready',
+  'acceptable',
+  'document',
+  'join',
+  'can',
+  'expiry',
+  'valid',
+  'before',
+  'until',
+];
 
-/** Returns whether `question` contains any of `concepts`. */
-export function hasAnyConcept(
-  question: Pick<ParsedQuestion, 'concepts'>,
-  ...concepts: Concept[]
-): boolean {
-  return concepts.some((concept) => question.concepts.includes(concept));
-}
-
-export function hasTime({ periods, durations, hasUnparsedTime }: TimeExpressions): boolean {
-  return periods.length > 0 || durations.length > 0 || hasUnparsedTime;
-}
-
+/** A sea service question refers to the past unless one of `FUTURE_CONCEPTS` occurs in it. */
 function refersToPast(question: Pick<ParsedQuestion, 'concepts'>): boolean {
-  if (
-    hasAnyConcept(
-      question,
-      'ready',
-      'acceptable',
-      'document',
-      'join',
-      'can',
-      'expiry',
-      'valid',
-      'before',
-      'until',
-    )
-  ) {
-    return false;
-  }
-  return hasAnyConcept(question, 'seaTime', 'sail', 'vessel');
+  return (
+    hasAnyConcept(question, 'seaTime', 'sail', 'vessel') &&
+    !hasAnyConcept(question, ...FUTURE_CONCEPTS)
+  );
 }
 
-function containsDocumentWord(terms: readonly Term[]): boolean {
+function containsDocumentWord(terms: readonly (Term | undefined)[]): boolean {
   return terms.some((term) => hasConcept(term, 'document'));
 }
 
+/** A name precedes its document word ("forklift card") or follows it ("card for forklifts"). */
 function containsUnknownName(terms: readonly Term[]): boolean {
   if (!containsDocumentWord(terms)) return terms.some(isUnknownTerm);
   return terms.some(
     (term, index) =>
-      isUnknownTerm(term) && containsDocumentWord(terms.slice(Math.max(0, index - 2), index + 2)),
+      isUnknownTerm(term) &&
+      containsDocumentWord([terms[index - 2], terms[index - 1], terms[index + 1]]),
   );
 }
 
@@ -83,8 +61,8 @@ export function parseQuestion(
   language: Language,
   currentDate: IsoDate,
 ): ParsedQuestion {
-  const terms = resolveGeneralWords(questionTerms);
-  const concepts = listConcepts(terms);
+  const terms = disambiguateTerms(questionTerms);
+  const concepts = inferConcepts(terms);
   const timeContext = {
     currentDate,
     isPast: false,

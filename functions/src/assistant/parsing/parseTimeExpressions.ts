@@ -1,7 +1,7 @@
 import { addDaysToDate, addMonthsToDate } from '../../../../src/lib/dates/dateArithmetic';
 import type { IsoDate } from '../../../../src/lib/dates/isoDate';
 import { hasConcept, isNumericTerm, listValues, type Term } from '../lexicon/term';
-import type { Concept } from '../vocabulary/vocabulary';
+import type { Concept } from '../vocabulary/concepts';
 import { matchDuration } from './matchDuration';
 import { matchNamedDate } from './matchNamedDate';
 import { matchNumericDate } from './matchNumericDate';
@@ -86,13 +86,14 @@ export function parseTimeExpressions(
       matchNamedDate(nextTerms, context) ??
       matchRelativeDate(nextTerms, context);
     const [term, followingTerm] = nextTerms;
-    // Without a day, a year or a preposition, "may" and the Romanian "mai" are ordinary words.
-    const isOrdinaryWord =
+    // Without a day, a year or a preposition, "may" and the Romanian "mai" are stop words.
+    const isStopWord =
       date?.termCount === 1 &&
       hasConcept(term, 'stopWord') &&
       !hasConcept(terms[index - 1], ...MONTH_PREFIXES);
-    if (isOrdinaryWord) return 1;
+    if (isStopWord) return 1;
 
+    // The number in "next 3" or "5 documents" is not a time.
     const isItemCount =
       hasConcept(terms[index - 1], 'next') || hasConcept(followingTerm, 'document', 'vessel');
     if (date?.value) expressions.periods.push(date.value);

@@ -1,19 +1,14 @@
 import {
   DOCUMENT_CATALOGUE,
   getCatalogueEntry,
-  type CatalogueId,
 } from '../../../../src/lib/catalogue/documentCatalogue';
 import { MONTH_NUMBERS } from '../../../../src/lib/dates/monthNames';
 import type { CountryCode } from '../../../../src/lib/localization/countries';
-import type { Language } from '../../../../src/lib/localization/languages';
-import { loadMessages } from '../../../../src/lib/localization/messages';
-import { BASIC_TRAINING_PARTS, REQUIREMENTS } from '../../../../src/lib/readiness/requirements';
 import { FLAG_ALIASES } from '../../../../src/lib/seaService/flagAliases';
 import { createCountryParser } from '../../../../src/lib/seaService/nameParsers';
 import { RANK_ALIASES } from '../../../../src/lib/seaService/rankAliases';
 import { VESSEL_TYPE_KEYWORDS } from '../../../../src/lib/seaService/vesselTypeKeywords';
 import { VESSEL_TYPES } from '../../../../src/lib/seaService/voyage';
-import { removeParentheticals } from '../../../../src/lib/text/lookupKey';
 import type { PhraseTable, Vocabulary } from './vocabulary';
 
 // Abbreviations such as "set", "out" and "mag" are ordinary words in another language.
@@ -57,28 +52,3 @@ export const SHARED_VOCABULARY: Vocabulary = {
   countries: buildCountryTable(),
   months: listMonthNames(),
 };
-
-/** Returns the names that the app's screens show in `language`. */
-export function loadInterfaceVocabulary(language: Language): Vocabulary {
-  const { ranks, vesselTypes, countries } = loadMessages(language);
-  return { ranks, vesselTypes, countries };
-}
-
-/** Returns the document names that the Vault and Readiness screens show in `language`. */
-export function loadDocumentVocabulary(language: Language): Vocabulary {
-  const { categories, readiness } = loadMessages(language);
-  const { medical, coc, stcw, flagEndorsement, visa } = categories;
-  const documents: PhraseTable<CatalogueId> = {
-    medicalFitness: medical,
-    certificateOfCompetency: coc,
-  };
-  for (const requirement of [...REQUIREMENTS, ...BASIC_TRAINING_PARTS]) {
-    if (requirement.isFlagSpecific) continue;
-    const name = readiness.requirements[requirement.id];
-    // Except for the tanker courses, the types after the first are only accepted substitutes.
-    const ids = requirement.catalogueIds.slice(0, requirement.isCargoSpecific ? undefined : 1);
-    for (const id of ids)
-      documents[id] = [documents[id], name, removeParentheticals(name)].join('|');
-  }
-  return { documents, categories: { stcw, flagEndorsement, visa } };
-}

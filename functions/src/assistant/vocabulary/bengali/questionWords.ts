@@ -110,8 +110,8 @@ export const BENGALI_QUESTION_WORDS: Vocabulary = {
     time: 'সময় | somoy',
     acceptable: 'ঠিক | সমস্যা* | thik | somossa',
     currentRank: 'বর্তমান পদ* | বর্তমান র‍্যাঙ্ক*',
-    start: 'যেতে | যাওয়ার | শুরু | jete',
-    become: 'হতে | হওয়ার জন্য | hote',
+    possibleJoin: 'যেতে | যাওয়ার | শুরু | jete',
+    possiblePromotion: 'হতে | হওয়ার জন্য | hote',
     longest: `
       সবচেয়ে লম্বা | সবচেয়ে দীর্ঘ | দীর্ঘতম | সবচেয়ে পরে | সবার শেষে | সবার পরে
       সবচেয়ে দেরিতে | সবচেয়ে বেশি দিন | sobcheye lomba | sobar pore

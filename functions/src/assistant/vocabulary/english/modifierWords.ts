@@ -66,7 +66,7 @@ export const ENGLISH_MODIFIER_WORDS: Vocabulary = {
       ok | okay | good | fine | alright | problem | any issue | sorted | trouble | stopping
       stop me | blocking | prevent* | holding me back
     `,
-    distance: 'how far | how close | how near',
+    howFar: 'how far | how close | how near',
     progress: 'progress | status',
     longest: `
       longest | furthest | farthest | most validity | last longest | last the longest
@@ -74,7 +74,7 @@ export const ENGLISH_MODIFIER_WORDS: Vocabulary = {
       expir* the latest | run out last | expire last | expiring last
     `,
     shortest: 'shortest',
-    travel: 'flight | job',
+    possibleOutOfScope: 'flight | job',
     unsupportedFilter: `
       exclud* | except | without | other than | apart from | besides | minus | not on | not as
       not counting | not including | second last | second to last | 2nd last | biggest | largest

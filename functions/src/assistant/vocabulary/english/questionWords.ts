@@ -154,9 +154,9 @@ export const ENGLISH_QUESTION_WORDS: Vocabulary = {
     thanks: 'thank | thank you | thx | cheers',
     time: 'time',
     currentRank: 'current rank | present rank | this rank | my rank | in rank',
-    start: 'start | starting | begin | return | offer | offered | fly | flying',
-    become: 'become | becoming | toward | sit for | progress to',
+    possibleJoin: 'start | starting | begin | return | offer | offered | fly | flying',
+    possiblePromotion: 'become | becoming | toward | sit for | progress to',
     vesselSubtype: 'oil | oil tanker | ro ro',
-    rankGroup: 'officer | engineer | chief',
+    possibleRank: 'officer | engineer | chief',
   },
 };

@@ -115,8 +115,8 @@ export const FILIPINO_QUESTION_WORDS: Vocabulary = {
     acceptable: 'problema | aberya | pasado | maayos | ayos',
     currentRank: 'kasalukuyang ranggo',
     time: 'oras',
-    start: 'simula | magsisimula | babalik',
-    become: 'maging',
+    possibleJoin: 'simula | magsisimula | babalik',
+    possiblePromotion: 'maging',
     longest: `
       pinakamahaba* | pinakamatagal* | huling mageexpire | huling mag e expire | huling mag expire
       huling mapapaso

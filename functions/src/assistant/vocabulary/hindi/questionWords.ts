@@ -114,8 +114,8 @@ export const HINDI_QUESTION_WORDS: Vocabulary = {
     time: 'समय | टाइम | samay',
     acceptable: 'ठीक | सही | दिक्कत | समस्या | परेशानी | theek | thik | sahi | dikkat',
     currentRank: 'मौजूदा रैंक | वर्तमान रैंक | वर्तमान पद',
-    start: 'जाना | जाने | जा | शुरू | jana | jaana | jane | jaane | ja | jaa | shuru',
-    become: 'बनने | बन | बनूंगा | banne | ban | banunga',
+    possibleJoin: 'जाना | जाने | जा | शुरू | jana | jaana | jane | jaane | ja | jaa | shuru',
+    possiblePromotion: 'बनने | बन | बनूंगा | banne | ban | banunga',
     longest: `
       सबसे लंब* | सबसे लम्ब* | सबसे बाद | सबसे देर | सबसे आखिर में | sabse lamb* | sabse baad
       sabse der

@@ -102,8 +102,8 @@ export const ROMANIAN_QUESTION_WORDS: Vocabulary = {
     time: 'timp | timpul',
     acceptable: 'problema | probleme | in regula',
     currentRank: 'functia actuala | functia curenta | gradul actual',
-    start: 'incep* | merg*',
-    become: 'ajung | devin | deveni',
+    possibleJoin: 'incep* | merg*',
+    possiblePromotion: 'ajung | devin | deveni',
     vesselSubtype: 'chimic*',
     longest: `
       cel mai lung* | cea mai lung* | cel mai tarziu | cel mai mult timp

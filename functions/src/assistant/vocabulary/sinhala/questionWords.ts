@@ -100,8 +100,8 @@ export const SINHALA_QUESTION_WORDS: Vocabulary = {
     time: 'කාලය | කාලයක්',
     acceptable: 'ප්‍රශ්න* | ගැටලු* | ගැටළු* | අවුල*',
     currentRank: 'වත්මන් තනතුර* | දැනට තනතුර*',
-    start: 'යන්න | යනවා | පටන් | yanna | yanawa',
-    become: 'කෙනෙක් වෙන්න | කෙනෙකු වීමට',
+    possibleJoin: 'යන්න | යනවා | පටන් | yanna | yanawa',
+    possiblePromotion: 'කෙනෙක් වෙන්න | කෙනෙකු වීමට',
     longest: `
       දිගම | දීර්ඝම | වැඩිම කාල* | වැඩිම කල් | digama | අන්තිමට* ඉවර* | අන්තිමට* කල් ඉකුත් ව*
     `,

@@ -107,10 +107,10 @@ export const UKRAINIAN_QUESTION_WORDS: Vocabulary = {
     time: 'час | часу',
     acceptable: 'проблем* | нормально | ок | проходжу | пройду',
     currentRank: 'поточн* посад* | нинішн* посад*',
-    start: 'почина* | почат* | почн* | іти | йти',
-    become: 'стати | стать',
+    possibleJoin: 'почина* | почат* | почн* | іти | йти',
+    possiblePromotion: 'стати | стать',
     vesselSubtype: 'хімовоз* | газовоз*',
-    confirmation: 'підтверд* | подтвер*',
+    possibleEndorsement: 'підтверд* | подтвер*',
     longest: `
       найдовш* | найдовше | найпізніш* | найтриваліш* | дольше всего | закінч* останн*
       сплива* останн*

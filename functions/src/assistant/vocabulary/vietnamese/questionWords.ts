@@ -122,8 +122,8 @@ export const VIETNAMESE_QUESTION_WORDS: Vocabulary = {
     time: 'thời gian',
     acceptable: 'vấn đề | ổn',
     currentRank: 'chức danh hiện tại',
-    start: 'bắt đầu | đi',
-    become: 'lên | trở thành',
+    possibleJoin: 'bắt đầu | đi',
+    possiblePromotion: 'lên | trở thành',
     vesselSubtype: 'hóa chất',
     longest: `
       dài nhất | lâu nhất | muộn nhất | trễ nhất | xa nhất | hết hạn sau cùng | hết hạn cuối cùng

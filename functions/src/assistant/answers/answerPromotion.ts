@@ -3,7 +3,6 @@ import { calculatePromotionProgress } from '../../../../src/lib/seaService/promo
 import { isTargetRank } from '../../../../src/lib/seaService/rankRequirements';
 import type { Rank } from '../../../../src/lib/seaService/ranks';
 import { selectCurrentRank, selectTargetRank } from '../../../../src/lib/seaService/rankSelection';
-import { calculateRevalidationStanding } from '../../../../src/lib/seaService/revalidation';
 import { listNamedRanks } from './listNamedRanks';
 import { joinSentences, type AnswerContext, type Reply } from './reply';
 
@@ -40,18 +39,4 @@ export function answerPromotion(context: AnswerContext): Reply {
     ),
     regulation ? t('promotion.regulationNote', { regulation }) : t('promotion.companyNote'),
   ];
-}
-
-export function answerRevalidation({ vault, currentDate, t }: AnswerContext): Reply {
-  const standing = calculateRevalidationStanding(vault.voyages, currentDate);
-  const items = (['lastFiveYears', 'lastSixMonths'] as const).map((periodName) => {
-    const { servedDays, requiredDays } = standing[periodName];
-    const detail = t('answers.revalidation.progress', {
-      served: servedDays,
-      required: requiredDays,
-    });
-    return t('answers.listItem', { name: t(`revalidation.${periodName}`), detail });
-  });
-  const heading = t(standing.isMet ? 'answers.revalidation.met' : 'answers.revalidation.notMet');
-  return [{ heading, items }, t('revalidation.note')];
 }

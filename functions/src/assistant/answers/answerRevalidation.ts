@@ -1,0 +1,16 @@
+import { calculateRevalidationStanding } from '../../../../src/lib/seaService/revalidation';
+import type { AnswerContext, Reply } from './reply';
+
+export function answerRevalidation({ vault, currentDate, t }: AnswerContext): Reply {
+  const standing = calculateRevalidationStanding(vault.voyages, currentDate);
+  const items = (['lastFiveYears', 'lastSixMonths'] as const).map((periodName) => {
+    const { servedDays, requiredDays } = standing[periodName];
+    const detail = t('answers.revalidation.progress', {
+      served: servedDays,
+      required: requiredDays,
+    });
+    return t('answers.listItem', { name: t(`revalidation.${periodName}`), detail });
+  });
+  const heading = t(standing.isMet ? 'answers.revalidation.met' : 'answers.revalidation.notMet');
+  return [{ heading, items }, t('revalidation.note')];
+}
