@@ -138,6 +138,16 @@ describe('saving', () => {
     await expect(creation).rejects.toMatchObject({ messageKey: 'records.tooManyDocuments' });
   });
 
+  it('saves no record when one in a later batch is refused', async () => {
+    const device = await createMemoryDevice();
+    const oversizedContent = buildDocumentContent({ issuer: 'x'.repeat(50_000) });
+    const contents = [...buildDocumentContents(60), oversizedContent];
+
+    await expect(device.records.createRecords('document', contents)).rejects.toThrow('exceeds');
+
+    expect(device.services.keyValueStorage.entries.size).toBe(0);
+  });
+
   it('refuses a record that is too large for the server', async () => {
     const device = await createMemoryDevice();
 

@@ -1,6 +1,7 @@
 import { gcm } from '@noble/ciphers/aes.js';
 import { concatBytes } from '@noble/ciphers/utils.js';
-import { base64, utf8 } from '@scure/base';
+import { utf8 } from '@scure/base';
+import { fromByteArray, toByteArray } from 'base64-js';
 
 import { TAG_BYTE_COUNT, type AesGcmCipher } from './AesGcmCipher';
 import type { RandomSource } from './RandomSource';
@@ -56,7 +57,7 @@ export function encryptEnvelope(
   random: RandomSource,
 ): string {
   const iv = random.getRandomBytes(IV_BYTE_COUNT);
-  return base64.encode(serializeEnvelope(iv, gcm(key, iv, utf8.decode(path)).encrypt(plaintext)));
+  return fromByteArray(serializeEnvelope(iv, gcm(key, iv, utf8.decode(path)).encrypt(plaintext)));
 }
 
 /** Throws `DecryptionError` unless `envelopeBase64` was encrypted with `key` for `path`. */
@@ -65,7 +66,7 @@ export function decryptEnvelope(
   { key, path }: EnvelopeContext,
 ): Uint8Array {
   try {
-    const { iv, ciphertext } = parseEnvelope(base64.decode(envelopeBase64), path);
+    const { iv, ciphertext } = parseEnvelope(toByteArray(envelopeBase64), path);
     return gcm(key, iv, utf8.decode(path)).decrypt(ciphertext);
   } catch (error) {
     throw toDecryptionError(path, error);

@@ -1,6 +1,6 @@
 import { ValidationError, type Schema } from 'yup';
 
-import { yieldToEventLoop } from '../async/yieldToEventLoop';
+import { mapInBatches } from '../async/mapInBatches';
 import { MAX_PAGE_COUNT } from '../callables/extractDocument';
 import { MAX_DOCUMENT_COUNT } from '../documents/vaultDocument';
 import { MAX_VOYAGE_COUNT } from '../seaService/voyage';
@@ -18,8 +18,6 @@ import {
   manifestSchema,
 } from './exportSchemas';
 import { ImportFileError } from './ImportFileError';
-
-const VALIDATION_BATCH_SIZE = 50;
 
 function parseJson(bytes: Uint8Array): { format?: unknown; version?: unknown } | null {
   try {
@@ -42,10 +40,9 @@ function validateValue(schema: Schema, value: unknown, parentPath?: string): voi
 }
 
 async function validateElements(schema: Schema, elements: readonly unknown[], path: string) {
-  for (const [index, element] of elements.entries()) {
-    validateValue(schema, element, `${path}[${index}]`);
-    if ((index + 1) % VALIDATION_BATCH_SIZE === 0) await yieldToEventLoop();
-  }
+  await mapInBatches(elements, (element, index) =>
+    validateValue(schema, element, `${path}[${index}]`),
+  );
 }
 
 function assertWithinLimits({ documents, voyages, scans }: ExportManifest): void {

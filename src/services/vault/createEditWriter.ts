@@ -1,3 +1,4 @@
+import { mapInBatches } from '../../lib/async/mapInBatches';
 import { createUuid } from '../../lib/crypto/createUuid';
 import { MAX_DOCUMENT_COUNT } from '../../lib/documents/vaultDocument';
 import { UserFacingError } from '../../lib/localization/UserFacingError';
@@ -65,10 +66,10 @@ export function createEditWriter(
   }
 
   return async function saveEdits(planEdits: () => Edit[]): Promise<AnyRecord[]> {
-    const { savedCopies } = await localVault.applyChanges(() => {
+    const { savedCopies } = await localVault.applyChanges(async () => {
       const edits = planEdits();
       assertWithinLimits(edits);
-      return { savedCopies: edits.map(encryptEdit) };
+      return { savedCopies: await mapInBatches(edits, encryptEdit) };
     });
     if (savedCopies.length > 0) onEdit();
     return savedCopies.map(({ record }) => record);

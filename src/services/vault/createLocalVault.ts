@@ -1,4 +1,5 @@
 import { createSerialQueue } from '../../lib/async/createSerialQueue';
+import { mapInBatches } from '../../lib/async/mapInBatches';
 import { createRecordIndex, type VaultSnapshot } from '../../lib/records/createRecordIndex';
 import {
   createRecordCodec,
@@ -34,15 +35,20 @@ export function createLocalVault(
   const unreadablePaths = new Set<string>();
   const enqueueOperation = createSerialQueue();
 
+  function decryptEntry([path, storedJson]: readonly [string, string | null]) {
+    const storedRecord = parseJsonOrNull<StoredRecord>(storedJson);
+    return { path, copy: storedRecord && codec.decryptStoredRecord(path, storedRecord).copy };
+  }
+
   /** Rejects when storage cannot be read. An unreadable record stays on disk and is reported. */
   function loadRecords(): Promise<void> {
     return enqueueOperation(async () => {
       const keys = await keyValueStorage.getAllKeys();
       const paths = keys.filter((key) => getRecordType(vaultSession.uid, key) !== null);
+      const entries = await mapInBatches(await keyValueStorage.multiGet(paths), decryptEntry);
+
       unreadablePaths.clear();
-      for (const [path, storedJson] of await keyValueStorage.multiGet(paths)) {
-        const storedRecord = parseJsonOrNull<StoredRecord>(storedJson);
-        const copy = storedRecord && codec.decryptStoredRecord(path, storedRecord).copy;
+      for (const { path, copy } of entries) {
         if (copy) setCopy(copy);
         else unreadablePaths.add(path);
       }
@@ -52,10 +58,10 @@ export function createLocalVault(
 
   /** Writes the result of `planChanges` to disk, then to memory. No other write runs in between. */
   function applyChanges<Changes extends LocalChanges>(
-    planChanges: () => Changes,
+    planChanges: () => Changes | Promise<Changes>,
   ): Promise<Changes> {
     return enqueueOperation(async () => {
-      const changes = planChanges();
+      const changes = await planChanges();
       const { savedCopies = [], removedCopies = [] } = changes;
       if (savedCopies.length > 0) {
         await keyValueStorage.multiSet(savedCopies.map(toStorageEntry));
