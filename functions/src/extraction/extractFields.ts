@@ -5,7 +5,7 @@ import { CONFIDENCE, type FieldReading } from './fields/fieldReading';
 import { selectIdentity, type DocumentIdentity } from './fields/selectIdentity';
 import { selectIssuer } from './fields/selectIssuer';
 import { selectNumber } from './fields/selectNumber';
-import { selectValidity, type Validity } from './fields/selectValidity';
+import { selectValidity, type Validity } from './validity/selectValidity';
 import { parseDocument } from './parseDocument';
 import type { TextPage } from './textLine';
 
@@ -17,8 +17,8 @@ interface Readings extends DocumentIdentity, Validity {
 function listAmbiguousFields(readings: Partial<Readings>): AmbiguousField[] {
   return (['issueDate', 'expiryDate'] as const).flatMap((field) => {
     const reading = readings[field];
-    return reading && reading.readings.length > 1
-      ? [{ field, rawText: reading.rawText, candidates: reading.readings }]
+    return reading && reading.possibleDates.length > 1
+      ? [{ field, rawText: reading.rawText, candidates: reading.possibleDates }]
       : [];
   });
 }
@@ -44,6 +44,18 @@ function buildResult(readings: Partial<Readings>): ExtractionResult {
   };
 }
 
+/** Returns false for a blank form, although it may print a form number and a revision date. */
+function hasFilledFields(number: Readings['number'], { issueDate, expiryDate }: Validity): boolean {
+  // A calculated expiry has the `rawText` of the issue date.
+  const hasPrintedExpiry = expiryDate !== null && expiryDate.rawText !== issueDate?.rawText;
+  return (
+    hasPrintedExpiry ||
+    (number?.confidence ?? 0) > CONFIDENCE.low ||
+    (issueDate?.confidence ?? 0) > CONFIDENCE.minimal ||
+    (number !== null && issueDate !== null)
+  );
+}
+
 /** Extracts the fields of one document from the positioned text of its pages. */
 export function extractFields(pages: TextPage[]): ExtractionResult {
   const document = parseDocument(pages);
@@ -53,13 +65,7 @@ export function extractFields(pages: TextPage[]): ExtractionResult {
   const category = identity.category.value;
   const number = selectNumber(document, category, identity.name?.value ?? '');
   const validity = selectValidity(addNumberSubjects(document, number), identity.category);
-  // A blank form has a title and an issuer, and may have a form number and a revision date.
-  const hasFieldValues =
-    (number?.confidence ?? 0) > CONFIDENCE.low ||
-    (validity.issueDate?.confidence ?? 0) > CONFIDENCE.minimal ||
-    (validity.expiryDate !== null && validity.expiryDate.rawText !== validity.issueDate?.rawText) ||
-    (number !== null && validity.issueDate !== null);
-  if (!hasFieldValues) return buildResult({});
+  if (!hasFilledFields(number, validity)) return buildResult({});
   return buildResult({
     ...identity,
     number,

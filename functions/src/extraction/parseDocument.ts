@@ -1,10 +1,6 @@
 import { confirmAbbreviatedDates } from './labels/confirmAbbreviatedDates';
-import {
-  findLabels,
-  type Label,
-  MAX_NUMBER_PREFIX_LENGTH,
-  type SubjectMatch,
-} from './labels/findLabels';
+import { findLabels, type Label, type SubjectMatch } from './labels/findLabels';
+import { MAX_NUMBER_PREFIX_LENGTH } from './labels/findLabelSubject';
 import { linkLabels, type Link, type Value } from './labels/linkLabels';
 import { buildTextBlocks, type TextBlock } from './layout/buildTextBlocks';
 import { isOverlapping, listLineSpans, type Span } from './layout/span';
@@ -29,6 +25,13 @@ export interface ParsedDocument {
   mrz: Mrz | null;
 }
 
+/** Detects an abbreviation such as "COC" in "COC 0041877". */
+function mayStartIdentifier({ role, text }: Label): boolean {
+  return (
+    role === 'impliedNumber' && text.length <= MAX_NUMBER_PREFIX_LENGTH && !/[a-z]$/.test(text)
+  );
+}
+
 export function parseDocument(pages: TextPage[]): ParsedDocument {
   const blocks = pages.flatMap(buildTextBlocks);
   const lines = listLineSpans(blocks);
@@ -36,10 +39,7 @@ export function parseDocument(pages: TextPage[]): ParsedDocument {
   const unlimitedValues = findUnlimitedValues(blocks);
   const { labels, subjects } = findLabels(blocks, [...fullDates, ...unlimitedValues]);
   const mrzLines = lines.filter(({ text }) => text.includes('<'));
-  const explicitLabels = labels.filter(
-    ({ role, text }) =>
-      role !== 'impliedNumber' || text.length > MAX_NUMBER_PREFIX_LENGTH || /[a-z]$/.test(text),
-  );
+  const explicitLabels = labels.filter((label) => !mayStartIdentifier(label));
   const possibleIdentifiers = blocks.flatMap((block) =>
     findIdentifiers(block, [...fullDates, ...explicitLabels, ...mrzLines]),
   );

@@ -16,7 +16,9 @@ export function addNumberSubjects(
     const label = document.links.get(value)?.label;
     const isUnspecific =
       label?.role === 'numberMarker' && [null, 'certificate', 'licence'].includes(label.subject);
-    return isUnspecific && !/^code$/i.test(label.text) ? [{ ...value, meaning: 'foreign' }] : [];
+    return isUnspecific && !/^code$/i.test(label.text)
+      ? [{ ...value, meaning: 'otherDocument' }]
+      : [];
   });
   return { ...document, subjects: [...document.subjects, ...numberSubjects] };
 }

@@ -13,7 +13,7 @@ import {
   findPhrases,
   type PhraseMatch,
 } from '../layout/findPhrases';
-import { getRelativeHeight } from '../layout/prominence';
+import { getRelativeHeight } from '../layout/getRelativeHeight';
 import {
   countAlphanumerics,
   getLinePrefix,
@@ -33,6 +33,7 @@ import { isRecognition } from './isRecognition';
 
 interface Evidence {
   id: CatalogueId;
+  /** About 1 for a title that fills an upper line in text of the median height. */
   score: number;
   /** An unspecific alias, such as the name of a simulator's manufacturer, refines no title. */
   isFallback?: boolean;
@@ -41,6 +42,11 @@ interface Evidence {
 const MIN_SCORE = 0.3;
 const HIGH_CONFIDENCE_SCORE = 0.6;
 const MAX_ABBREVIATION_LENGTH = 3;
+const MIN_ABBREVIATION_COVERAGE = 0.5;
+// A title with a longer suffix, as in "AFF/118/24", is the prefix of a number.
+const MAX_TITLE_SUFFIX_LENGTH = 3;
+const MIN_TITLE_WORD_COUNT = 2;
+const MIN_BASIC_MODULE_COUNT = 3;
 const FALLBACK_WEIGHT = 0.55;
 const LARGE_RELATIVE_HEIGHT = 1.25;
 const MAX_RELATIVE_HEIGHT = 1.8;
@@ -60,10 +66,11 @@ const MRZ_EVIDENCE: Record<string, Evidence> = {
 const RECOGNITION_EVIDENCE: Evidence = { id: 'flagEndorsement', score: 2 };
 
 // OCR cannot tell regulation II/4 from III/4, so regulation numbers are not titles.
+const NUMERIC_ALIAS_PATTERN = /^[IV]+\/|^\d+$/;
 const TITLES = [
   ...createVocabulary(PRINTED_TITLES),
   ...DOCUMENT_CATALOGUE.flatMap(({ id, title, aliases }) =>
-    createPhrases([title, ...aliases.filter((alias) => !/^[IV]+\/|^\d+$/.test(alias))], id),
+    createPhrases([title, ...aliases.filter((alias) => !NUMERIC_ALIAS_PATTERN.test(alias))], id),
   ),
 ];
 const FALLBACK_TITLES = DOCUMENT_CATALOGUE.flatMap(({ id, fallbackAliases = [] }) =>
@@ -85,7 +92,9 @@ function isReference(span: Span, { labels, links, identifiers, lines }: ParsedDo
   return (
     (isLabel && !isLarge) ||
     identifiers.some(
-      (value) => isOverlapping(value, span) && value.text.length > span.text.length + 3,
+      (value) =>
+        isOverlapping(value, span) &&
+        value.text.length > span.text.length + MAX_TITLE_SUFFIX_LENGTH,
     ) ||
     REMARK_PREFIX_PATTERN.test(getLinePrefix(span))
   );
@@ -96,7 +105,8 @@ function scoreTitle(match: PhraseMatch<CatalogueId>, document: ParsedDocument): 
   if (isReference(match, document)) return 0;
   const coverage = Math.min(1, match.key.length / countAlphanumerics(match.firstLine.text));
   const isAbbreviation = /^\w+$/.test(match.key) && match.key.length <= MAX_ABBREVIATION_LENGTH;
-  if (isAbbreviation) return coverage > 0.5 && !/[a-z]/.test(match.text) ? MIN_SCORE : 0;
+  if (isAbbreviation)
+    return coverage > MIN_ABBREVIATION_COVERAGE && !/[a-z]/.test(match.text) ? MIN_SCORE : 0;
   const heightWeight = Math.min(MAX_RELATIVE_HEIGHT, getRelativeHeight(match, document.lines));
   const caseWeight = /^[a-z]/.test(match.text) ? LOWER_CASE_WEIGHT : 1;
   const pageWeight = match.block.pageIndex === 0 ? 1 : LATER_PAGE_WEIGHT;
@@ -113,7 +123,8 @@ function findLineEvidence(line: Span, document: ParsedDocument): Evidence[] {
   const entry = isProse(line.text) || /\d|:/.test(line.text) ? null : findCatalogueEntry(line.text);
   const isCourse =
     entry !== null && (entry.category === 'stcw' || entry.id === 'ecdisTypeSpecific');
-  if (!isCourse || line.text.split(' ').filter((word) => word.length > 3).length < 2) return [];
+  const fullWords = line.text.split(' ').filter(({ length }) => length > MAX_ABBREVIATION_LENGTH);
+  if (!isCourse || fullWords.length < MIN_TITLE_WORD_COUNT) return [];
   return [{ id: entry.id, score: LINE_MATCH_SCORE * getRelativeHeight(line, document.lines) }];
 }
 
@@ -142,7 +153,7 @@ function collectEvidence(document: ParsedDocument): Evidence[] {
 
 function refineId(id: CatalogueId, matchedIds: Set<CatalogueId>): CatalogueId {
   const moduleIds = BASIC_TRAINING_MODULES.filter((moduleId) => matchedIds.has(moduleId));
-  if (moduleIds.includes(id) && moduleIds.length > 2) return 'basicTraining';
+  if (moduleIds.includes(id) && moduleIds.length >= MIN_BASIC_MODULE_COUNT) return 'basicTraining';
   return REFINEMENTS[id]?.find((refinedId) => matchedIds.has(refinedId)) ?? id;
 }
 

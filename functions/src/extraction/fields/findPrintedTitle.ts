@@ -2,7 +2,7 @@ import { findMaximum, sumBy } from '../collections';
 import { isProse } from '../layout/buildTextBlocks';
 import { createVocabulary, findPhrases } from '../layout/findPhrases';
 import { getRowOffset, isBelow, isRightOf } from '../layout/geometry';
-import { getRelativeHeight } from '../layout/prominence';
+import { getRelativeHeight } from '../layout/getRelativeHeight';
 import {
   countAlphanumerics,
   getLineSuffix,
@@ -22,13 +22,19 @@ const ORGANIZATIONS = createVocabulary(ORGANIZATION_WORDS);
 const MIN_TITLE_LENGTH = 6;
 const MIN_TITLE_PROBABILITY = 0.85;
 const MAX_CUE_ROW_OFFSET = 5;
+const MIN_GENERIC_COVERAGE = 0.8;
+const DOCUMENT_NOUN_BONUS = 0.5;
+// Matches "Safe Mooring" and "Working at Heights".
 const CAPITALIZED_WORDS_PATTERN =
   /[A-Z][\w&/'-]+(?: (?:(?:and|of|for|in|on|at|to|the|&) )*[A-Z(][\w&/'()-]+)+/;
+// Matches a line with a number, a label or an MRZ filler.
+const FORM_FIELD_PATTERN = /\d{3}|:|<|\bno\.$/i;
+const DOCUMENT_NOUN_PATTERN = /certificate|card|permit|licen[cs]e|credential|record/i;
 
 function isHeading({ text, firstLine }: Span): boolean {
   return (
     /^["“]?[A-Z]/.test(text) &&
-    !/\d{3}|:|<|\bno\.$/i.test(text) &&
+    !FORM_FIELD_PATTERN.test(text) &&
     !isProse(text) &&
     countAlphanumerics(text) >= MIN_TITLE_LENGTH &&
     getMeanProbability(firstLine) >= MIN_TITLE_PROBABILITY
@@ -55,7 +61,7 @@ export function findPrintedTitle(document: ParsedDocument): FieldReading<string>
   const genericTitles = cues.filter(({ meaning }) => meaning === 'genericTitle');
   const isGeneric = (line: Span) =>
     sumBy(genericTitles, (title) => (isOverlapping(title, line) ? title.key.length : 0)) >
-    0.8 * countAlphanumerics(line.text);
+    MIN_GENERIC_COVERAGE * countAlphanumerics(line.text);
   const labelTexts = new Set([...links.values()].map(({ label }) => label.text));
   const headings = lines.filter(
     (line) => isHeading(line) && !isGeneric(line) && !labelTexts.has(line.text),
@@ -93,7 +99,7 @@ export function findPrintedTitle(document: ParsedDocument): FieldReading<string>
     titles,
     (line) =>
       getRelativeHeight(line, lines) +
-      (/certificate|card|permit|licen[cs]e|credential|record/i.test(line.text) ? 0.5 : 0),
+      (DOCUMENT_NOUN_PATTERN.test(line.text) ? DOCUMENT_NOUN_BONUS : 0),
   );
   return title && createReading(formatHeading(title.text), false);
 }

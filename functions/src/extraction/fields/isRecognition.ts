@@ -8,6 +8,8 @@ import { findIssuingCountry } from './findIssuingCountry';
 const STATEMENTS = createVocabulary({ recognition: RECOGNITION_STATEMENTS });
 // STCW regulation I/10 governs recognition.
 const REGULATION_PATTERN = /(?:(?<![\w/-])[Il]|[Rr]eg\w*\.? ?[I1l]) ?\/ ?10(?![\d/-])/;
+// Excludes the label "Endorsement No.".
+const HEADING_PATTERN = /endorsement(?! ?n)/i;
 const HEADING_LINE_COUNT = 8;
 
 /** Returns whether the document is one state's endorsement of another state's certificate. */
@@ -20,7 +22,7 @@ export function isRecognition(document: ParsedDocument): boolean {
 
   const hasHeading = lines
     .slice(0, HEADING_LINE_COUNT)
-    .some((line) => /endorsement(?! ?n)/i.test(line.text) && !isProse(line.text));
+    .some((line) => HEADING_PATTERN.test(line.text) && !isProse(line.text));
   const country = findIssuingCountry(document) ?? '';
   return (
     hasHeading &&

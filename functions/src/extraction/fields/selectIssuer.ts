@@ -9,7 +9,7 @@ import {
   type PhraseMatch,
 } from '../layout/findPhrases';
 import { isIntroducedBy } from '../layout/isIntroducedBy';
-import { getRelativeHeight } from '../layout/prominence';
+import { getRelativeHeight } from '../layout/getRelativeHeight';
 import { countAlphanumerics, getLineSuffix, isOverlapping, type Span } from '../layout/span';
 import type { ParsedDocument } from '../parseDocument';
 import { ORGANIZATION_WORDS, OVERSIGHT_CUES } from '../vocabulary/issuers';
@@ -46,6 +46,11 @@ const PROSE_PENALTY = 0.2;
 const OVERSIGHT_PENALTY = 0.6;
 const ENGLISH_NAME_BONUS = 0.08;
 const ENGLISH_NAME_PATTERN = /authority|administration|directorate|ministry|cent(?:re|er)\b/i;
+// Captures the name after the label in "Issued by: the Harbour Office".
+const INLINE_NAME_PATTERN = /^\s*:?\s*(?:the )?([A-Z].*)/;
+// Two or more words without a digit or a label.
+const LETTERHEAD_NAME_PATTERN = /^[A-Z][^\d:]* [^\d:]+$/;
+const STATE_OR_TITLE_PATTERN = /certif|republi|kingdom/i;
 
 function listCandidates(document: ParsedDocument, weights: Record<OrganizationKind, number>) {
   const { blocks, lines, labels } = document;
@@ -82,7 +87,7 @@ function listCandidates(document: ParsedDocument, weights: Record<OrganizationKi
       ({ name, word }) => countAlphanumerics(name) > word.key.length + 2 || /\s/.test(word.text),
     );
   const labelledNames = issuerLabels.map((label) => {
-    const inlineName = /^\s*:?\s*(?:the )?([A-Z].*)/.exec(getLineSuffix(label))?.[1];
+    const inlineName = INLINE_NAME_PATTERN.exec(getLineSuffix(label))?.[1];
     const name =
       inlineName ??
       lines.find((line) => isIntroducedBy(line, label) && !isFieldLabel(line))?.text ??
@@ -100,9 +105,9 @@ function listLetterheadCandidates({ lines }: ParsedDocument) {
     .slice(0, LETTERHEAD_LINE_COUNT)
     .filter(
       ({ text }) =>
-        /^[A-Z][^\d:]* [^\d:]+$/.test(text) &&
+        LETTERHEAD_NAME_PATTERN.test(text) &&
         !isProse(text) &&
-        !/certif|republi|kingdom/i.test(text) &&
+        !STATE_OR_TITLE_PATTERN.test(text) &&
         findCatalogueEntry(text) === null,
     )
     .map(({ text }) => ({ name: formatHeading(text), score: LETTERHEAD_SCORE }));

@@ -121,7 +121,7 @@ export function selectNumber(
     .filter(({ score }) => score >= MIN_SCORE);
   const mrzNumber = getOwnMrzNumber(document, category);
   if (mrzNumber !== null) {
-    // The MRZ has room for nine characters, so it omits the prefix or the end of a longer number.
+    // The MRZ field holds nine characters, so it omits the prefix or the end of a longer number.
     const printedNumber = candidates
       .map(({ value }) => value.identifier.replaceAll(' ', ''))
       .find((identifier) => identifier.includes(mrzNumber));

@@ -1,16 +1,10 @@
 import type { TextBlock } from '../layout/buildTextBlocks';
 import { createVocabulary, findPhrases, type PhraseMatch } from '../layout/findPhrases';
-import {
-  createSpan,
-  getLinePrefix,
-  getLineSuffix,
-  getTextBetween,
-  isOverlapping,
-  type Span,
-} from '../layout/span';
+import { createSpan, getLinePrefix, getLineSuffix, isOverlapping, type Span } from '../layout/span';
 import { DATE_LABELS, type DateRole } from '../vocabulary/dateLabels';
 import { FIELD_LABELS } from '../vocabulary/fieldLabels';
 import { isDocumentSubject, SUBJECTS, type Subject } from '../vocabulary/subjects';
+import { findLabelSubject } from './findLabelSubject';
 
 export interface Label extends Span {
   /** `impliedNumber` is a subject without a number marker, as in "Passport: P1234567". */
@@ -31,15 +25,18 @@ export interface SubjectMatch extends Span {
   meaning: Subject;
 }
 
-/** An abbreviation up to this length may be either a label or the start of the number. */
-export const MAX_NUMBER_PREFIX_LENGTH = 3;
-
 const CITATION_PREFIX_PATTERNS = [
   // "holder of Certificate No. 55210"
   /(?:holder of|holding|holds) (?:an? )?$/i,
   // "accredited by the Register, Certificate No. 118"
   /(?:accredited|certified) by [^.:]{1,50}[,(] ?$/i,
 ];
+// `toPhraseKey` merges look-alike characters, so "1D" matches the label "ID".
+const MISREAD_DIGITS_PATTERN = /^\d\W?\w$/;
+const SHORT_CODE_PATTERN = /^[A-Z\d_]{1,4}$/;
+const IDENTIFIER_END_PATTERN = /^[/-](?:[A-Z]+[/-]?)*\d/;
+const IDENTIFIER_START_PATTERN = /\d[/-]?$/;
+const PERIOD_START_PREFIX_PATTERN = /[a-z)] ?(?:from|after|since) ?(?:the |its )?$/;
 
 // One search over all tables lets "place of issue" displace "issue".
 const VOCABULARY = createVocabulary({ ...DATE_LABELS, ...FIELD_LABELS, ...SUBJECTS });
@@ -53,19 +50,17 @@ function filterByTable<Meaning extends string>(
 
 /** Detects a phrase that is part of a number, such as "NO" in "NO-2231" or "12/REV/7". */
 function isInsideIdentifier(span: Span): boolean {
-  if (/^\d\W?\w$/.test(span.text)) return true;
-  if (/[a-z ]/.test(span.text) || !/^\w{1,4}$/.test(span.text)) return false;
+  if (MISREAD_DIGITS_PATTERN.test(span.text)) return true;
+  if (!SHORT_CODE_PATTERN.test(span.text)) return false;
   return (
-    /^[/-](?:[A-Z]+[/-]?)*\d/.test(getLineSuffix(span)) || /\d[/-]?$/.test(getLinePrefix(span))
+    IDENTIFIER_END_PATTERN.test(getLineSuffix(span)) ||
+    IDENTIFIER_START_PATTERN.test(getLinePrefix(span))
   );
 }
 
 /** Detects "date of issue" in "valid for two years from the date of issue". */
 function isPeriodStart(span: Span): boolean {
-  return (
-    /date/i.test(span.text) &&
-    /[a-z)] ?(?:from|after|since) ?(?:the |its )?$/.test(getLinePrefix(span))
-  );
+  return /date/i.test(span.text) && PERIOD_START_PREFIX_PATTERN.test(getLinePrefix(span));
 }
 
 /** Detects "not valid until", which introduces the start of validity. */
@@ -73,50 +68,12 @@ function isNegated(span: Span): boolean {
   return /^valid ?(?:until|till|before)/i.test(span.text) && /\bnot $/i.test(getLinePrefix(span));
 }
 
-/** Detects "COC" in "No. COC 0041877". */
-function isNumberPrefix(subject: Span): boolean {
-  return subject.text.length <= MAX_NUMBER_PREFIX_LENGTH && /^ ?\d/.test(getLineSuffix(subject));
-}
-
-function isQualifiedBy(span: Span, subject: Span): boolean {
-  const textBetween = getTextBetween(subject, span);
-  if (textBetween === null) return false;
-  // A wrapped label has its subject at the end of the previous line.
-  if (textBetween === '\n') return /^n(?:o|r|umber)$/i.test(span.text);
-  return /^(?:['’]s)?[ .,)]{0,3}$/.test(textBetween);
-}
-
-/** Detects "Date of expiry of passport", "Número de pasaporte" and "Expiry (CoC)". */
-function isFollowedBy(label: Span, subject: Span): boolean {
-  const textBetween = getTextBetween(label, subject);
-  return (
-    textBetween !== null &&
-    /^\.? ?(?:(?:of|de|du|del|di) ?(?:the |la )?|\()?$/i.test(textBetween) &&
-    !isNumberPrefix(subject)
-  );
-}
-
-function findSubject(label: Span, subjects: SubjectMatch[]): SubjectMatch | null {
-  const subject =
-    subjects.find((candidate) => isQualifiedBy(label, candidate)) ??
-    subjects.find((candidate) => isFollowedBy(label, candidate));
-  if (subject === undefined) return null;
-  // In "Doctor's registration No.", the first subject determines whose number it is.
-  const owner = subjects.find(
-    (other) =>
-      isQualifiedBy(subject, other) &&
-      (other.meaning === 'foreign' ||
-        (other.meaning === 'otherRecord' && subject.meaning !== 'certificate')),
-  );
-  return owner ? { ...subject, meaning: owner.meaning } : subject;
-}
-
-/** Marks a document as `foreign` if the preceding words say that it is not the scanned one. */
+/** Marks a document as `otherDocument` if the preceding words say that it is not the scanned one. */
 function markCitedDocument(subject: SubjectMatch): SubjectMatch {
   const isCited =
     subject.meaning !== 'self' &&
     CITATION_PREFIX_PATTERNS.some((pattern) => pattern.test(getLinePrefix(subject)));
-  return isCited ? { ...subject, meaning: 'foreign' } : subject;
+  return isCited ? { ...subject, meaning: 'otherDocument' } : subject;
 }
 
 /** "Course No." and "Course Date" are labels, but the "on" of "the course on 4 May" stands alone. */
@@ -125,7 +82,7 @@ function acceptsAnySubject({ meaning, key }: PhraseMatch<Label['role']>): boolea
 }
 
 function createLabel(match: PhraseMatch<Label['role']>, subjects: SubjectMatch[]): Label {
-  const subject = findSubject(match, subjects);
+  const subject = findLabelSubject(match, subjects);
   const span = subject
     ? createSpan(
         match.block,

@@ -67,10 +67,10 @@ function listPossibleLinks(label: Label, labels: Label[], values: Value[]): Link
       !(other.role in GENERIC_ROLE_PENALTIES) &&
       !isTranslation(label, other),
   );
-  const obstacles = [...unrelatedLabels, ...valuesInRange];
+  const otherSpans = [...unrelatedLabels, ...valuesInRange];
   return valuesInRange
     .filter((value) => isCompatible(label, value))
-    .map((value) => ({ label, value, score: scorePlacement(label, value, obstacles) }))
+    .map((value) => ({ label, value, score: scorePlacement(label, value, otherSpans) }))
     .filter(({ score }) => score >= MIN_LINK_SCORE);
 }
 
@@ -101,7 +101,7 @@ function assignBestLinks(possibleLinks: Link[]): Assignment {
     const existingLink = assignment.links.get(link.value) ?? link;
     if (assignment.labelValues.has(link.label) || !isTranslation(existingLink.label, link.label))
       continue;
-    // Both languages of a bilingual label are used up; the one that names a subject is kept.
+    // Both languages of a bilingual label are assigned; the one that names a subject is kept.
     const label =
       existingLink.label.subject === null && link.label.subject !== null
         ? link.label
@@ -114,7 +114,7 @@ function assignBestLinks(possibleLinks: Link[]): Assignment {
 
 /**
  * In a column of values with captions, each caption is also above the next value. If the captions
- * were taken for headers, the first value and the last caption are left over; this follows that
+ * were taken for headers, the first value and the last caption stay unassigned; this follows that
  * augmenting path and moves each caption to the value above it.
  */
 function assignCaption(value: Value, possibleLinks: Link[], assignment: Assignment): boolean {

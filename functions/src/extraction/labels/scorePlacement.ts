@@ -12,10 +12,10 @@ import type { Box } from '../textLine';
 import { EXPIRY_ROLES, type Label } from './findLabels';
 
 /**
- * Scores, 0 to 1, one arrangement. `obstacles` are the page's other values and unrelated
+ * Scores, 0 to 1, one arrangement. `otherSpans` are the page's other values and unrelated
  * labels.
  */
-type ScoreArrangement = (label: Label, value: Span, obstacles: Span[]) => number;
+type ScoreArrangement = (label: Label, value: Span, otherSpans: Span[]) => number;
 
 // These roles have common words as labels, so the value must follow immediately.
 const ADJACENT_ROLES: Label['role'][] = [
@@ -34,7 +34,11 @@ const MIN_WRAP_ROW_OFFSET = 0.6;
 const MAX_WRAP_ROW_OFFSET = 2.2;
 const MIN_LINE_PITCH = 0.9;
 // "Issued in" introduces a city, so it is not the caption of a date above it.
-const PLACE_LABEL_PATTERN = / (?:in|at|te|en|[aà])$/i;
+const LOCATION_LABEL_PATTERN = / (?:in|at|te|en|[aà])$/i;
+// Matches "(dd/mm/yyyy)" and " / Fecha de emisión".
+const HINT_OR_TRANSLATION_PATTERN = /\([^)]*\)|^[ .]*\/\D*/g;
+const TRAILING_WORDS_PATTERN = /[a-z]{3}[^\d,]*$/;
+const LOWER_CASE_LAST_WORD_PATTERN = /(?:^| )[a-z]{2,} ?$/;
 
 const BASE_SCORES = { inline: 1, beside: 0.96, wrapped: 0.75, stacked: 0.6 };
 const STACKED_PROXIMITY_BONUS = 0.3;
@@ -48,12 +52,12 @@ const PENALTIES = {
 };
 
 /** Counts the characters of `text` that are not a format hint or a translation of the label. */
-function measureGap(text: string): number {
-  return countAlphanumerics(text.replace(/\([^)]*\)|^[ .]*\/\D*/g, ''));
+function countGapCharacters(text: string): number {
+  return countAlphanumerics(text.replace(HINT_OR_TRANSLATION_PATTERN, ''));
 }
 
 function isInSentence(label: Label): boolean {
-  const hasOtherWords = measureGap(getLineSuffix(label)) > 0;
+  const hasOtherWords = countGapCharacters(getLineSuffix(label)) > 0;
   return (
     hasOtherWords &&
     /^[a-z]/.test(label.text) &&
@@ -62,8 +66,8 @@ function isInSentence(label: Label): boolean {
 }
 
 /** Widens the label's box over its translation, up to the neighbouring labels of the line. */
-function getCellBox(label: Label, obstacles: Span[]): Box {
-  const neighbours = obstacles.filter(({ lastLine }) => lastLine === label.lastLine);
+function getCellBox(label: Label, otherSpans: Span[]): Box {
+  const neighbours = otherSpans.filter(({ lastLine }) => lastLine === label.lastLine);
   const hasPredecessor = neighbours.some(({ startIndex }) => startIndex < label.startIndex);
   const successorEdges = neighbours
     .filter(({ startIndex }) => startIndex >= label.endIndex)
@@ -81,63 +85,63 @@ function getCellBox(label: Label, obstacles: Span[]): Box {
  */
 function getPrefixPenalty(value: Span): number {
   const prefix = getLinePrefix(value).trimEnd();
-  return /[a-z]{3}[^\d,]*$/.test(prefix) && !prefix.endsWith('/') ? PENALTIES.prefix : 0;
+  return TRAILING_WORDS_PATTERN.test(prefix) && !prefix.endsWith('/') ? PENALTIES.prefix : 0;
 }
 
-const scoreInline: ScoreArrangement = (label, value, obstacles) => {
+const scoreInline: ScoreArrangement = (label, value, otherSpans) => {
   const textBetween = getSentenceTextBetween(label, value);
   if (textBetween === null) return 0;
-  const gapLength = measureGap(textBetween);
+  const gapLength = countGapCharacters(textBetween);
   const isFormField =
     /:\s*$/.test(textBetween) && label.role !== 'impliedNumber' && label.role !== 'unspecified';
   const maxGapLength =
     ADJACENT_ROLES.includes(label.role) && !isFormField
       ? MAX_ADJACENT_GAP_LENGTH
       : MAX_INLINE_GAP_LENGTH;
-  const isObstructed = obstacles.some(
-    (obstacle) =>
-      getTextBetween(label, obstacle) !== null && getTextBetween(obstacle, value) !== null,
+  const hasSpanBetween = otherSpans.some(
+    (otherSpan) =>
+      getTextBetween(label, otherSpan) !== null && getTextBetween(otherSpan, value) !== null,
   );
-  if (gapLength > maxGapLength || (isObstructed && gapLength > 0)) return 0;
+  if (gapLength > maxGapLength || (hasSpanBetween && gapLength > 0)) return 0;
   if (!EXPIRY_ROLES.includes(label.role) && /\b(?:until|till)\b/i.test(textBetween)) return 0;
   return BASE_SCORES.inline - PENALTIES.perGapCharacter * gapLength;
 };
 
 /** Returns the neighbouring lines that may hold the label in a language that was not recognized. */
-function listTranslationBoxes(label: Label, obstacles: Span[]): Box[] {
+function listTranslationBoxes(label: Label, otherSpans: Span[]): Box[] {
   return label.block.lines
     .filter((line) => Math.abs(getRowOffset(line.box, label.box)) < MAX_TRANSLATION_ROW_OFFSET)
-    .filter((line) => !obstacles.some(({ lastLine }) => lastLine === line))
+    .filter((line) => !otherSpans.some(({ lastLine }) => lastLine === line))
     .map(({ box }) => box);
 }
 
-const scoreBeside: ScoreArrangement = (label, value, obstacles) => {
+const scoreBeside: ScoreArrangement = (label, value, otherSpans) => {
   if (label.lastLine === value.lastLine || isInSentence(label)) return 0;
-  const rowBox = [label.box, label.firstLine.box, ...listTranslationBoxes(label, obstacles)].find(
+  const rowBox = [label.box, label.firstLine.box, ...listTranslationBoxes(label, otherSpans)].find(
     (box) => isRightOf(value.box, box),
   );
   if (rowBox === undefined) return 0;
-  if (obstacles.some(({ box }) => isRightOf(box, rowBox) && isRightOf(value.box, box))) return 0;
+  if (otherSpans.some(({ box }) => isRightOf(box, rowBox) && isRightOf(value.box, box))) return 0;
   const distancePenalty =
     PENALTIES.perRowOffset * Math.abs(getRowOffset(label.box, value.box)) +
     PENALTIES.perColumnGap * getColumnGap(label.lastLine.box, value.box);
   return BASE_SCORES.beside - distancePenalty - getPrefixPenalty(value);
 };
 
-function scoreStacked(upperBox: Box, lowerBox: Box, maxRowOffset: number, obstacles: Span[]) {
+function scoreStacked(upperBox: Box, lowerBox: Box, maxRowOffset: number, otherSpans: Span[]) {
   const rowOffset = getRowOffset(upperBox, lowerBox);
   if (!isBelow(lowerBox, upperBox) || rowOffset > maxRowOffset) return 0;
-  if (obstacles.some(({ box }) => isBelow(box, upperBox) && isBelow(lowerBox, box))) return 0;
+  if (otherSpans.some(({ box }) => isBelow(box, upperBox) && isBelow(lowerBox, box))) return 0;
   return BASE_SCORES.stacked + STACKED_PROXIMITY_BONUS / Math.max(MIN_LINE_PITCH, rowOffset);
 }
 
-const scoreColumn: ScoreArrangement = (label, value, obstacles) => {
+const scoreColumn: ScoreArrangement = (label, value, otherSpans) => {
   if (isInSentence(label) || label.role === 'impliedNumber') return 0;
-  const cellBox = getCellBox(label, obstacles);
-  const headerScore = scoreStacked(cellBox, value.box, MAX_ROW_OFFSET_BELOW_LABEL, obstacles);
-  const isCaption = !getLineSuffix(label).includes(':') && !PLACE_LABEL_PATTERN.test(label.text);
+  const cellBox = getCellBox(label, otherSpans);
+  const headerScore = scoreStacked(cellBox, value.box, MAX_ROW_OFFSET_BELOW_LABEL, otherSpans);
+  const isCaption = !getLineSuffix(label).includes(':') && !LOCATION_LABEL_PATTERN.test(label.text);
   const captionScore = isCaption
-    ? scoreStacked(value.box, cellBox, MAX_ROW_OFFSET_ABOVE_CAPTION, obstacles) - PENALTIES.caption
+    ? scoreStacked(value.box, cellBox, MAX_ROW_OFFSET_ABOVE_CAPTION, otherSpans) - PENALTIES.caption
     : 0;
   const alignmentPenalty = getColumnGap(label.box, value.box) < 0 ? 0 : PENALTIES.misalignment;
   return Math.max(headerScore, captionScore) - alignmentPenalty - getPrefixPenalty(value);
@@ -146,25 +150,25 @@ const scoreColumn: ScoreArrangement = (label, value, obstacles) => {
 /** A sentence that ends one row with the label and starts the next row with the value. */
 const scoreWrapped: ScoreArrangement = (label, value) => {
   const rowOffset = getRowOffset(label.box, value.box);
-  const isAdjacent = measureGap(getLineSuffix(label) + getLinePrefix(value)) === 0;
+  const isAdjacent = countGapCharacters(getLineSuffix(label) + getLinePrefix(value)) === 0;
   const isNextRow =
     rowOffset > MIN_WRAP_ROW_OFFSET &&
     rowOffset < MAX_WRAP_ROW_OFFSET &&
     value.box.left < label.box.right;
-  const followsWord = /(?:^| )[a-z]{2,} ?$/.test(getLinePrefix(label));
+  const followsWord = LOWER_CASE_LAST_WORD_PATTERN.test(getLinePrefix(label));
   return isAdjacent && isNextRow && followsWord ? BASE_SCORES.wrapped : 0;
 };
 
 /** Scores, 0 to 1, how well the position of `value` fits `label`. */
-export function scorePlacement(label: Label, value: Span, obstacles: Span[]): number {
+export function scorePlacement(label: Label, value: Span, otherSpans: Span[]): number {
   // Words such as "Seafarer" and "Class" are as often a value as a label.
   if (
     label.role === 'impliedNumber' &&
-    (label.subject === 'foreign' || label.subject === 'otherRecord')
+    (label.subject === 'otherDocument' || label.subject === 'otherRecord')
   )
-    return scoreInline(label, value, obstacles);
+    return scoreInline(label, value, otherSpans);
   const arrangements = [scoreInline, scoreBeside, scoreColumn, scoreWrapped];
   return Math.max(
-    ...arrangements.map((scoreArrangement) => scoreArrangement(label, value, obstacles)),
+    ...arrangements.map((scoreArrangement) => scoreArrangement(label, value, otherSpans)),
   );
 }

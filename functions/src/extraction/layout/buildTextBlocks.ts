@@ -1,6 +1,7 @@
 import { findMaximum } from '../collections';
 import { getMeanProbability, type TextLine, type TextPage } from '../textLine';
 import { getHeight, getRowOffset, hasSimilarHeight, isBelow } from './geometry';
+import { mergeDateCells } from './mergeDateCells';
 import { mergeRowFragments } from './mergeRowFragments';
 
 export interface BlockLine extends TextLine {
@@ -18,8 +19,12 @@ export interface TextBlock {
 
 const MIN_LINE_PROBABILITY = 0.5;
 const MAX_LINE_PITCH = 2;
+const MAX_INDENT = 2;
 const MIN_PROSE_LENGTH = 40;
 const MIN_PROSE_WORD_COUNT = 4;
+// A single character other than a digit is usually noise.
+const MIN_CONTENT_PATTERN = /\d|\S.*\S/;
+const FIELD_OR_SENTENCE_END_PATTERN = /:|(?<!\bNo)\.$/;
 
 export function isProse(text: string): boolean {
   const lowerCaseWordCount = text.match(/(?:^| )[a-z]{2,}/g)?.length ?? 0;
@@ -27,7 +32,7 @@ export function isProse(text: string): boolean {
 }
 
 function isLegible(line: TextLine): boolean {
-  return /\d|\S.*\S/.test(line.text) && getMeanProbability(line) >= MIN_LINE_PROBABILITY;
+  return MIN_CONTENT_PATTERN.test(line.text) && getMeanProbability(line) >= MIN_LINE_PROBABILITY;
 }
 
 /** The recognition model often returns the full-width form of a punctuation mark. */
@@ -43,11 +48,11 @@ function continuesSentence(previousLine: TextLine, line: TextLine): boolean {
   const leftIndent = line.box.left - previousLine.box.left;
   const rightIndent = previousLine.box.right - line.box.right;
   const isLeftAlignedOrCentered =
-    Math.min(leftIndent, Math.abs(leftIndent - rightIndent)) < 2 * getHeight(line.box);
+    Math.min(leftIndent, Math.abs(leftIndent - rightIndent)) < MAX_INDENT * getHeight(line.box);
   return (
     isLeftAlignedOrCentered &&
     isProse(previousLine.text) &&
-    !/:|(?<!\bNo)\.$/.test(previousLine.text)
+    !FIELD_OR_SENTENCE_END_PATTERN.test(previousLine.text)
   );
 }
 
@@ -58,7 +63,8 @@ function appendLine(block: TextBlock, line: TextLine) {
 }
 
 export function buildTextBlocks(page: TextPage, pageIndex: number): TextBlock[] {
-  const lines = mergeRowFragments(page.filter(isLegible).map(normalizePunctuation));
+  const fragments = page.filter(isLegible).map(normalizePunctuation);
+  const lines = mergeDateCells(mergeRowFragments(fragments));
   const blocks: TextBlock[] = [];
   for (const line of lines.sort((first, second) => first.box.top - second.box.top)) {
     const adjacentBlocks = blocks.filter((block) => {

@@ -1,8 +1,7 @@
-import { distance } from 'fastest-levenshtein';
-
 import { normalizeForSearch } from '../../../../src/lib/text/normalizeText';
 import { splitPhrases } from '../../../../src/lib/text/splitPhrases';
 import type { TextBlock } from './buildTextBlocks';
+import { findApproximateRanges } from './findApproximateRanges';
 import { createSpan, getLinePrefix, getLineSuffix, removeOverlaps, type Span } from './span';
 
 interface Phrase<Meaning> {
@@ -14,11 +13,11 @@ export interface PhraseMatch<Meaning> extends Span, Phrase<Meaning> {
   editCount: number;
 }
 
-// A key tolerates one OCR error for each of these lengths that it reaches.
-const EDIT_LENGTH_THRESHOLDS = [9, 11, 22];
 // OCR drops spaces, so a key of this length may start or end inside a word.
 const MIN_UNBOUNDED_LENGTH = 10;
 const EDIT_PENALTY = 2.5;
+// Two characters of one word. A capital after a lower-case letter starts a new word.
+const WORD_INTERIOR_PATTERN = /[a-z]{2}|[A-Z][A-Za-z]|\d\d/;
 
 /** Removes case, accents, spaces and punctuation, and merges the characters that OCR confuses. */
 export function toPhraseKey(text: string): string {
@@ -46,37 +45,7 @@ export function createVocabulary<Meaning extends string>(
 
 function isWordBoundary(text: string, index: number): boolean {
   const pair = text.slice(Math.max(0, index - 1), index + 1);
-  return !/[a-z]{2}|[A-Z][A-Za-z]|\d\d/.test(pair);
-}
-
-/** A match with `n` edits contains at least one of `n + 1` pieces of the key unchanged. */
-function findApproximateStarts(text: string, key: string, maxEditCount: number): Set<number> {
-  const startIndexes = new Set<number>();
-  const pieceLength = key.length / (maxEditCount + 1);
-  for (let pieceIndex = 0; pieceIndex <= maxEditCount; pieceIndex++) {
-    const offset = Math.round(pieceIndex * pieceLength);
-    const piece = key.slice(offset, Math.round((pieceIndex + 1) * pieceLength));
-    for (let index = text.indexOf(piece); index >= 0; index = text.indexOf(piece, index + 1)) {
-      for (let shift = -maxEditCount; shift <= maxEditCount; shift++) {
-        startIndexes.add(Math.max(0, index - offset + shift));
-      }
-    }
-  }
-  return startIndexes;
-}
-
-function* findApproximateRanges(text: string, key: string) {
-  const maxEditCount = EDIT_LENGTH_THRESHOLDS.filter((length) => key.length >= length).length;
-  for (const start of findApproximateStarts(text, key, maxEditCount)) {
-    if (distance(text.slice(start, start + key.length), key) > 2 * maxEditCount) continue;
-    const maxEnd = Math.min(text.length, start + key.length + maxEditCount);
-    for (let end = start + key.length - maxEditCount; end <= maxEnd; end++) {
-      const editCount = distance(text.slice(start, end), key);
-      // Without this, "certified" would match "certified on".
-      const lacksEnding = end - start < key.length - 1 && key.startsWith(text.slice(start, end));
-      if (editCount <= maxEditCount && !lacksEnding) yield { start, end, editCount };
-    }
-  }
+  return !WORD_INTERIOR_PATTERN.test(pair);
 }
 
 /** Detects "Application Date" in the heading "Receipt of Application" above the label "Date:". */

@@ -1,5 +1,13 @@
 import type { Box } from '../textLine';
 
+// Distances are in line heights, so that they do not depend on the resolution.
+const MAX_HEIGHT_DIFFERENCE = 0.6;
+const MAX_SAME_ROW_OFFSET = 0.3;
+// Neighbouring cells may overlap slightly and may be aligned differently in their row.
+const MAX_CELL_OVERLAP = 1;
+const MAX_CELL_ROW_OFFSET = 0.7;
+const MIN_LOWER_ROW_OFFSET = 0.45;
+
 export function getHeight(box: Box): number {
   return box.bottom - box.top;
 }
@@ -12,8 +20,6 @@ export function mergeBoxes(first: Box, second: Box): Box {
     bottom: Math.max(first.bottom, second.bottom),
   };
 }
-
-// The distances below are in line heights, so that they do not depend on the resolution.
 
 function getLineHeight(first: Box, second: Box): number {
   return (getHeight(first) + getHeight(second)) / 2;
@@ -31,17 +37,24 @@ export function getColumnGap(first: Box, second: Box): number {
 }
 
 export function hasSimilarHeight(first: Box, second: Box): boolean {
-  return Math.abs(getHeight(first) - getHeight(second)) < 0.6 * getLineHeight(first, second);
+  return (
+    Math.abs(getHeight(first) - getHeight(second)) <
+    MAX_HEIGHT_DIFFERENCE * getLineHeight(first, second)
+  );
+}
+
+export function isOnSameRow(first: Box, second: Box): boolean {
+  return Math.abs(getRowOffset(first, second)) < MAX_SAME_ROW_OFFSET;
 }
 
 export function isRightOf(box: Box, reference: Box): boolean {
   return (
     box.left > reference.left &&
-    getColumnGap(reference, box) > -1 &&
-    Math.abs(getRowOffset(reference, box)) < 0.7
+    getColumnGap(reference, box) > -MAX_CELL_OVERLAP &&
+    Math.abs(getRowOffset(reference, box)) < MAX_CELL_ROW_OFFSET
   );
 }
 
 export function isBelow(box: Box, reference: Box): boolean {
-  return getColumnGap(reference, box) < 0 && getRowOffset(reference, box) > 0.45;
+  return getColumnGap(reference, box) < 0 && getRowOffset(reference, box) > MIN_LOWER_ROW_OFFSET;
 }

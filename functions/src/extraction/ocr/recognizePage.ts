@@ -5,7 +5,8 @@ import { scoreRecognition } from './decodeCtc';
 import { detectTextRegions } from './detectTextRegions';
 import type { OcrModels } from './ocrModels';
 import { recognizeCrop } from './recognizeCrop';
-import { recognizeRegions, retryUncertainRegions } from './recognizeRegions';
+import { recognizeRegions } from './recognizeRegions';
+import { retryUncertainRegions } from './retryUncertainRegions';
 import type { RgbImage } from './rgbImage';
 import { getAxisDifference, type TextRegion } from './textRegion';
 

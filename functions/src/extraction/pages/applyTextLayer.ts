@@ -4,7 +4,7 @@ import { toPhraseKey } from '../layout/findPhrases';
 import type { TextLine, TextPage } from '../textLine';
 
 const MAX_TEXT_LAYER_LENGTH = 20_000;
-const MIN_WORD_LENGTH = 4;
+const CHARACTERS_PER_EDIT = 4;
 const CERTAIN_PROBABILITY = 0.9;
 
 function correctLine(line: TextLine, layerWords: string[]): TextLine {
@@ -21,7 +21,7 @@ function correctLine(line: TextLine, layerWords: string[]): TextLine {
         probability < CERTAIN_PROBABILITY ||
         toPhraseKey(word.charAt(index)) === toPhraseKey(layerWord.charAt(index)),
     );
-    if (!isCompatible || distance(word, layerWord) > word.length / MIN_WORD_LENGTH) return word;
+    if (!isCompatible || distance(word, layerWord) > word.length / CHARACTERS_PER_EDIT) return word;
     for (const character of wordCharacters) character.probability = 1;
     return layerWord;
   });

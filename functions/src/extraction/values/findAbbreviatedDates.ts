@@ -8,15 +8,18 @@ import { repairDateText } from './repairDateText';
 const YEAR = '(?<year>(?:19|20)\\d\\d)';
 const MONTH = '(?<month>\\d\\d)';
 const DAY = '(?<day>\\d\\d)';
+// These exclude a part of a longer number or date.
+const VALUE_START = '(?<!\\w[/-]?|\\d\\.)';
+const VALUE_END = '(?![./-]?\\d|[/-]?[A-Z])';
 
 const DATE_PATTERNS = [
-  `${YEAR}${MONTH}${DAY}`,
-  `${DAY}${MONTH}${YEAR}`,
-  `(?<month>\\d\\d?) ?[./-] ?${YEAR}`,
-  `(?<month>\\p{L}{3,12})[ .,/-]{0,3}(?:de )?${YEAR}`,
-  `${YEAR} ?[./年-] ?(?<month>\\d\\d?)`,
-  '(?<month>\\d\\d(?=/)|[A-Za-z]{3})[/-](?<year>\\d\\d)',
-].map((source) => new RegExp(`(?<!\\w[/-]?|\\d\\.)${source}(?![./-]?\\d|[/-]?[A-Z])`, 'gu'));
+  `${YEAR}${MONTH}${DAY}`, // 20290313
+  `${DAY}${MONTH}${YEAR}`, // 13032029
+  `(?<month>\\d\\d?) ?[./-] ?${YEAR}`, // 03/2029
+  `(?<month>\\p{L}{3,12})[ .,/-]{0,3}(?:de )?${YEAR}`, // March 2029
+  `${YEAR} ?[./年-] ?(?<month>\\d\\d?)`, // 2029-03
+  '(?<month>\\d\\d(?=/)|[A-Za-z]{3})[/-](?<year>\\d\\d)', // 03/29, MAR-29
+].map((source) => new RegExp(`${VALUE_START}${source}${VALUE_END}`, 'gu'));
 
 function getMonthEnd(year: string, month: string): string {
   const monthStart = buildIsoDate(year, month, '1');

@@ -20,8 +20,12 @@ export interface DateValue extends Span {
   isMonthOnly?: boolean;
 }
 
+// Matches "21102027" and "21.10 2027.", for the years 1940 to 2049.
 const UNSEPARATED_DATE_PATTERN = /^(\d\d)[ .,]{0,2}(\d\d)[ .,]{0,2}((?:19[4-9]|20[0-4])\d)\.?$/;
+// Matches "2 7 2028" and "2028 7 2".
 const SPACED_DATE_PATTERN = /^(\d\d?|\d{4}) (\d\d?) (\d{4}|(?<=\d{4} \d+ )\d\d?)$/;
+const SPACED_DIGITS_PATTERN = /^\d(?: \d){7}$/;
+const REPEATED_SEPARATOR_PATTERN = /^\w+([/-])\w+\1\w+$/;
 
 /** Searches the characters of `text` at `indexes` as one string. */
 function findDatesAt(block: TextBlock, text: string, indexes: number[]): DateValue[] {
@@ -43,7 +47,7 @@ function findDatesAt(block: TextBlock, text: string, indexes: number[]): DateVal
 
 /** Reads a line that holds only a numeric date, although OCR has lost some or all separators. */
 function findUnseparatedDates(line: Span): DateValue[] {
-  const text = /^\d(?: \d){7}$/.test(line.text) ? line.text.replaceAll(' ', '') : line.text;
+  const text = SPACED_DIGITS_PATTERN.test(line.text) ? line.text.replaceAll(' ', '') : line.text;
   const parts =
     (SPACED_DATE_PATTERN.exec(text) ?? UNSEPARATED_DATE_PATTERN.exec(text))?.slice(1) ?? [];
   const probability = getMinimumProbability(line, /\d/g);
@@ -54,7 +58,7 @@ function findUnseparatedDates(line: Span): DateValue[] {
 function isInsideIdentifier(date: DateValue, dates: DateValue[]): boolean {
   const isRangeEnd = dates.some(({ endIndex }) => endIndex === date.startIndex - 1);
   const isRangeStart = dates.some(({ startIndex }) => startIndex === date.endIndex + 1);
-  const separator = /^\w+([/-])\w+\1\w+$/.exec(date.text)?.[1];
+  const separator = REPEATED_SEPARATOR_PATTERN.exec(date.text)?.[1];
   if (separator === undefined) return false;
   return (
     (!isRangeEnd && /[A-Z\d](.)$/.exec(getLinePrefix(date))?.[1] === separator) ||

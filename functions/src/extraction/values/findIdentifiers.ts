@@ -1,7 +1,7 @@
 import { MAX_NUMBER_LENGTH } from '../../../../src/lib/documents/documentFields';
 import type { TextBlock } from '../layout/buildTextBlocks';
 import { countAlphanumerics, createSpan, getMinimumProbability, type Span } from '../layout/span';
-import { restoreDigits } from './repairDateText';
+import { restoreDigits } from './restoreDigits';
 
 export interface IdentifierValue extends Span {
   kind: 'identifier';
@@ -26,16 +26,23 @@ const IDENTIFIER_PATTERN = new RegExp(
   `[A-Za-z\\d]+(?:(?:${CONNECTOR}|${INNER_SPACE})[A-Za-z\\d]+)*`,
   'g',
 );
+// Matches the letter in "4O7", "447o" and "o447".
+const MISREAD_DIGIT_PATTERN = /(?<=\d)[Ool]+(?=\d)|(?<=\d{3})o\b|\bo(?=\d{3})/g;
+// Matches the zero in "0OW", "C0C" and "SS0/12".
+const MISREAD_LETTER_PATTERN =
+  /(?<=^|[/.-])0(?=[A-Z])|(?<=\b[A-Z]+)0(?=[A-Z])|(?<=[A-Z]{2})0(?=[/-])/g;
+const DOTTED_SEPARATOR_PATTERN = /\.?([/-])\.?|(\.)\./g;
+const SPACED_SEPARATOR_PATTERN = / ?([/.-])\s?/g;
 
 /** Resolves O against 0 and l against 1 by the neighbouring characters. */
 function repairLookalikes(text: string): string {
-  return text
-    .replace(/(?<=\d)[Ool]+(?=\d)|(?<=\d{3})o\b|\bo(?=\d{3})/g, restoreDigits)
-    .replace(/(?<=^|[/.-])0(?=[A-Z])|(?<=\b[A-Z]+)0(?=[A-Z])|(?<=[A-Z]{2})0(?=[/-])/g, 'O');
+  return text.replace(MISREAD_DIGIT_PATTERN, restoreDigits).replace(MISREAD_LETTER_PATTERN, 'O');
 }
 
 function createIdentifierValue(span: Span): IdentifierValue {
-  const text = span.text.replace(/\.?([/-])\.?|(\.)\./g, '$1$2').replace(/ ?([/.-])\s?/g, '$1');
+  const text = span.text
+    .replace(DOTTED_SEPARATOR_PATTERN, '$1$2')
+    .replace(SPACED_SEPARATOR_PATTERN, '$1');
   // Only a PDF's text layer gives every character a probability of 1.
   const isExact = getMinimumProbability(span, /\w/g) === 1;
   // The label of a wrapped number is aligned with its first line.

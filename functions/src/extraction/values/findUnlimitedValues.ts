@@ -15,13 +15,15 @@ export interface UnlimitedValue extends PhraseMatch<keyof typeof UNLIMITED_TERMS
 const PHRASES = createVocabulary(UNLIMITED_TERMS);
 // Two edits turn a shorter phrase into another one, as "valid for life" into "valid for five".
 const MIN_MULTIPLE_EDIT_LENGTH = 18;
+const ABBREVIATED_NUMBER_PATTERN = /^no[.:\n]/i;
+// Any preceding word, except those that introduce the value "No Expiry".
+const NUMBER_SUBJECT_PATTERN = /(?<!has|date|expiry|validity|until)(?<=[a-z.]) +$/i;
 
 /** Detects "No Expiry" in the adjacent column headers "Certificate No" and "Expiry Date". */
 function startsWithNumberMarker(span: Span): boolean {
   return (
-    /^no[.:\n]/i.test(span.text) ||
-    (/^N[oO]\b/.test(span.text) &&
-      /(?<!has|date|expiry|validity|until)(?<=[a-z.]) +$/i.test(getLinePrefix(span)))
+    ABBREVIATED_NUMBER_PATTERN.test(span.text) ||
+    (/^N[oO]\b/.test(span.text) && NUMBER_SUBJECT_PATTERN.test(getLinePrefix(span)))
   );
 }
 

@@ -1,6 +1,6 @@
 import { buildIsoDate } from '../../../../src/lib/dates/findDates';
 import type { IsoDate } from '../../../../src/lib/dates/isoDate';
-import { restoreDigits } from './repairDateText';
+import { restoreDigits } from './restoreDigits';
 
 /** A machine-readable zone (ICAO 9303). A field whose check digit fails is `null`. */
 export interface Mrz {
@@ -16,7 +16,9 @@ const CHECK_WEIGHTS = [7, 3, 1];
 const MIN_LINE_LENGTH = 26;
 
 // OCR miscounts runs of "<", so fields are located relative to the two dates and not by column.
+// Captures the prefix, then the birth date and the expiry with their check digits.
 const DATA_LINE_PATTERN = /^(.*?)([\dOI]{7})[MFX<HNK-]([\dOI]{4,7})/;
+// Both capture the document code and the issuing state; a card's header also has the number.
 const NAME_LINE_PATTERN = /^([PVIACS])[A-Z<]([A-Z0]{3}|D<<)[A-Z0<]*<[A-Z0]/;
 const CARD_HEADER_PATTERN = /^([IACS])?[A-Z<]([A-Z]{3}|D<<)([A-Z\d<]{9}\d)/;
 

@@ -2,6 +2,7 @@ import { distance } from 'fastest-levenshtein';
 
 import { parseMonthName } from '../../../../src/lib/dates/monthNames';
 import { ORDINAL_DAYS, TENS } from '../vocabulary/ordinalDays';
+import { restoreDigits } from './restoreDigits';
 
 const MONTH_NAMES =
   'january february march april may june july august september october november december'.split(
@@ -25,12 +26,14 @@ const MISREAD_ABBREVIATION_PATTERN = new RegExp(
   `(?:${Object.keys(MISREAD_ABBREVIATIONS).join('|')})(?![nl])`,
   'gi',
 );
+// Matches "2O27" and the "O1" of "O1JAN".
 const DIGIT_LOOKALIKE_PATTERN = /(?<![A-Za-z])[\dOoIl]+(?![A-Za-z])|\b[OIl]\d/g;
 // The other language of a bilingual month, such as "БЕР/MAR", is often misread.
 const LEADING_TRANSLATION_PATTERN = new RegExp(
   `(?<=\\b\\d\\d ?)\\S{0,2}[^\\d\\s/]\\S{0,2}(?: ?[/I7] ?|(?<=[A-Z]{2}) ?)(?=${ABBREVIATION} ?\\d\\d)`,
   'g',
 );
+// Matches "/MARS" in "13 MAR/MARS 29".
 const TRAILING_TRANSLATION_PATTERN = new RegExp(
   `(?<=\\d ?${ABBREVIATION}) ?-?[/I]? ?[A-Z][A-Z0]{1,3}[A-Z](?= ?\\d\\d)`,
   'g',
@@ -48,7 +51,11 @@ const MISREAD_SEPARATOR_PATTERN =
 // "21 10 27" is a date only as a whole value; within a line, it may be a telephone number.
 const SPACED_SHORT_DATE_PATTERN = /(?<=^|: ?)(\d\d) (\d\d) (\d\d)$/gm;
 
+// Matches "Day 27 Month 01 Year ".
 const NAMED_PARTS_PATTERN = /day:? ?\d\d? ?month:? ?\w{1,9} ?year:? ?(?=\d{4})/gi;
+const WORD_BEFORE_DIGIT_PATTERN = /[a-z]{4,}(?=[ ,.-]*\d)/gi;
+const HYPHEN_LOOKALIKE_PATTERN = /[—一](?=\w)/g;
+const FORM_FILLER_PATTERN = /[_"”*]/g;
 
 function repairMonthName(word: string): string {
   if (parseMonthName(word) !== null) return word;
@@ -83,7 +90,7 @@ export function repairDateText(text: string): string {
       MISREAD_ABBREVIATION_PATTERN,
       (word) => MISREAD_ABBREVIATIONS[word.toUpperCase()] ?? word,
     )
-    .replace(/[a-z]{4,}(?=[ ,.-]*\d)/gi, repairMonthName)
+    .replace(WORD_BEFORE_DIGIT_PATTERN, repairMonthName)
     .replace(DIGIT_LOOKALIKE_PATTERN, (word) => (/\d/.test(word) ? restoreDigits(word) : word))
     .replace(LEADING_TRANSLATION_PATTERN, replaceWithSpaces)
     .replace(TRAILING_TRANSLATION_PATTERN, replaceWithSpaces)
@@ -91,11 +98,6 @@ export function repairDateText(text: string): string {
     .replace(ORDINAL_DAY_PATTERN, replaceOrdinalDay)
     .replace(NAMED_PARTS_PATTERN, removePartNames)
     .replace(SPACED_SHORT_DATE_PATTERN, '$1.$2.$3')
-    .replace(/[—一](?=\w)/g, '-')
-    .replace(/[_"”*]/g, ' ');
-}
-
-/** Replaces the letters that OCR returns for 0 and 1. */
-export function restoreDigits(text: string): string {
-  return text.replace(/[Oo]/g, '0').replace(/[Il]/g, '1');
+    .replace(HYPHEN_LOOKALIKE_PATTERN, '-')
+    .replace(FORM_FILLER_PATTERN, ' ');
 }

@@ -38,7 +38,7 @@ export const SUBJECTS = {
   visa: 'visa | evisa | visa grant | grant | permit | sticker | foil | visum | visto | 签证',
   medical: 'medical certificate | medical | health certificate | peme',
   /** Another document, which may have dates of its own. */
-  foreign: `
+  otherDocument: `
     national certificate | national coc | national certificate of competency | national licence
     national license | national | original certificate | foreign certificate | underlying
     underlying certificate | recognized certificate | certificate recognized | home certificate
@@ -90,7 +90,7 @@ const OWNERSHIP: Record<Subject, OwnershipRow> = {
   endorsement: { default: 0.75, flagEndorsement: 1 },
   visa: { default: 0, visa: 1, other: 0.7 },
   medical: { default: 0, medical: 1 },
-  foreign: { default: 0 },
+  otherDocument: { default: 0 },
   otherRecord: { default: 0 },
 };
 

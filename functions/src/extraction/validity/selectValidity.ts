@@ -6,11 +6,15 @@ import type { ParsedDocument } from '../parseDocument';
 import type { UnlimitedValue } from '../values/findUnlimitedValues';
 import { getOwnership } from '../vocabulary/subjects';
 import { applyValidityPeriod } from './applyValidityPeriod';
-import { CONFIDENCE, limitConfidence, type FieldReading } from './fieldReading';
+import { CONFIDENCE, limitConfidence, type FieldReading } from '../fields/fieldReading';
 import { followsForeignNumber } from './followsForeignNumber';
 import { listDateCandidates, type DateCandidate } from './listDateCandidates';
-import type { DateReading } from './rankDates';
-import { findSentenceSubject, followsUnknownSubject, scoreOwnership } from './scoreOwnership';
+import type { DateReading } from './dateReading';
+import {
+  findSentenceSubject,
+  followsUnknownSubject,
+  scoreOwnership,
+} from '../fields/scoreOwnership';
 import { selectIssueDate } from './selectIssueDate';
 import { selectPrintedExpiry } from './selectPrintedExpiry';
 

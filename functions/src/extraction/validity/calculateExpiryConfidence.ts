@@ -1,9 +1,9 @@
 import { countDaysBetween } from '../../../../src/lib/dates/dateArithmetic';
 import type { DocumentCategory } from '../../../../src/lib/documents/documentFields';
-import { CONFIDENCE } from './fieldReading';
+import { CONFIDENCE } from '../fields/fieldReading';
 import type { DateCandidate } from './listDateCandidates';
 import { rankDates, type RoleWeights } from './rankDates';
-import { isNearlyTypicalPeriod, isPlausiblePeriod, isTypicalPeriod } from './validityPeriods';
+import { isNearlyTypicalPeriod, isPlausiblePeriod, isTypicalPeriod } from './typicalPeriods';
 
 export const EXPIRY_ROLE_WEIGHTS: RoleWeights = {
   extension: 1,

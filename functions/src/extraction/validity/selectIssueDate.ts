@@ -2,10 +2,11 @@ import { addMonthsToDate } from '../../../../src/lib/dates/dateArithmetic';
 import type { IsoDate } from '../../../../src/lib/dates/isoDate';
 import type { DocumentCategory } from '../../../../src/lib/documents/documentFields';
 import { findMaximum } from '../collections';
-import { CONFIDENCE } from './fieldReading';
+import { CONFIDENCE } from '../fields/fieldReading';
+import { toDateReading, type DateReading } from './dateReading';
 import type { DateCandidate } from './listDateCandidates';
-import { rankDates, toDateReading, type DateReading, type RoleWeights } from './rankDates';
-import { countWholeMonths, isPlausiblePeriod, isTypicalPeriod } from './validityPeriods';
+import { rankDates, type RoleWeights } from './rankDates';
+import { countWholeMonths, isPlausiblePeriod, isTypicalPeriod } from './typicalPeriods';
 
 const ROLE_WEIGHTS: RoleWeights = {
   issue: 1,

@@ -9,9 +9,9 @@ import { isBelow, isRightOf } from '../layout/geometry';
 import { getLineSuffix, isOnSamePage } from '../layout/span';
 import type { ParsedDocument } from '../parseDocument';
 import { findValidityPeriod } from '../values/findValidityPeriod';
-import { CONFIDENCE, limitConfidence } from './fieldReading';
+import { CONFIDENCE, limitConfidence } from '../fields/fieldReading';
 import type { DateCandidate } from './listDateCandidates';
-import type { DateReading } from './rankDates';
+import type { DateReading } from './dateReading';
 
 // The period may start at an examination shortly before the issue date.
 const MAX_AGREEMENT_DAY_COUNT = 45;
@@ -58,7 +58,7 @@ function calculateExpiry(
   const isUncertain = period.isConditional || hasOtherStart || isEventDateMissing;
   return {
     value: addPeriod(issueDate.value),
-    readings: issueDate.readings.map(addPeriod),
+    possibleDates: issueDate.possibleDates.map(addPeriod),
     rawText: issueDate.rawText,
     confidence: Math.min(issueDate.confidence, isUncertain ? CONFIDENCE.low : CONFIDENCE.high),
   };

@@ -2,11 +2,12 @@ import { countDaysBetween } from '../../../../src/lib/dates/dateArithmetic';
 import { toEpochDay, type IsoDate } from '../../../../src/lib/dates/isoDate';
 import type { DocumentCategory } from '../../../../src/lib/documents/documentFields';
 import { findMaximum } from '../collections';
-import { CONFIDENCE } from './fieldReading';
+import { CONFIDENCE } from '../fields/fieldReading';
+import { toDateReading, type DateReading } from './dateReading';
 import type { DateCandidate } from './listDateCandidates';
-import { rankDates, toDateReading, type DateReading } from './rankDates';
+import { rankDates } from './rankDates';
 import { EXPIRY_ROLE_WEIGHTS, calculateExpiryConfidence } from './calculateExpiryConfidence';
-import { countWholeMonths, isPlausiblePeriod, isTypicalPeriod } from './validityPeriods';
+import { countWholeMonths, isPlausiblePeriod, isTypicalPeriod } from './typicalPeriods';
 
 const INFERABLE_ROLES: DateCandidate['role'][] = ['unlabelled', 'unspecified', 'rangeStart'];
 
@@ -79,9 +80,9 @@ function reconcileWithMrz(
   candidates: DateCandidate[],
   category: DocumentCategory,
 ): DateReading {
-  const mrzReading = { value: mrzDate, readings: [mrzDate], rawText: mrzDate };
+  const mrzReading = { value: mrzDate, possibleDates: [mrzDate], rawText: mrzDate };
   if (printed === null) return { ...mrzReading, confidence: CONFIDENCE.high };
-  if (printed.readings.includes(mrzDate))
+  if (printed.possibleDates.includes(mrzDate))
     return { ...mrzReading, confidence: CONFIDENCE.corroborated };
   const isPrintSupported = candidates.some(
     ({ date, role }) => role === 'extension' || isTypicalPeriod(date, printed.value, category),

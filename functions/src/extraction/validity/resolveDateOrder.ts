@@ -2,16 +2,18 @@ import { isBelow } from '../layout/geometry';
 import { isOnSamePage, type Span } from '../layout/span';
 import type { ParsedDocument } from '../parseDocument';
 import type { DateValue } from '../values/findDateValues';
-import { countWholeMonths } from './validityPeriods';
+import { countWholeMonths } from './typicalPeriods';
 
 type DateOrder = 'dayFirst' | 'monthFirst';
 
 const DATE_ORDERS: DateOrder[] = ['dayFirst', 'monthFirst'];
 const MIN_EVIDENCE_PROBABILITY = 0.8;
+// Printed formats in English, Spanish, French, German and Romanian. "yyyy-mm-dd" matches neither.
 const FORMAT_HINTS = {
   dayFirst: /dd.?mm.?(?:yy|aa)|day\W{0,3}month|jj.?mm.?aa|tt.?mm.?jj|zz.ll.aa/i,
   monthFirst: /(?<!y.?)mm.?dd.?yy|(?<!year\W{0,3})month\W{0,3}day/i,
 };
+const COLUMN_HEADER_PATTERN = /(?:^|\/ ?)(day|month|year|dd|mm|yyyy)$/i;
 const MONTH_FIRST_REGION_PATTERN =
   /united states|\bU\.?S\.?A\b|u\.s\.|philippin|manila|makati|cebu/i;
 
@@ -24,7 +26,7 @@ function getColumnHeaderText(date: DateValue, lines: Span[]): string {
   return lines
     .filter((line) => isOnSamePage(line, date) && isBelow(date.lastLine.box, line.box))
     .sort((first, second) => first.box.left - second.box.left)
-    .flatMap(({ text }) => /(?:^|\/ ?)(day|month|year|dd|mm|yyyy)$/i.exec(text)?.[1] ?? [])
+    .flatMap(({ text }) => COLUMN_HEADER_PATTERN.exec(text)?.[1] ?? [])
     .join(' ');
 }
 

@@ -7,13 +7,13 @@ import type { ParsedDocument } from '../parseDocument';
 import type { DateValue } from '../values/findDateValues';
 import { RANGE_CONNECTOR_PATTERN, type DateRole } from '../vocabulary/dateLabels';
 import { resolveDateOrder } from './resolveDateOrder';
-import { findSentenceSubject, scoreOwnership } from './scoreOwnership';
+import { findSentenceSubject, scoreOwnership } from '../fields/scoreOwnership';
 
 export interface DateCandidate {
   source: DateValue;
-  /** The likeliest of `readings`. */
+  /** The likeliest of `possibleDates`. */
   date: IsoDate;
-  readings: IsoDate[];
+  possibleDates: IsoDate[];
   role: DateRole | 'unlabelled';
   /** The evidence, 0 to 1, that the label applies to this date and to the scanned document. */
   score: number;
@@ -28,18 +28,18 @@ function createCandidate(
   document: ParsedDocument,
   category: DocumentCategory,
 ): DateCandidate {
-  const readings = resolveDateOrder(source, document);
+  const possibleDates = resolveDateOrder(source, document);
   const link = document.links.get(source);
   const candidate = {
     source,
-    date: readings[0],
-    readings,
+    date: possibleDates[0],
+    possibleDates,
   };
   // The MRZ omits the century.
-  if (readings[0].slice(2) === document.mrz?.birthDate?.slice(2))
+  if (possibleDates[0].slice(2) === document.mrz?.birthDate?.slice(2))
     return { ...candidate, role: 'birth', score: 1 };
   if (link === undefined) {
-    const isForeign = findSentenceSubject(source, document.subjects)?.meaning === 'foreign';
+    const isForeign = findSentenceSubject(source, document.subjects)?.meaning === 'otherDocument';
     return { ...candidate, role: isForeign ? 'unrelated' : 'unlabelled', score: 1 };
   }
   const score = Math.sqrt(link.score) * scoreOwnership(link, document.subjects, category);

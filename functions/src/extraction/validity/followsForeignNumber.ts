@@ -6,7 +6,7 @@ import { isOnSamePage } from '../layout/span';
 import type { ParsedDocument } from '../parseDocument';
 import type { DateValue } from '../values/findDateValues';
 import { getOwnership, isDocumentSubject } from '../vocabulary/subjects';
-import { findSentenceSubject } from './scoreOwnership';
+import { findSentenceSubject } from '../fields/scoreOwnership';
 
 const MAX_FIELD_ROW_OFFSET = 2;
 const START_ROLES: Label['role'][] = ['issue', 'weakIssue', 'event', 'validFrom', 'course'];
