@@ -56,6 +56,12 @@ it('compares a document with the sign-off date', () => {
   );
 });
 
+it('counts a duration after sign-off from the sign-off date', () => {
+  expect(getReply('Is my AFF valid 3 months after sign-off?')).toContain(
+    'It does not cover you through 18 Jul 2027.',
+  );
+});
+
 it.each(['Do I have a medical?', 'Is my medical valid?', 'Medical number'])(
   'confirms nothing about an unreviewed scan: %s',
   (question) => {

@@ -1,7 +1,8 @@
 import { addDaysToDate } from '../../../../src/lib/dates/dateArithmetic';
 import type { IsoDate } from '../../../../src/lib/dates/isoDate';
 import { hasAnyConcept, type ParsedQuestion } from '../parsing/question';
-import { addDuration, type Period } from '../parsing/timeExpression';
+import { addDuration, type Duration, type Period } from '../parsing/timeExpression';
+import { findSignOffDate } from './findSignOffDate';
 import type { AnswerContext } from './reply';
 
 /** Accepts one duration, one period, or two periods that bound a range. */
@@ -16,12 +17,24 @@ function createPeriod(startDate: IsoDate, endDate: IsoDate): Period | null {
   return startDate <= endDate ? { startDate, endDate } : null;
 }
 
+/** "6 months after sign-off" is counted from the sign-off date, any other duration from today. */
+function findReferenceDate({ isOffset }: Duration, context: AnswerContext): IsoDate | null {
+  const { question, currentDate } = context;
+  const followsSignOff =
+    !isOffset && hasAnyConcept(question, 'after') && hasAnyConcept(question, 'signOff', 'contract');
+  return followsSignOff ? findSignOffDate(context) : currentDate;
+}
+
 /** Returns the days that "within 3 months", "before June" or "in 2028" covers, or `null` if unclear. */
-export function resolveFuturePeriod({ question, currentDate }: AnswerContext): Period | null {
+export function resolveFuturePeriod(context: AnswerContext): Period | null {
+  const { question, currentDate } = context;
   const [period, secondPeriod] = question.periods;
   const [duration] = question.durations;
   if (!isSingleRange(question)) return null;
-  if (duration) return createPeriod(currentDate, addDuration(currentDate, duration));
+  if (duration) {
+    const referenceDate = findReferenceDate(duration, context);
+    return referenceDate ? createPeriod(currentDate, addDuration(referenceDate, duration)) : null;
+  }
   if (!period) return null;
   const { startDate, endDate } = period;
   if (secondPeriod) return createPeriod(startDate, secondPeriod.endDate);

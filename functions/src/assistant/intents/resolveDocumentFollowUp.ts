@@ -26,16 +26,20 @@ function refersToSameDocument(question: ParsedQuestion): boolean {
   );
   if (asksList || hasOtherSubject) return false;
   if (hasAnyConcept(question, 'number', 'issuer', 'issue')) return true;
-  if (hasAnyConcept(question, 'which', 'document') || classifyIntent(question) === 'contract') {
-    return false;
-  }
+  // In "Will it last the contract?", the subject is the document.
+  const hasContractSubject =
+    classifyIntent(question) === 'contract' && !hasAnyConcept(question, 'pronoun');
+  if (hasContractSubject || hasAnyConcept(question, 'which', 'document')) return false;
   return (
     asksDocumentField(question) || (hasTimeExpression(question) && !hasAnyConcept(question, 'join'))
   );
 }
 
 /** "And my visa?" repeats `previous` for the documents that `question` mentions. */
-function repeatForMentions(question: ParsedQuestion, previous: ParsedQuestion): ParsedQuestion {
+export function repeatForMentions(
+  question: ParsedQuestion,
+  previous: ParsedQuestion,
+): ParsedQuestion {
   if (hasTopic(question) || hasAnyConcept(question, 'possess', 'need', 'when')) return question;
   const { periods, durations } = hasTimeExpression(question) ? question : previous;
   return { ...addConcepts(question, ...previous.concepts), periods, durations };

@@ -7,25 +7,29 @@ import {
   type ParsedQuestion,
 } from '../parsing/question';
 import { classifyIntent, type Intent } from './classifyIntent';
-import { resolveDocumentFollowUp } from './resolveDocumentFollowUp';
+import { isFragment } from './isFragment';
+import { repeatForMentions, resolveDocumentFollowUp } from './resolveDocumentFollowUp';
 import { resolveReadinessFollowUp } from './resolveReadinessFollowUp';
 
 type FollowUpResolver = (question: ParsedQuestion, previous: ParsedQuestion) => ParsedQuestion;
 
-function mayNameDocument({ mentions, unknownTokenCount }: ParsedQuestion): boolean {
-  return mentions.length > 0 || unknownTokenCount > 0;
-}
-
-/** A fragment, such as "And in 2028?", has only known words and no intent of its own. */
-function isFragment(question: ParsedQuestion): boolean {
+/** Example: "Only the visas?" */
+function namesOnlyCategory(question: ParsedQuestion): boolean {
+  const { mentions } = question;
   return (
-    !mayNameDocument(question) && !hasTopic(question) && classifyIntent(question) === 'unsupported'
+    mentions.length > 0 &&
+    mentions.every(({ category, countries }) => category !== null && countries.length === 0)
   );
 }
 
 /** Examples: "And within a year?" and "Before sign-off?" */
-function resolveExpiryListFollowUp(question: ParsedQuestion): ParsedQuestion {
-  if (mayNameDocument(question)) return question;
+function resolveExpiryListFollowUp(
+  question: ParsedQuestion,
+  previous: ParsedQuestion,
+): ParsedQuestion {
+  if (question.unknownTokenCount > 0) return question;
+  if (namesOnlyCategory(question)) return repeatForMentions(question, previous);
+  if (question.mentions.length > 0) return question;
   const namesPeriod = isFragment(question) && hasTimeExpression(question);
   const namesSignOff = hasAnyConcept(question, 'before') && hasAnyConcept(question, 'signOff');
   return namesPeriod || namesSignOff ? addConcepts(question, 'which', 'expiry') : question;

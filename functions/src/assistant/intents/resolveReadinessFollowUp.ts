@@ -8,6 +8,7 @@ import {
   type ParsedQuestion,
 } from '../parsing/question';
 import { classifyIntent, type Intent } from './classifyIntent';
+import { namesOnlyVoyages } from './isFragment';
 
 const SEA_SERVICE_INTENTS: readonly Intent[] = ['seaTime', 'promotion', 'voyages'];
 
@@ -46,11 +47,14 @@ export function resolveReadinessFollowUp(
   question: ParsedQuestion,
   previous: ParsedQuestion,
 ): ParsedQuestion {
+  // "A bulk ship?" describes the planned contract, whereas a vessel's name refers to a logged voyage.
+  const describesVessel =
+    namesOnlyVoyages(question) && question.voyageFilter.vesselNames.length === 0;
   const isSelfContained =
     question.mentions.length > 0 ||
     hasTopic(question) ||
     hasAnyConcept(question, 'which', 'when') ||
-    SEA_SERVICE_INTENTS.includes(classifyIntent(question));
+    (SEA_SERVICE_INTENTS.includes(classifyIntent(question)) && !describesVessel);
   // The reply states the amended dates, so an unknown word is accepted beside a date.
   const changesContract =
     hasTimeExpression(question) || (hasVoyageFilter(question) && question.unknownTokenCount === 0);

@@ -19,6 +19,12 @@ const TOKEN_PATTERN = new RegExp(
   'gu',
 );
 const PLURAL_SUFFIX_PATTERN = /(?<=[a-z]{2}[a-rt-z])s$/;
+// These plurals have their own meaning: a "ticket" is the CoC, but "tickets" are all certificates.
+const PROTECTED_PLURALS = ['tickets'];
+
+function removePluralSuffix(token: string): string {
+  return PROTECTED_PLURALS.includes(token) ? token : token.replace(PLURAL_SUFFIX_PATTERN, '');
+}
 
 /** Like `tokenizeText`, but retains the `STEM_MARKER` at the end of a word. */
 export function tokenizePhrase(phrase: string): string[] {
@@ -28,7 +34,7 @@ export function tokenizePhrase(phrase: string): string[] {
     .replaceAll('、', ',')
     .replaceAll(CHANDRABINDU, ANUSVARA);
   const tokens = normalizedText.match(TOKEN_PATTERN) ?? [];
-  return tokens.map((token) => token.replace(PLURAL_SUFFIX_PATTERN, ''));
+  return tokens.map(removePluralSuffix);
 }
 
 /** Splits `text` into normalised words, syllables, numbers, numeric dates and commas. */

@@ -8,6 +8,8 @@ interface WordSenseRule {
 }
 
 const RANK_PREFIXES = ['as', 'a', 'an', 'to', 'for', 'from', 'until', 'be', 'become', 'toward'];
+// The tokenizer reduces "does" to "doe".
+const AUXILIARY_VERBS = ['will', 'would', 'should', 'do', 'doe', 'gonna', 'going to'];
 
 function isEndorsementTerm(terms: readonly Term[], index: number): boolean {
   return (
@@ -27,6 +29,21 @@ function isExperienceTerm(terms: readonly Term[], index: number): boolean {
   );
 }
 
+function isAuxiliaryVerb(term: Term | undefined): boolean {
+  return AUXILIARY_VERBS.includes(getTermText(term));
+}
+
+/** "Last" is a verb in "Will my papers last?" and "lasts until June", but not in "my last ship". */
+function isVerbLast(terms: readonly Term[], index: number): boolean {
+  if (getTermText(terms[index]) !== 'last') return false;
+  const previousTerm = terms[index - 1];
+  if (isAuxiliaryVerb(previousTerm) || hasConcept(terms[index + 1], 'until')) return true;
+  const followsSubject =
+    hasKind(previousTerm, 'catalogueId', 'category', 'documentName') ||
+    hasConcept(previousTerm, 'document', 'all', 'pronoun', 'contract');
+  return followsSubject && terms.slice(0, index).some(isAuxiliaryVerb);
+}
+
 /** "Hi chief" and "safety officer" name no rank, whereas "as chief" and "as an officer" do. */
 function lacksRankPrefix(terms: readonly Term[], index: number): boolean {
   return (
@@ -38,6 +55,7 @@ function lacksRankPrefix(terms: readonly Term[], index: number): boolean {
 const WORD_SENSE_RULES: readonly WordSenseRule[] = [
   { matchesTerm: isEndorsementTerm, meanings: [{ kind: 'category', value: 'flagEndorsement' }] },
   { matchesTerm: isExperienceTerm, meanings: [{ kind: 'concept', value: 'seaTime' }] },
+  { matchesTerm: isVerbLast, meanings: [{ kind: 'concept', value: 'valid' }] },
   { matchesTerm: lacksRankPrefix, meanings: [] },
 ];
 

@@ -53,6 +53,16 @@ function lacksDocumentContext(question: InferenceInput): boolean {
   return !hasAnyConcept(question, 'ready', 'valid', 'document', 'acceptable');
 }
 
+/** Examples: "Where is my CoC from?" and "Where is my medical done?" */
+function asksOrigin(question: InferenceInput): boolean {
+  return hasAnyConcept(question, 'issue', 'after', 'end');
+}
+
+/** Example: "Where is my passport?" No record has a location. */
+function asksLocation(question: InferenceInput): boolean {
+  return !hasTopic(question);
+}
+
 /** A deadline is a date or a voyage event that follows `before` or directly precedes it. */
 function asksRenewalWithoutDeadline(question: InferenceInput): boolean {
   const contentTerms = question.terms.filter((term) => !hasConcept(term, 'stopWord'));
@@ -83,6 +93,8 @@ const INFERENCE_RULES: readonly InferenceRule[] = [
   { source: 'possibleJoin', inferred: 'join', matchesQuestion: concernsVoyageStart },
   { source: 'possiblePromotion', inferred: 'promotion', matchesQuestion: namesRank },
   { source: 'possibleOutOfScope', inferred: 'outOfScope', matchesQuestion: lacksDocumentContext },
+  { source: 'possibleIssuer', inferred: 'issuer', matchesQuestion: asksOrigin },
+  { source: 'possibleIssuer', inferred: 'outOfScope', matchesQuestion: asksLocation },
   // Hindi, Bengali and Vietnamese use one word for "before" and "first".
   {
     source: 'before',

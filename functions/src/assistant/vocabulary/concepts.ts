@@ -23,6 +23,8 @@ type ContextConcept =
   | 'document'
   // A document that the catalogue lacks, such as a driving licence.
   | 'otherDocument'
+  // "It" or "they", which can refer to the documents of the previous question.
+  | 'pronoun'
   | 'possess'
   | 'join'
   | 'sail'
@@ -48,6 +50,8 @@ type AmbiguousConcept =
   | 'possibleEndorsement'
   // "Officer" and "chief" are ranks after a word such as "as".
   | 'possibleRank'
+  // "Where is" asks for the `issuer` beside a word of origin, and otherwise for a location.
+  | 'possibleIssuer'
   // "Flight" and "job" are `outOfScope` unless the question is about documents.
   | 'possibleOutOfScope';
 

@@ -21,10 +21,10 @@ import { HINDI_TIME_WORDS } from './hindi/timeWords';
 import { ROMANIAN_NAMES } from './romanian/names';
 import { ROMANIAN_QUESTION_WORDS } from './romanian/questionWords';
 import { ROMANIAN_TIME_WORDS } from './romanian/timeWords';
-import { romanizeUkrainian } from './romanizeUkrainian';
 import { SINHALA_NAMES } from './sinhala/names';
 import { SINHALA_QUESTION_WORDS } from './sinhala/questionWords';
 import { SINHALA_TIME_WORDS } from './sinhala/timeWords';
+import { listSpellingVariants } from './ukrainian/listSpellingVariants';
 import { UKRAINIAN_NAMES } from './ukrainian/names';
 import { UKRAINIAN_QUESTION_WORDS } from './ukrainian/questionWords';
 import { UKRAINIAN_TIME_WORDS } from './ukrainian/timeWords';
@@ -43,7 +43,7 @@ export const VOCABULARIES: Record<Language, readonly Vocabulary[]> = {
   hi: [HINDI_QUESTION_WORDS, HINDI_TIME_WORDS, HINDI_NAMES],
   my: [BURMESE_QUESTION_WORDS, BURMESE_TIME_WORDS, BURMESE_NAMES],
   si: [SINHALA_QUESTION_WORDS, SINHALA_TIME_WORDS, SINHALA_NAMES],
-  uk: [...UKRAINIAN_VOCABULARIES, ...UKRAINIAN_VOCABULARIES.flatMap(romanizeUkrainian)],
+  uk: [...UKRAINIAN_VOCABULARIES, ...UKRAINIAN_VOCABULARIES.flatMap(listSpellingVariants)],
   vi: [VIETNAMESE_QUESTION_WORDS, VIETNAMESE_TIME_WORDS, VIETNAMESE_NAMES],
   zh: [CHINESE_QUESTION_WORDS, CHINESE_TIME_WORDS, CHINESE_NAMES],
 };

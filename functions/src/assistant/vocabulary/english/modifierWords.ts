@@ -4,7 +4,7 @@ export const ENGLISH_MODIFIER_WORDS: Vocabulary = {
   concepts: {
     which: `
       which | what | any | anything | list | something | whatever | wat | wht | wich
-      which ticket | any ticket
+      which ticket | any ticket | which of my ticket | any of my ticket
     `,
     all: `
       all | everything | every | each | history | show | summary | overview | record

@@ -91,7 +91,7 @@ export const ENGLISH_QUESTION_WORDS: Vocabulary = {
       wage | pay | paid | earn* | money | tax | dollar | how do i | how can i | how to
       how much to | how much for | how long does it take | where can | where do i | where to
       where should | nearest | procedure | process | rule | regulation | law | legal* | convention
-      marpol | solas | colreg | air ticket | plane ticket | hotel | vacanc* | hiring | lost | lose
+      marpol | solas | colreg | air ticket* | plane ticket* | flight ticket* | hotel | vacanc*
       stolen | wife | husband | son | daughter | friend | brother | father | joke | recipe
       football | translate | delete | export | password | phone | birthday | birth | address
       meaning | stand for | explain | define | difference | why | best | recommend* | maximum
@@ -108,13 +108,13 @@ export const ENGLISH_QUESTION_WORDS: Vocabulary = {
       will i pass | send to | email | under mlc | mlc say | per mlc | how old am | renew last
       renewed last | last renewed | last vacation | last leave | send my | extend my contract
       extend the contract | contract extension | change my | edit my | rename | renewal take
-      ship safety cert* | ship certificate
+      ship safety cert* | ship certificate | hiring | lost | lose
     `,
     document: `
       document | doc | cert | certificate | certification | paper | paperwork | credential | card
       vault | licence | license | ticket | endorsement | course | training | cop | docu
-      qualification | of my ticket | all my ticket | all ticket | which ticket | any ticket
-      are my ticket
+      qualification | tickets | all my ticket | all ticket | which ticket | any ticket
+      which of my ticket | any of my ticket
     `,
     otherDocument: `
       driving | driver | insurance | twic | covid | cholera | typhoid | hepatitis | polio | crane
@@ -157,6 +157,10 @@ export const ENGLISH_QUESTION_WORDS: Vocabulary = {
     possibleJoin: 'start | starting | begin | return | offer | offered | fly | flying',
     possiblePromotion: 'become | becoming | toward | sit for | progress to',
     vesselSubtype: 'oil | oil tanker | ro ro',
+    possibleIssuer: `
+      where is | where are | where my | where did i put | where did i leave | where did i keep
+    `,
+    pronoun: 'it | they',
     possibleRank: 'officer | engineer | chief',
   },
 };

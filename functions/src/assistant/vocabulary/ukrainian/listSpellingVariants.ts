@@ -1,4 +1,4 @@
-import type { Vocabulary } from './vocabulary';
+import type { Vocabulary } from '../vocabulary';
 
 type LetterTable = Record<string, string>;
 
@@ -9,23 +9,25 @@ const OFFICIAL_LETTERS: LetterTable = {
   ф: 'f', х: 'kh', ц: 'ts', ч: 'ch', ш: 'sh', щ: 'shch', ь: '', ю: 'iu', я: 'ia', ы: 'y', э: 'e',
 };
 
-/** The official romanisation and the common informal ones. */
 const LETTER_TABLES: readonly LetterTable[] = [
+  // Colloquial Cyrillic: "шо", "шось" and "якшо" for "що", "щось" and "якщо".
+  { щ: 'ш' },
+  // The official romanisation and the common informal ones.
   OFFICIAL_LETTERS,
   { ...OFFICIAL_LETTERS, є: 'ye', ї: 'yi', й: 'y', щ: 'sch', ю: 'yu', я: 'ya' },
   { ...OFFICIAL_LETTERS, г: 'g', є: 'e', и: 'i', й: 'y', х: 'h', щ: 'sh', ю: 'yu', я: 'ya' },
   { ...OFFICIAL_LETTERS, г: 'g', є: 'je', ї: 'ji', й: 'j', х: 'h', ц: 'c', ю: 'ju', я: 'ja' },
 ];
 
-/** Returns one copy of `vocabulary` in Latin letters for each romanisation. */
-export function romanizeUkrainian(vocabulary: Vocabulary): Vocabulary[] {
+/** Returns one copy of `vocabulary` for each of `LETTER_TABLES`. */
+export function listSpellingVariants(vocabulary: Vocabulary): Vocabulary[] {
   // The keys are ASCII, so replacing letters in the JSON text changes only the phrases.
   const json = JSON.stringify(vocabulary);
   return LETTER_TABLES.map((letters) => {
-    const romanizedJson = json.replace(
+    const variantJson = json.replace(
       /\p{Script=Cyrillic}/gu,
       (letter) => letters[letter] ?? letter,
     );
-    return JSON.parse(romanizedJson) as Vocabulary;
+    return JSON.parse(variantJson) as Vocabulary;
   });
 }
