@@ -1,15 +1,13 @@
 import fc from 'fast-check';
 
-import { listQuestionSetPaths, readQuestionSet } from '../../../bench/assistant/readQuestionSet';
+import { listTuningSetPaths, readQuestionSet } from '../../../bench/assistant/readQuestionSet';
 import { scoreQuestion } from '../../../bench/assistant/scoreQuestion';
 import { LANGUAGES } from '../../../src/lib/localization/languages';
 import { getReply } from '../../support/assistant/getReply';
 
-const ENTRIES = listQuestionSetPaths()
-  .filter((filePath) => !filePath.endsWith('heldOut.txt'))
-  .flatMap(readQuestionSet);
+const ENTRIES = listTuningSetPaths().flatMap(readQuestionSet);
 
-it.each(LANGUAGES)('answers every regression question in %s', (language) => {
+it.each(LANGUAGES)('answers every tuning question in %s', (language) => {
   const results = ENTRIES.filter((entry) => entry.language === language).map((entry) => ({
     ...entry,
     ...scoreQuestion(entry),
