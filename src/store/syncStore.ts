@@ -81,6 +81,8 @@ export function createSyncStore(
         random,
         signal,
         committedCopies: new Set(),
+        lastCommit: null,
+        confirmedVersions: [...(checkpoint?.confirmedVersions ?? [])],
         unreadableRemotePaths: new Set(),
       };
       const { serverTime } = await sendRequest(signal, () => refreshAccount(signal));

@@ -41,6 +41,7 @@ const commandArbitrary = fc.oneof(
   defineCommand('skewClocks', 1, {
     offsetDays: fc.constantFrom(0, -365, 365),
     timestampLagMs: fc.constantFrom(0, 60_000),
+    shouldReuseVersions: fc.boolean(),
   }),
 );
 

@@ -10,7 +10,7 @@ async function startAutomaticDevice() {
   return devices;
 }
 
-it('sends no other request when getAccount fails', async () => {
+it('pushes nothing when getAccount fails', async () => {
   const { deviceA, id } = await createSyncedDevices();
   await deviceA.renameDocument(id, 'Renamed');
   jest

@@ -2,6 +2,7 @@ import {
   buildDocumentContents,
   createMemoryDevice,
   createSyncedDevices,
+  getDocumentPath,
   interceptNextResponse,
   syncInOrder,
 } from '../../support/sync/memoryDevices';
@@ -79,27 +80,54 @@ it('keeps an edit made during the read-back', async () => {
   expect(deviceB.listDocumentNames()).toEqual(['Second']);
 });
 
-it('does not read back a record that the pull returned', async () => {
-  const { deviceA, id } = await createSyncedDevices();
-  await deviceA.renameDocument(id, 'Renamed');
+it("stores the server's versions without reading the written records back", async () => {
+  const { server, deviceA } = await createSyncedDevices();
+  await deviceA.records.createRecords('document', buildDocumentContents(30));
   const getRecords = jest.spyOn(deviceA.services.remoteVault, 'getRecords');
 
   await deviceA.syncVault();
 
+  const { documents } = deviceA.records;
+  const expectedVersions = documents.map(
+    ({ id }) => server.records.get(getDocumentPath(id)).updatedAt,
+  );
+  expect(documents.map(({ baseUpdatedAt }) => baseUpdatedAt)).toEqual(expectedVersions);
   expect(getRecords).not.toHaveBeenCalled();
-  expect(deviceA.records.pendingRecordCount).toBe(0);
 });
 
-it('reads back 100 committed records before it pushes more', async () => {
-  const device = await createMemoryDevice();
-  await device.records.createRecords('document', buildDocumentContents(110));
-  jest
-    .spyOn(device.services.remoteVault, 'listRecords')
-    .mockRejectedValue(new Error('Unreachable'));
+describe('a push whose pull fails', () => {
+  async function pushWithoutPull(device) {
+    jest
+      .spyOn(device.services.remoteVault, 'listRecords')
+      .mockRejectedValue(new Error('Unreachable'));
+    await device.syncVault();
+  }
 
-  await device.syncVault();
+  async function renameAllDocuments(device) {
+    for (const { id } of device.records.documents) await device.renameDocument(id, 'Renamed');
+  }
 
-  expect(device.records.pendingRecordCount).toBe(10);
+  it('leaves only the records of the last transaction pending', async () => {
+    const device = await createMemoryDevice();
+    await device.records.createRecords('document', buildDocumentContents(60));
+
+    await pushWithoutPull(device);
+
+    expect(device.records.pendingRecordCount).toBe(10);
+  });
+
+  it("has read back each 100 records for which the server's copy stands", async () => {
+    const { deviceA, deviceB } = await createSyncedDevices();
+    await deviceA.records.createRecords('document', buildDocumentContents(109));
+    await syncInOrder(deviceA, deviceB);
+    await renameAllDocuments(deviceA);
+    await renameAllDocuments(deviceB);
+    await deviceB.syncVault();
+
+    await pushWithoutPull(deviceA);
+
+    expect(deviceA.records.pendingRecordCount).toBe(10);
+  });
 });
 
 it('adopts an edit that another device pushed directly after the commit', async () => {
@@ -115,4 +143,18 @@ it('adopts an edit that another device pushed directly after the commit', async 
   await deviceA.syncVault();
 
   expect(deviceA.listDocumentNames()).toEqual(['From B']);
+});
+
+it('keeps a pulled profile that is later than the committed one', async () => {
+  const { deviceA, deviceB } = await createSyncedDevices();
+  await deviceA.records.updateProfile({ displayName: 'From A' });
+  interceptNextResponse(deviceA, 'runTransaction', async () => {
+    await deviceB.syncVault();
+    await deviceB.records.updateProfile({ displayName: 'From B' });
+    await deviceB.syncVault();
+  });
+
+  await deviceA.syncVault();
+
+  expect(deviceA.records.profile.displayName).toBe('From B');
 });

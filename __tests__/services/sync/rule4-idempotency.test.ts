@@ -70,6 +70,8 @@ describe('after a lost acknowledgement', () => {
 it('keeps an edit listed while it is pending', async () => {
   const { server, deviceA } = await createSyncedDevices();
   await deviceA.records.createRecords('document', buildDocumentContents(30));
+  dropNextAcknowledgement(deviceA);
+  await deviceA.syncVault();
   jest
     .spyOn(deviceA.services.remoteVault, 'listRecords')
     .mockRejectedValue(new Error('Unreachable'));

@@ -48,6 +48,53 @@ it('sends four requests and downloads no record when nothing has changed', async
   expect(responses).toEqual([[], [], [], expect.objectContaining({ subscription: null })]);
 });
 
+describe("a device's own commits", () => {
+  async function countDownloadedDocuments(device) {
+    const listRecords = jest.spyOn(device.services.remoteVault, 'listRecords');
+    await device.syncVault();
+    const pages = await Promise.all(listRecords.mock.results.map(({ value }) => value));
+    return pages.flat().filter(({ path }) => path.includes('/documents/')).length;
+  }
+
+  async function createDeviceWithPendingDocuments(documentCount) {
+    const device = await createMemoryDevice();
+    await device.syncVault();
+    await device.records.createRecords('document', buildDocumentContents(documentCount));
+    return device;
+  }
+
+  it('are not downloaded by the sync that pushes them', async () => {
+    const device = await createDeviceWithPendingDocuments(60);
+
+    expect(await countDownloadedDocuments(device)).toBe(0);
+  });
+
+  it('are not downloaded after a restart', async () => {
+    const device = await createDeviceWithPendingDocuments(60);
+    await device.syncVault();
+    await device.restartApp();
+
+    expect(await countDownloadedDocuments(device)).toBe(0);
+  });
+
+  it('are downloaded if they precede the latest ten', async () => {
+    const device = await createDeviceWithPendingDocuments(11 * 25);
+
+    expect(await countDownloadedDocuments(device)).toBe(25);
+  });
+
+  it("do not hide another device's commit that has the same version", async () => {
+    const { server, deviceA, deviceB, id } = await createSyncedDevices();
+    await deviceA.createDocument({ name: 'From A' });
+    await deviceB.renameDocument(id, 'From B');
+    server.shouldReuseVersions = true;
+
+    await syncInOrder(deviceA, deviceB, deviceA);
+
+    expect(deviceA.listDocumentNames()).toEqual(['From A', 'From B']);
+  });
+});
+
 it('does not overwrite a record that became pending during the pull', async () => {
   const { deviceA, deviceB, id } = await createSyncedDevices();
   await deviceB.renameDocument(id, 'From B');

@@ -16,8 +16,20 @@ beforeAll(async () => {
   vaultSession = { uid, dataKey, wrappedKey: vaultKey.wrappedKey, deviceId: 'device-a' };
 });
 
+/** Creates a device with an empty vault, whose server holds the fixture. */
+function createFixtureDevice() {
+  const server = createMemoryServer();
+  server.vaultKeys.set(uid, vaultKey);
+  fixture.server.records.forEach((record) => server.records.set(record.path, record));
+  for (const [id, content] of Object.entries(fixture.server.mediaFiles)) {
+    server.mediaFiles.set(id, base64.decode(content));
+  }
+  const { remoteVault, mediaStore, cloudFunctions } = server;
+  return createSyncDevice(vaultSession, { remoteVault, mediaStore, cloudFunctions });
+}
+
 async function openLocalForm() {
-  const device = await createSyncDevice(vaultSession, {});
+  const device = await createFixtureDevice();
   await device.services.keyValueStorage.multiSet(Object.entries(fixture.device.entries));
   for (const [path, content] of Object.entries(fixture.device.files)) {
     await device.services.fileStorage.writeFile(path, base64.decode(content));
@@ -27,14 +39,7 @@ async function openLocalForm() {
 }
 
 async function restoreServerForm() {
-  const server = createMemoryServer();
-  server.vaultKeys.set(uid, vaultKey);
-  fixture.server.records.forEach((record) => server.records.set(record.path, record));
-  for (const [id, content] of Object.entries(fixture.server.mediaFiles)) {
-    server.mediaFiles.set(id, base64.decode(content));
-  }
-  const { remoteVault, mediaStore, cloudFunctions } = server;
-  const device = await createSyncDevice(vaultSession, { remoteVault, mediaStore, cloudFunctions });
+  const device = await createFixtureDevice();
   await device.syncVault();
   return device;
 }
@@ -57,4 +62,12 @@ describe.each([
       expected.imageBase64,
     );
   });
+});
+
+it('syncs from a version-1 checkpoint', async () => {
+  const device = await openLocalForm();
+
+  await device.syncVault();
+
+  expect(device.sync.status).toBe('synced');
 });

@@ -2,6 +2,8 @@ import { MILLISECONDS_PER_DAY } from '../../../src/lib/dates/isoDate';
 import { splitPath } from '../../../src/lib/records/vaultPaths';
 import { RequestFailedError } from '../../../src/services/interfaces/RemoteVault';
 
+const MAX_REUSED_VERSION_AGE_MS = 60_000;
+
 function createMemoryMediaStore(files) {
   return {
     put: async (id, bytes) => void files.set(id, bytes),
@@ -21,6 +23,7 @@ export function createMemoryServer() {
   const mediaFiles = new Map();
   let timeMs = Date.parse('2027-01-08T00:00:00Z');
   let commitCount = 0;
+  let lastVersion = new Date(0).toISOString();
 
   function readRecords(paths) {
     return paths
@@ -29,16 +32,23 @@ export function createMemoryServer() {
       .map(({ path, ciphertext, updatedAt }) => ({ path, ciphertext, updatedAt }));
   }
 
-  /** The versions of one record increase, but `timestampLagMs` breaks the order across records. */
-  function commitWrites(writes) {
+  /** The versions of one record increase. Across records, they can be unordered or equal. */
+  function createVersion(previousVersions) {
+    const isLastVersionUsable =
+      timeMs - Date.parse(lastVersion) < MAX_REUSED_VERSION_AGE_MS &&
+      previousVersions.every((version) => version < lastVersion);
+    if (server.shouldReuseVersions && isLastVersionUsable) return lastVersion;
+
     commitCount += 1;
-    const previousRecords = readRecords(writes.map(({ path }) => path));
-    const previousTimesMs = previousRecords.map(({ updatedAt }) => Date.parse(updatedAt));
+    const previousTimesMs = previousVersions.map((version) => Date.parse(version));
     const instant = new Date(Math.max(timeMs - server.timestampLagMs, ...previousTimesMs));
-    const updatedAt = instant
-      .toISOString()
-      .replace('Z', `${String(commitCount).padStart(6, '0')}Z`);
-    writes.forEach((write) => records.set(write.path, { ...write, updatedAt }));
+    return instant.toISOString().replace('Z', `${String(commitCount).padStart(6, '0')}Z`);
+  }
+
+  function commitWrites(writes) {
+    const previousRecords = readRecords(writes.map(({ path }) => path));
+    lastVersion = createVersion(previousRecords.map(({ updatedAt }) => updatedAt));
+    writes.forEach((write) => records.set(write.path, { ...write, updatedAt: lastVersion }));
   }
 
   async function runTransaction(paths, planWrites) {
@@ -54,6 +64,8 @@ export function createMemoryServer() {
     vaultKeys,
     mediaFiles,
     timestampLagMs: 0,
+    /** Simulates commits in the same millisecond. */
+    shouldReuseVersions: false,
     mediaStore: createMemoryMediaStore(mediaFiles),
     getTime: () => new Date(timeMs),
     advanceTime: (durationMs) => void (timeMs += durationMs),
@@ -86,12 +98,19 @@ export function createMemoryServer() {
         return vaultKeys.get(uid);
       },
       getRecords: async (paths) => readRecords(paths),
-      listRecords: async ({ collectionPath, updatedAfter, startAfter, pageSize }) =>
+      listRecords: async ({
+        collectionPath,
+        updatedAfter,
+        excludedVersions,
+        startAfter,
+        pageSize,
+      }) =>
         readRecords([...records.keys()])
           .filter(({ path }) => splitPath(path).collectionPath === collectionPath)
           .filter(
             ({ updatedAt }) => !updatedAfter || Date.parse(updatedAt) > Date.parse(updatedAfter),
           )
+          .filter(({ updatedAt }) => !excludedVersions.includes(updatedAt))
           .filter((record) => !startAfter || getSortKey(record) > getSortKey(startAfter))
           .sort((first, second) => (getSortKey(first) < getSortKey(second) ? -1 : 1))
           .slice(0, pageSize),

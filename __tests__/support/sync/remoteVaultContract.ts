@@ -21,7 +21,7 @@ export function defineRemoteVaultContract(createSubject) {
   }
 
   function listDocuments(query = {}) {
-    const defaults = { updatedAfter: null, startAfter: null, pageSize: 10 };
+    const defaults = { updatedAfter: null, excludedVersions: [], startAfter: null, pageSize: 10 };
     return remoteVault.listRecords({
       collectionPath: `users/${uid}/documents`,
       ...defaults,
@@ -86,6 +86,22 @@ export function defineRemoteVaultContract(createSubject) {
     const updatedAfter = new Date(Date.parse(updatedAt) + offsetMs).toISOString();
 
     expect(await listDocuments({ updatedAfter })).toHaveLength(count);
+  });
+
+  it('gives every write of a transaction the same version', async () => {
+    const paths = [getPath('a'), `users/${uid}/vault/profile`];
+    await writeRecords(paths);
+
+    const [firstRecord, secondRecord] = await remoteVault.getRecords(paths);
+
+    expect(firstRecord.updatedAt).toBe(secondRecord.updatedAt);
+  });
+
+  it('omits the records that have one of ten excludedVersions', async () => {
+    for (const id of 'abcdefghijk') await writeRecords([getPath(id)]);
+    const excludedVersions = (await listDocuments()).map(({ updatedAt }) => updatedAt);
+
+    expect(toPaths(await listDocuments({ excludedVersions }))).toEqual([getPath('k')]);
   });
 
   it('commits nothing when a record that the transaction read has changed', async () => {

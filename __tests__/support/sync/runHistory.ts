@@ -79,9 +79,9 @@ export async function runHistory(commands) {
     restartApp: (device) => device.restartApp(),
     advanceDays: (_device, { dayCount }) => server.advanceDays(dayCount),
 
-    skewClocks: (device, { offsetDays, timestampLagMs }) => {
+    skewClocks: (device, { offsetDays, timestampLagMs, shouldReuseVersions }) => {
       device.services.clock.offsetMs = offsetDays * MILLISECONDS_PER_DAY;
-      server.timestampLagMs = timestampLagMs;
+      Object.assign(server, { timestampLagMs, shouldReuseVersions });
     },
   };
 

@@ -1,7 +1,7 @@
 // Sync rule 4: idempotency. The commit log is the record `vault/{deviceId}`. See docs/sync.md.
 import { DecryptionError, decryptJson, encryptJson } from '../crypto/envelope';
 import type { RandomSource } from '../crypto/RandomSource';
-import { getCommitLogPath } from '../records/vaultPaths';
+import { getCommitLogPath, getRecordType } from '../records/vaultPaths';
 import type { VaultSession } from '../records/VaultSession';
 import type { RemoteRecord, RemoteWrite } from './remoteRecord';
 
@@ -21,6 +21,12 @@ export function decryptCommitLog(
     if (error instanceof DecryptionError) return null;
     throw error;
   }
+}
+
+/** Commit logs share a collection with the profile's conflict entries, and both have UUIDs as ids. */
+export function isCommitLog(remoteRecord: RemoteRecord, vaultSession: VaultSession): boolean {
+  const type = getRecordType(vaultSession.uid, remoteRecord.path);
+  return type === 'profile' && decryptCommitLog(remoteRecord, vaultSession) !== null;
 }
 
 export function encryptCommitLog(

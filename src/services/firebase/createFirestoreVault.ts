@@ -49,9 +49,12 @@ function toRemoteRecord(snapshot: DocumentSnapshot): RemoteRecord {
   return { path: snapshot.ref.path, ciphertext, updatedAt: toServerVersion(updatedAt) };
 }
 
-function createPageConstraints({ updatedAfter, startAfter: cursor, pageSize }: RecordQuery) {
+function createPageConstraints(recordQuery: RecordQuery) {
+  const { updatedAfter, excludedVersions, startAfter: cursor, pageSize } = recordQuery;
+  const excludedTimestamps = excludedVersions.map(toTimestamp);
   return [
     where('updatedAt', '>', new Date(updatedAfter ?? 0)),
+    ...(excludedTimestamps.length > 0 ? [where('updatedAt', 'not-in', excludedTimestamps)] : []),
     orderBy('updatedAt'),
     orderBy(documentId()),
     ...(cursor ? [startAfter(toTimestamp(cursor.updatedAt), splitPath(cursor.path).id)] : []),

@@ -1,6 +1,6 @@
 import type { VaultKey } from '../../lib/crypto/VaultKey';
 import type { IsoInstant } from '../../lib/dates/isoDate';
-import type { RemoteRecord, RemoteWrite } from '../../lib/sync/remoteRecord';
+import type { RemoteRecord, RemoteWrite, ServerVersion } from '../../lib/sync/remoteRecord';
 
 export class RequestFailedError extends Error {
   constructor(options?: ErrorOptions) {
@@ -19,6 +19,8 @@ export interface RecordQuery {
   collectionPath: string;
   /** `null` selects every record. */
   updatedAfter: IsoInstant | null;
+  /** Omits the records that have one of these versions. At most ten. */
+  excludedVersions: readonly ServerVersion[];
   /** The last record of the previous page. */
   startAfter: RemoteRecord | null;
   pageSize: number;
@@ -36,7 +38,7 @@ export interface RemoteVault {
   listRecords: (query: RecordQuery) => Promise<RemoteRecord[]>;
   /**
    * Reads `paths` and commits the result of `planWrites` atomically, provided that none of `paths`
-   * changed in between. Otherwise rejects with `RequestFailedError`.
+   * changed in between. Otherwise rejects with `RequestFailedError`. All writes get one version.
    */
   runTransaction: (
     paths: readonly string[],

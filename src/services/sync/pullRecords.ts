@@ -2,76 +2,68 @@
 import { waitForAll } from '../../lib/async/waitForAll';
 import type { IsoInstant } from '../../lib/dates/isoDate';
 import { RECORD_TYPES, type RecordType } from '../../lib/records/recordTypes';
-import { getCollectionPath, getRecordType } from '../../lib/records/vaultPaths';
-import { decryptCommitLog } from '../../lib/sync/commitLog';
-import type { RemoteRecord } from '../../lib/sync/remoteRecord';
+import { getCollectionPath } from '../../lib/records/vaultPaths';
+import type { RemoteRecord, ServerVersion } from '../../lib/sync/remoteRecord';
+import { selectExcludedVersions } from '../../lib/sync/selectExcludedVersions';
 import type { RecordQuery } from '../interfaces/RemoteVault';
-import { decryptServerCopy } from './decryptServerCopy';
+import { confirmLastCommit } from './confirmLastCommit';
 import { removePurgedRecords } from './removePurgedRecords';
+import { saveServerRecords } from './saveServerRecords';
 import { sendRequest } from './sendRequest';
 import type { SyncContext } from './SyncContext';
 
 const PULL_PAGE_SIZE = 100;
 
-async function savePage(context: SyncContext, remoteRecords: RemoteRecord[]) {
-  const { vaultSession, localVault } = context;
-
-  // Commit logs share a collection with the profile's conflict entries, and both have UUIDs as ids.
-  function isCommitLog(remoteRecord: RemoteRecord) {
-    const type = getRecordType(vaultSession.uid, remoteRecord.path);
-    return type === 'profile' && decryptCommitLog(remoteRecord, vaultSession) !== null;
-  }
-
-  function isChangedRecord({ path, ciphertext, updatedAt }: RemoteRecord) {
-    const localCopy = localVault.getCopy(path);
-    return localCopy?.record.baseUpdatedAt !== updatedAt || localCopy.ciphertext !== ciphertext;
-  }
-
-  function hasUncommittedEdit(path: string) {
-    const localCopy = localVault.getCopy(path);
-    return localCopy?.record.isPending && !context.committedCopies.has(localCopy);
-  }
-
-  const serverCopies = remoteRecords
-    .filter((remoteRecord) => isChangedRecord(remoteRecord) && !isCommitLog(remoteRecord))
-    .flatMap((remoteRecord) => decryptServerCopy(context, remoteRecord) ?? []);
-  await localVault.applyChanges(() => ({
-    savedCopies: serverCopies.filter(({ path }) => !hasUncommittedEdit(path)),
-  }));
-}
-
+/** Saves the matching records page by page, and resolves to them. */
 async function pullCollection(
   context: SyncContext,
   type: RecordType,
   updatedAfter: IsoInstant | null,
+  excludedVersions: ServerVersion[] = [],
 ) {
   const { vaultSession, remoteVault, signal } = context;
-  const collectionPath = getCollectionPath(vaultSession.uid, type);
-  const pulledPaths: string[] = [];
-  let page: RemoteRecord[] = [];
+  const pulledRecords: RemoteRecord[] = [];
+  let page: RemoteRecord[];
   do {
-    const startAfter = page.at(-1) ?? null;
     const query: RecordQuery = {
-      collectionPath,
+      collectionPath: getCollectionPath(vaultSession.uid, type),
       updatedAfter,
-      startAfter,
+      excludedVersions,
+      startAfter: pulledRecords.at(-1) ?? null,
       pageSize: PULL_PAGE_SIZE,
     };
     page = await sendRequest(signal, () => remoteVault.listRecords(query));
-    await savePage(context, page);
-    pulledPaths.push(...page.map(({ path }) => path));
+    await saveServerRecords(context, page);
+    pulledRecords.push(...page);
   } while (page.length === PULL_PAGE_SIZE);
-  return pulledPaths;
+  return pulledRecords;
 }
 
-/** Saves the records written after `updatedAfter`, and resolves to their paths. */
-export async function pullChangedRecords(context: SyncContext, updatedAfter: IsoInstant | null) {
+async function pullCollections(context: SyncContext, updatedAfter: IsoInstant | null) {
   const pulls = RECORD_TYPES.map((type) => pullCollection(context, type, updatedAfter));
-  return new Set((await waitForAll(pulls)).flat());
+  return (await waitForAll(pulls)).flat();
+}
+
+/** The profile's collection is pulled first, because it holds the commit logs. */
+async function pullWithoutOwnCommits(context: SyncContext, updatedAfter: IsoInstant | null) {
+  const { vaultSession, confirmedVersions } = context;
+  const vaultRecords = await pullCollection(context, 'profile', updatedAfter);
+  await confirmLastCommit(context, vaultRecords);
+  const excludedVersions = selectExcludedVersions(confirmedVersions, vaultRecords, vaultSession);
+  await waitForAll([
+    pullCollection(context, 'document', updatedAfter, excludedVersions),
+    pullCollection(context, 'voyage', updatedAfter, excludedVersions),
+  ]);
+}
+
+export async function pullChangedRecords(context: SyncContext, updatedAfter: IsoInstant | null) {
+  const hasOwnCommits = context.lastCommit !== null || context.confirmedVersions.length > 0;
+  if (hasOwnCommits) await pullWithoutOwnCommits(context, updatedAfter);
+  else await pullCollections(context, updatedAfter);
 }
 
 export async function pullAllRecords(context: SyncContext) {
-  const serverPaths = await pullChangedRecords(context, null);
+  const serverPaths = new Set((await pullCollections(context, null)).map(({ path }) => path));
   const absentCopies = context.localVault
     .listCopies()
     .filter(({ path, record }) => !record.isPending && !serverPaths.has(path));
@@ -82,5 +74,5 @@ export async function pullAllRecords(context: SyncContext) {
 export async function pullRecordsByPath(context: SyncContext, paths: readonly string[]) {
   if (paths.length === 0) return;
   const { remoteVault, signal } = context;
-  await savePage(context, await sendRequest(signal, () => remoteVault.getRecords(paths)));
+  await saveServerRecords(context, await sendRequest(signal, () => remoteVault.getRecords(paths)));
 }

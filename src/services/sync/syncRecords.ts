@@ -1,5 +1,6 @@
 // The order of sync rules 3 to 7. See docs/sync.md.
 import type { IsoInstant } from '../../lib/dates/isoDate';
+import type { ServerVersion } from '../../lib/sync/remoteRecord';
 import {
   getNextPullCursor,
   getRetentionCutoff,
@@ -8,7 +9,7 @@ import {
 import type { LocalVault } from '../vault/createLocalVault';
 import { assertSameVault } from './assertSameVault';
 import { pullAllRecords, pullChangedRecords, pullRecordsByPath } from './pullRecords';
-import { confirmCommittedCopies, pushRecords } from './pushRecords';
+import { pushRecords, readBackUnconfirmedCopies } from './pushRecords';
 import { removeUneditedCopies } from './removePurgedRecords';
 import type { SyncContext } from './SyncContext';
 
@@ -16,6 +17,8 @@ import type { SyncContext } from './SyncContext';
 export interface SyncCheckpoint {
   serverTime: IsoInstant;
   lastPull: IsoInstant;
+  /** The versions after `lastPull` that this device wrote and has saved. */
+  confirmedVersions?: ServerVersion[];
   unreadableRemotePaths: string[];
 }
 
@@ -40,6 +43,16 @@ async function removeExpiredTombstones(context: SyncContext, serverTime: IsoInst
   await removeUneditedCopies(context, expiredTombstones);
 }
 
+function createCheckpoint(context: SyncContext, serverTime: IsoInstant): SyncCheckpoint {
+  const lastPull = getNextPullCursor(serverTime);
+  return {
+    serverTime,
+    lastPull,
+    confirmedVersions: context.confirmedVersions.filter((version) => version > lastPull),
+    unreadableRemotePaths: [...context.unreadableRemotePaths],
+  };
+}
+
 export async function syncRecords(
   context: SyncContext,
   previousCheckpoint: SyncCheckpoint | null,
@@ -48,22 +61,17 @@ export async function syncRecords(
   const { localVault } = context;
   const lastPull = previousCheckpoint?.lastPull ?? null;
   const isFullPull = isFullPullRequired(lastPull, serverTime);
-  const pendingCopies = localVault.listPendingCopies();
 
-  if (isFullPull || pendingCopies.length > 0) await assertSameVault(context);
-  const uncommittedCount = await pushRecords(context, pendingCopies);
+  if (isFullPull) await assertSameVault(context);
+  const uncommittedCount = await pushRecords(context);
   if (isFullPull) await pullAllRecords(context);
   else await pullChangedRecords(context, lastPull);
-  await confirmCommittedCopies(context);
+  await readBackUnconfirmedCopies(context);
   // The cursor has passed these records, but an app update or the other copy can make them readable.
   await pullRecordsByPath(context, listUnreadablePaths(localVault, previousCheckpoint));
   // Records that were encrypted with the key of another vault look corrupt.
   if (context.unreadableRemotePaths.size > 0) await assertSameVault(context);
   await removeExpiredTombstones(context, serverTime);
 
-  const unreadableRemotePaths = [...context.unreadableRemotePaths];
-  return {
-    checkpoint: { serverTime, lastPull: getNextPullCursor(serverTime), unreadableRemotePaths },
-    uncommittedCount,
-  };
+  return { checkpoint: createCheckpoint(context, serverTime), uncommittedCount };
 }
