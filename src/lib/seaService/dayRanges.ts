@@ -15,18 +15,30 @@ export function intersectDayRanges(firstRange: DayRange, secondRange: DayRange):
   };
 }
 
+/**
+ * Pairs the n-th smallest `firstDay` of the non-empty `ranges` with the n-th smallest `lastDay`.
+ * The result covers each day as many times as `ranges` do.
+ */
+export function sortRangeBounds(ranges: readonly DayRange[]): DayRange[] {
+  // A typed array sorts natively. Without a JIT, the calls of a comparator would dominate.
+  const firstDays = Int32Array.from(ranges, (range) => range.firstDay).sort();
+  const lastDays = Int32Array.from(ranges, (range) => range.lastDay).sort();
+  return Array.from(firstDays, (firstDay, index) => ({
+    firstDay,
+    lastDay: lastDays[index] ?? firstDay,
+  }));
+}
+
 /** Returns the union of `ranges` as disjoint ranges in ascending order. */
 export function mergeDayRanges(ranges: readonly DayRange[]): DayRange[] {
-  const sortedRanges = ranges
-    .filter((range) => range.firstDay <= range.lastDay)
-    .sort((first, second) => first.firstDay - second.firstDay);
+  const nonEmptyRanges = ranges.filter((range) => range.firstDay <= range.lastDay);
   const mergedRanges: DayRange[] = [];
-  for (const range of sortedRanges) {
+  for (const range of sortRangeBounds(nonEmptyRanges)) {
     const previousRange = mergedRanges.at(-1);
     if (previousRange && range.firstDay <= previousRange.lastDay) {
-      previousRange.lastDay = Math.max(previousRange.lastDay, range.lastDay);
+      previousRange.lastDay = range.lastDay;
     } else {
-      mergedRanges.push({ ...range });
+      mergedRanges.push(range);
     }
   }
   return mergedRanges;

@@ -1,5 +1,5 @@
 import { fromEpochDay, type IsoDate } from '../dates/isoDate';
-import { countDaysInRange, intersectDayRanges, type DayRange } from './dayRanges';
+import { countDaysInRange, intersectDayRanges, sortRangeBounds, type DayRange } from './dayRanges';
 import { getVoyageDayRange, type VoyageDates } from './voyageDates';
 
 /** The days shared with `voyage`. */
@@ -37,16 +37,15 @@ export function findOverlappingVoyages<Entry extends VoyageDates>(
   voyages: readonly Entry[],
   currentDate: IsoDate,
 ): Set<Entry> {
-  const sortedRanges = voyages
-    .map((voyage) => ({ voyage, ...getOccupiedRange(voyage, currentDate) }))
-    .sort((first, second) => first.firstDay - second.firstDay);
-  const overlappingVoyages = new Set<Entry>();
-  let latestEndingRange: (typeof sortedRanges)[number] | undefined;
-  for (const range of sortedRanges) {
-    if (latestEndingRange && range.firstDay <= latestEndingRange.lastDay) {
-      overlappingVoyages.add(latestEndingRange.voyage).add(range.voyage);
+  const ranges = voyages.map((voyage) => ({ voyage, ...getOccupiedRange(voyage, currentDate) }));
+  const overlappingFirstDays = new Set<number>();
+  let previousRange: DayRange | undefined;
+  for (const range of sortRangeBounds(ranges)) {
+    if (previousRange && range.firstDay <= previousRange.lastDay) {
+      overlappingFirstDays.add(previousRange.firstDay).add(range.firstDay);
     }
-    if (!latestEndingRange || range.lastDay > latestEndingRange.lastDay) latestEndingRange = range;
+    previousRange = range;
   }
-  return overlappingVoyages;
+  const overlappingRanges = ranges.filter(({ firstDay }) => overlappingFirstDays.has(firstDay));
+  return new Set(overlappingRanges.map(({ voyage }) => voyage));
 }
