@@ -1,6 +1,7 @@
 import { AccessibilityInfo } from 'react-native';
 
-import { formatEvents, replaceAssistantFunction } from '../../support/assistant/startEventServer';
+import { replaceAssistantFunction } from '../../support/assistant/replaceAssistantFunction';
+import { formatEvents } from '../../support/assistant/startEventServer';
 import { expireTrial } from '../../support/backend/serverData';
 import { provisionDevice } from '../../support/provisionDevice';
 import { renderApp } from '../../support/renderApp';

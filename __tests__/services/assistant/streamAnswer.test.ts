@@ -1,7 +1,8 @@
 import { EVENT_TIMEOUT_MS, streamAnswer } from '../../../src/services/assistant/streamAnswer';
 import { buildAssistantRequest } from '../../support/assistant/assistantRequests';
 import { installXmlHttpRequest } from '../../support/assistant/installXmlHttpRequest';
-import { formatEvents, replaceAssistantFunction } from '../../support/assistant/startEventServer';
+import { replaceAssistantFunction } from '../../support/assistant/replaceAssistantFunction';
+import { formatEvents } from '../../support/assistant/startEventServer';
 import { expireTrial } from '../../support/backend/serverData';
 import { createTestAccount } from '../../support/backend/testAccount';
 import { createTestDevice } from '../../support/createTestDevice';

@@ -4,7 +4,6 @@ import { json } from 'node:stream/consumers';
 
 import { LOOPBACK_HOST } from '../../../dev/backend/backendAddresses';
 import { registerCleanup } from '../cleanupTasks';
-import { installXmlHttpRequest } from './installXmlHttpRequest';
 
 export function formatEvents(...payloads) {
   return payloads.map((payload) => `data: ${JSON.stringify(payload)}\n\n`).join('');
@@ -26,12 +25,4 @@ export async function startEventServer(respond) {
     await once(server.close(), 'close');
   });
   return { url: `http://${LOOPBACK_HOST}:${server.address().port}`, requests };
-}
-
-/** Sends the `askAssistant` requests of `services` to a new event server. */
-export async function replaceAssistantFunction(services, respond) {
-  const server = await startEventServer(respond);
-  services.cloudFunctions.getFunctionUrl = () => server.url;
-  installXmlHttpRequest(server.url);
-  return server;
 }
