@@ -1,8 +1,11 @@
 import { searchDocuments } from '../../../src/lib/documents/searchDocuments';
 
 const DOCUMENTS = [
-  { name: 'Giấy chứng nhận sức khỏe', number: 'BM-25-64566' },
-  { name: 'Seaman’s book (Panama)', number: null },
+  { name: 'Giấy chứng nhận sức khỏe', number: 'BM-25-64566', category: 'medical' },
+  { name: 'Seaman’s book (Panama)', number: null, category: 'seamansBook' },
+  { name: 'Certificate of Competency', number: null, category: 'coc' },
+  { name: 'Survival Craft and Rescue Boats', number: null, category: 'stcw' },
+  { name: 'Advanced Fire Fighting', number: null, category: 'stcw' },
 ];
 
 it.each([
@@ -11,7 +14,11 @@ it.each([
   ["panama seaman's", [1]],
   ['(', [1]],
   ['panama khoe', []],
-  ['  ', [0, 1]],
+  ['CoC', [2]],
+  ['stcw', [3, 4]],
+  ['PSCRB', [3]],
+  ['cdc panama', [1]],
+  ['  ', [0, 1, 2, 3, 4]],
 ])('matches the query %j to the documents at %j', (query, expectedIndexes) => {
   expect(searchDocuments(DOCUMENTS, query)).toEqual(
     expectedIndexes.map((index) => DOCUMENTS[index]),

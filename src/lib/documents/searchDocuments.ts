@@ -1,7 +1,8 @@
+import { findCatalogueEntry } from '../catalogue/findCatalogueEntry';
 import { normalizeForSearch } from '../text/normalizeText';
 import type { DocumentFields } from './documentFields';
 
-type SearchableDocument = Pick<DocumentFields, 'name' | 'number'>;
+type SearchableDocument = Pick<DocumentFields, 'name' | 'number' | 'category'>;
 
 const SEPARATOR_PATTERN = /[\s\-–/.'’]/g;
 
@@ -9,15 +10,23 @@ export function toComparableText(text: string): string {
   return normalizeForSearch(text).replace(SEPARATOR_PATTERN, '');
 }
 
-/** Matches each word of `query` in the name or number, ignoring case, accents and separators. */
+/** Returns a test for the type that `term` abbreviates, such as "stcw", "cdc" or "pscrb". */
+function createTypeMatcher(term: string): (document: SearchableDocument) => boolean {
+  const entry = findCatalogueEntry(term);
+  return ({ name, category }) =>
+    category === term || (category === entry?.category && findCatalogueEntry(name) === entry);
+}
+
+/** Matches each word of `query` to the name, number or type, ignoring case, accents and separators. */
 export function searchDocuments<Document extends SearchableDocument>(
   documents: readonly Document[],
   query: string,
 ): readonly Document[] {
   const terms = query.split(/\s+/).map(toComparableText).filter(Boolean);
   if (terms.length === 0) return documents;
-  return documents.filter(({ name, number }) => {
-    const text = toComparableText(`${name}|${number ?? ''}`);
-    return terms.every((term) => text.includes(term));
+  const criteria = terms.map((term) => ({ term, matchesType: createTypeMatcher(term) }));
+  return documents.filter((document) => {
+    const text = toComparableText(`${document.name}|${document.number ?? ''}`);
+    return criteria.every(({ term, matchesType }) => text.includes(term) || matchesType(document));
   });
 }
