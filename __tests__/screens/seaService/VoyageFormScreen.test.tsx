@@ -1,3 +1,5 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { readStoredVoyages } from '../../support/deviceVault';
 import { pressBackButton } from '../../support/nativeHeader';
 import {
@@ -6,7 +8,7 @@ import {
   getDateInDays,
   renderSeaService,
 } from '../../support/seaServiceFlows';
-import { pickDate, pressButton, typeText } from '../../support/userActions';
+import { pickDate, pressButton, returnToForeground, typeText } from '../../support/userActions';
 
 async function openVoyage(overrides = {}) {
   const app = await renderSeaService({ voyages: [overrides] });
@@ -110,6 +112,17 @@ it('signs off without a separate save', async () => {
   await app.findByRole('heading', { name: 'Sea service' });
 
   expect(await readStoredVoyages(app)).toMatchObject([{ signOff: getDateInDays(0) }]);
+});
+
+it('keeps the typed values of a new voyage when the trial ends', async () => {
+  const app = await renderSeaService();
+  await pressButton(app, 'Log a voyage');
+  await typeText(app, 'Vessel name', 'Baltic Trader');
+
+  app.device.services.clock.advanceTime(15 * millisecondsInDay);
+  await returnToForeground(app);
+
+  expect(await app.findByLabelText('Vessel name')).toHaveDisplayValue('Baltic Trader');
 });
 
 it('deletes a voyage after confirmation', async () => {

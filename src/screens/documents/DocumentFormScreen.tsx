@@ -3,8 +3,8 @@ import { useLayoutEffect, useState } from 'react';
 import { DocumentForm } from '../../features/documentForm/DocumentForm';
 import { MissingDocumentContent } from '../../features/documents/MissingDocumentContent';
 import { LockedFeatureContent } from '../../features/subscription/LockedFeatureContent';
+import { useIsRecordCreationLocked } from '../../features/subscription/useIsRecordCreationLocked';
 import { useDocument } from '../../hooks/useDocuments';
-import { useArePaidFeaturesLocked } from '../../hooks/useEntitlement';
 import { useProfile } from '../../hooks/useProfile';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { createBlankDocument } from '../../lib/documents/createBlankDocument';
@@ -26,9 +26,9 @@ export function DocumentFormScreen({ navigation, route: { params } }: ScreenProp
   const profile = useProfile();
   const predecessor = useDocument(params?.predecessorId);
   const currentDocument = useDocument(params?.documentId);
-  // Typed values survive a deletion on another device and the end of the trial.
+  // Typed values survive a deletion on another device.
   const [openedDocument] = useState(currentDocument);
-  const [werePaidFeaturesLockedOnOpen] = useState(useArePaidFeaturesLocked());
+  const isCreationLocked = useIsRecordCreationLocked();
 
   const title = t(getTitleKey(openedDocument));
   useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
@@ -43,7 +43,7 @@ export function DocumentFormScreen({ navigation, route: { params } }: ScreenProp
     return <DocumentForm document={document} />;
   }
   if (params?.documentId) return <MissingDocumentContent />;
-  if (!werePaidFeaturesLockedOnOpen)
+  if (!isCreationLocked)
     return <DocumentForm document={createBlankDocument(profile, predecessor)} />;
   return (
     <ScreenLayout>

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
 import { LockedFeatureContent } from '../../features/subscription/LockedFeatureContent';
+import { useIsRecordCreationLocked } from '../../features/subscription/useIsRecordCreationLocked';
 import { VoyageForm } from '../../features/voyageForm/VoyageForm';
-import { useArePaidFeaturesLocked } from '../../hooks/useEntitlement';
 import { useVoyages } from '../../hooks/useVoyages';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import type { ScreenProps } from '../../navigation/routeParams';
@@ -12,7 +12,7 @@ import { ScreenLayout } from '../../ui/ScreenLayout';
 
 export function VoyageFormScreen({ route, navigation }: ScreenProps<'VoyageForm'>) {
   const { t } = useTranslator();
-  const arePaidFeaturesLocked = useArePaidFeaturesLocked();
+  const isCreationLocked = useIsRecordCreationLocked();
   const voyages = useVoyages();
   const voyageId = route.params?.voyageId;
   // The edit derives from the copy that the user opened, even if a sync replaces it meanwhile.
@@ -31,7 +31,7 @@ export function VoyageFormScreen({ route, navigation }: ScreenProps<'VoyageForm'
       </ScreenLayout>
     );
   }
-  if (!openedVoyage && arePaidFeaturesLocked) {
+  if (!openedVoyage && isCreationLocked) {
     return (
       <ScreenLayout>
         <LockedFeatureContent feature="newRecords" />
