@@ -1,4 +1,4 @@
-import { calculateRevalidationStanding } from '../../../src/lib/seaService/revalidation';
+import { calculateRevalidationStatus } from '../../../src/lib/seaService/revalidation';
 
 const CURRENT_DATE = '2027-01-08';
 
@@ -10,11 +10,11 @@ it.each([
 ])('evaluates %s', (_description, signOn, signOff, isMet) => {
   const voyages = [{ signOn, signOff, plannedSignOff: null }];
 
-  expect(calculateRevalidationStanding(voyages, CURRENT_DATE).isMet).toBe(isMet);
+  expect(calculateRevalidationStatus(voyages, CURRENT_DATE).isMet).toBe(isMet);
 });
 
 it('excludes planned days', () => {
   const voyages = [{ signOn: '2027-01-01', signOff: null, plannedSignOff: '2027-12-31' }];
 
-  expect(calculateRevalidationStanding(voyages, CURRENT_DATE).lastFiveYears.servedDays).toBe(8);
+  expect(calculateRevalidationStatus(voyages, CURRENT_DATE).lastFiveYears.servedDays).toBe(8);
 });

@@ -2,7 +2,7 @@
 import { calculateContractCountdown } from '../../../src/lib/seaService/contractCountdown';
 import { findOverlaps } from '../../../src/lib/seaService/overlaps';
 import { calculatePromotionProgress } from '../../../src/lib/seaService/promotion';
-import { calculateRevalidationStanding } from '../../../src/lib/seaService/revalidation';
+import { calculateRevalidationStatus } from '../../../src/lib/seaService/revalidation';
 import { calculateSeaTime } from '../../../src/lib/seaService/seaTime';
 import { CURRENT_DATE, planCsvImport } from './planCsvImport';
 
@@ -13,7 +13,7 @@ const { voyages } = planCsvImport([
   'Pacific Meridian,3/O,2 Nov 2025,8 Mar 2026',
   'Nordic Aurora,C/O,1 Nov 2026,17 Mar 2027',
 ]);
-const revalidation = calculateRevalidationStanding(voyages, CURRENT_DATE);
+const revalidation = calculateRevalidationStatus(voyages, CURRENT_DATE);
 
 process.stdout.write(
   JSON.stringify({

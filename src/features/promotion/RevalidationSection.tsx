@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useCountedVoyages } from '../../hooks/useCountedVoyages';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { useTranslator } from '../../i18n/TranslatorContext';
-import { calculateRevalidationStanding } from '../../lib/seaService/revalidation';
+import { calculateRevalidationStatus } from '../../lib/seaService/revalidation';
 import { AppText } from '../../ui/AppText';
 import { ListRow } from '../../ui/ListRow';
 import { RowGroup } from '../../ui/RowGroup';
@@ -15,7 +15,7 @@ export function RevalidationSection() {
   const voyages = useCountedVoyages();
   const currentDate = useCurrentDate();
   const { isMet, lastFiveYears, lastSixMonths } = useMemo(
-    () => calculateRevalidationStanding(voyages, currentDate),
+    () => calculateRevalidationStatus(voyages, currentDate),
     [voyages, currentDate],
   );
   return (

@@ -10,7 +10,7 @@ interface RevalidationPeriod {
   isMet: boolean;
 }
 
-interface RevalidationStanding {
+interface RevalidationStatus {
   lastFiveYears: RevalidationPeriod;
   lastSixMonths: RevalidationPeriod;
   /** Whether either period is met. */
@@ -18,10 +18,10 @@ interface RevalidationStanding {
 }
 
 /** STCW I/11: 12 months of service in the last 5 years, or 3 months in the last 6 months. */
-export function calculateRevalidationStanding(
+export function calculateRevalidationStatus(
   voyages: readonly VoyageDates[],
   currentDate: IsoDate,
-): RevalidationStanding {
+): RevalidationStatus {
   const ranges = mergeVoyageDayRanges(voyages, currentDate);
 
   function evaluatePeriod(periodMonths: number, requiredMonths: number): RevalidationPeriod {

@@ -1,8 +1,8 @@
-import { calculateRevalidationStanding } from '../../../../src/lib/seaService/revalidation';
+import { calculateRevalidationStatus } from '../../../../src/lib/seaService/revalidation';
 import type { AnswerContext, Reply } from './reply';
 
 export function answerRevalidation({ vault, currentDate, t }: AnswerContext): Reply {
-  const standing = calculateRevalidationStanding(vault.voyages, currentDate);
+  const standing = calculateRevalidationStatus(vault.voyages, currentDate);
   const items = (['lastFiveYears', 'lastSixMonths'] as const).map((periodName) => {
     const { servedDays, requiredDays } = standing[periodName];
     const detail = t('answers.revalidation.progress', {
