@@ -43,6 +43,14 @@ describe('renewal', () => {
     expect(listAlertedDocumentIds(app)).toEqual([app.documents[0].id]);
   });
 
+  it('warns when the new expiry date is before the old one', async () => {
+    const app = await scanRenewal();
+
+    await pickDate(app, 'Expiry date', '2025-10-01');
+
+    expect(await app.findByText(/this one’s is no later/)).toBeVisible();
+  });
+
   it('archives the old document and moves the alerts when the new one is saved', async () => {
     const app = await scanRenewal();
     await pickDate(app, 'Expiry date', '2030-06-01');

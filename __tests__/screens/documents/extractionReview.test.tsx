@@ -125,6 +125,31 @@ it('warns when a stored document has the extracted number', async () => {
   expect(await app.findByText(/“Old passport” in your vault has the same number/)).toBeVisible();
 });
 
+describe('with an older document of the same name', () => {
+  function reviewNewPassport() {
+    const documents = [{ name: 'Passport', number: 'OLD-1', expiryDate: '2026-01-15' }];
+    return reviewResult(buildExtractionResult(PASSPORT_FIELDS), { documents });
+  }
+
+  it('archives it as history when the user accepts the renewal', async () => {
+    const app = await reviewNewPassport();
+
+    await pressControl(app, 'switch', /This renews “Passport”/);
+    await saveDocumentForm(app);
+
+    expect(app.getByRole('button', { name: /OLD-1/ })).toHaveTextContent(/Archived/);
+  });
+
+  it('keeps both documents current by default', async () => {
+    const app = await reviewNewPassport();
+
+    await saveDocumentForm(app);
+
+    const unlinkedDocument = { archivedAt: null, predecessorId: null };
+    expect(await readStoredDocuments(app)).toMatchObject([unlinkedDocument, unlinkedDocument]);
+  });
+});
+
 it('reads the scan on "Try again" after a function error', async () => {
   const extractDocument = jest
     .fn()

@@ -1,7 +1,6 @@
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { DOCUMENT_CATEGORIES } from '../../lib/documents/documentFields';
 import { resolveCategory } from '../../lib/documents/documentForm';
-import { Columns } from '../../ui/Columns';
 import { FormField } from '../forms/FormField';
 import { FormTextField } from '../forms/FormTextField';
 import { SelectField } from '../forms/SelectField';
@@ -31,30 +30,28 @@ export function DescriptionFields({
         autoCapitalize="words"
         autoComplete="off"
       />
-      <Columns>
-        <FormField
-          control={control}
-          name="category"
-          render={(field) => (
-            <SelectField
-              {...field}
-              value={resolveCategory(values)}
-              label={t('documents.fields.category')}
-              warning={getWarning('category')}
-              options={categoryOptions}
-            />
-          )}
-        />
-        <FormTextField
-          control={control}
-          name="number"
-          label={t('documents.fields.number')}
-          warning={getWarning('number')}
-          autoCapitalize="characters"
-          autoComplete="off"
-          autoCorrect={false}
-        />
-      </Columns>
+      <FormField
+        control={control}
+        name="category"
+        render={(field) => (
+          <SelectField
+            {...field}
+            value={resolveCategory(values)}
+            label={t('documents.fields.category')}
+            warning={getWarning('category')}
+            options={categoryOptions}
+          />
+        )}
+      />
+      <FormTextField
+        control={control}
+        name="number"
+        label={t('documents.fields.number')}
+        warning={getWarning('number')}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+      />
       <FormTextField
         control={control}
         name="issuer"

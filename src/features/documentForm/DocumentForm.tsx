@@ -10,9 +10,11 @@ import { ScanPreview } from '../scan/ScanPreview';
 import { DescriptionFields } from './DescriptionFields';
 import { DocumentFormNotice } from './DocumentFormNotice';
 import { DuplicateBanner } from './DuplicateBanner';
+import { RenewalNotice } from './RenewalNotice';
 import { ScanDifferencesBanner } from './ScanDifferencesBanner';
 import { useDocumentForm } from './useDocumentForm';
 import { useDocumentSaving } from './useDocumentSaving';
+import { useRenewal } from './useRenewal';
 import { ValidityFields } from './ValidityFields';
 
 interface DocumentFormProps {
@@ -25,17 +27,22 @@ export function DocumentForm({ document }: DocumentFormProps) {
   const formState = useDocumentForm(document);
   const { form, values, defaultWindowDays, hasUnconfirmedDate } = formState;
   const { isDirty, isSubmitted } = form.formState;
+  const renewal = useRenewal(document, values);
+  const { predecessorId } = renewal;
   const saveDocument = useDocumentSaving(document);
   const [submitForm, isSaving] = useAsyncAction(
     form.handleSubmit((validValues) =>
-      saveDocument(toDocumentFields(validValues, defaultWindowDays)),
+      saveDocument({ ...toDocumentFields(validValues, defaultWindowDays), predecessorId }),
     ),
     'errors.saveFailed',
   );
   const isStored = 'id' in document;
+  // A renewal often keeps its predecessor's number.
+  const isSuggestionAccepted = predecessorId !== document.predecessorId;
 
   const footer = (
     <>
+      <RenewalNotice renewal={renewal} />
       <DocumentFormNotice formState={formState} isSubmitted={isSubmitted} />
       <Button
         label={t('common.save')}
@@ -55,7 +62,7 @@ export function DocumentForm({ document }: DocumentFormProps) {
         formState={formState}
         fieldNames={['name', 'category', 'number', 'issuer']}
       />
-      {!isSaving && (
+      {!isSaving && !isSuggestionAccepted && (
         <DuplicateBanner
           documentNumber={values.number ?? ''}
           versionId={isStored ? document.id : document.predecessorId}

@@ -2,10 +2,9 @@ import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useServices } from '../../hooks/useServices';
 import { useVaultStores } from '../../hooks/useVaultStore';
 import { useTranslator } from '../../i18n/TranslatorContext';
-import type { DocumentFields } from '../../lib/documents/documentFields';
 import { isConfirmedDocument } from '../../lib/documents/documentStatus';
 import type { DocumentContent, VaultDocument } from '../../lib/documents/vaultDocument';
-import { saveDocumentFields } from '../../store/documents/saveDocumentFields';
+import { saveDocumentFields, type SavedFields } from '../../store/documents/saveDocumentFields';
 import { useToasts } from '../../ui/useToasts';
 import { useDocumentArchiving } from '../documents/useDocumentArchiving';
 
@@ -29,14 +28,14 @@ export function useDocumentSaving(document: VaultDocument | DocumentContent) {
     }
   }
 
-  return async (fields: DocumentFields) => {
+  return async (fields: SavedFields) => {
     const savedDocument =
       'id' in document
         ? await saveDocumentFields(stores, document, fields)
         : await stores.records.getState().createRecord('document', { ...document, ...fields });
 
-    if (document.predecessorId !== null && !isConfirmedDocument(document)) {
-      await archivePredecessor(document.predecessorId);
+    if (fields.predecessorId !== null && !isConfirmedDocument(document)) {
+      await archivePredecessor(fields.predecessorId);
     } else {
       showSuccess(t('documentForm.saved'));
     }

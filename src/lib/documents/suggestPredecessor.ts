@@ -1,0 +1,19 @@
+import type { IsoDate } from '../dates/isoDate';
+import { listDocumentsByExpiry } from './documentLists';
+import { toComparableText } from './searchDocuments';
+import type { VaultDocument } from './vaultDocument';
+
+/** Returns the current document with `name` that expires last before `expiryDate`. */
+export function suggestPredecessor(
+  documents: readonly VaultDocument[],
+  name: string,
+  expiryDate: IsoDate,
+) {
+  const comparableName = toComparableText(name);
+  const matchingDocuments = documents.filter(
+    (document) => toComparableText(document.name) === comparableName,
+  );
+  return listDocumentsByExpiry(matchingDocuments)
+    .filter((document) => document.expiryDate < expiryDate)
+    .at(-1);
+}
