@@ -1,11 +1,12 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { DocumentFilter } from '../lib/documents/documentLists';
 import type { ScanTarget } from '../store/scanDraftStore';
 
 export type TabParams = {
   Home: undefined;
-  Vault: undefined;
+  Vault: { filter: DocumentFilter } | undefined;
   SeaService: undefined;
   Assistant: undefined;
   Settings: undefined;

@@ -1,4 +1,5 @@
 import { renderScanReadyHome } from '../../support/documentFlows';
+import { openTab, pressButton, pressControl, typeText } from '../../support/userActions';
 
 it('offers the first document and the first voyage in an empty vault', async () => {
   const app = await renderScanReadyHome();
@@ -76,6 +77,19 @@ describe('with six expired documents', () => {
       'Visa 6',
     ]);
     expect(app.getByText('4 more documents have expired.')).toBeVisible();
+  });
+
+  it('links to the expired documents regardless of an earlier search', async () => {
+    const app = await renderScanReadyHome({ documents });
+    await pressButton(app, 'Review');
+    await pressControl(app, 'radio', 'All');
+    await typeText(app, 'Search name or number', 'passport');
+    await openTab(app, 'Home');
+
+    await pressButton(app, 'Review');
+
+    expect(await app.findAllByText(/^Visa \d/)).toHaveLength(6);
+    expect(app.queryByText('Passport')).toBeNull();
   });
 });
 

@@ -18,6 +18,8 @@ interface DocumentRowProps {
   hasStatus?: boolean;
 }
 
+const NO_BREAK_SPACE = '\u00a0';
+
 /** Opens the document's detail screen. */
 export const DocumentRow = memo(function DocumentRow({
   document,
@@ -36,7 +38,7 @@ export const DocumentRow = memo(function DocumentRow({
         subtitle ??
         joinCaptionParts([
           number,
-          expiryDate && formatDate(expiryDate),
+          expiryDate && formatDate(expiryDate).replaceAll(' ', NO_BREAK_SPACE),
           extractionState !== 'none' && t(`documents.extractionState.${extractionState}`),
         ])
       }

@@ -7,10 +7,15 @@ import { useVaultStore } from '../../hooks/useVaultStore';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { countDaysBetween } from '../../lib/dates/dateArithmetic';
 import type { IsoDate } from '../../lib/dates/isoDate';
-import { expiresBeforeSignOff, partitionByExpiry } from '../../lib/documents/documentLists';
+import {
+  expiresBeforeSignOff,
+  partitionByExpiry,
+  type DocumentFilter,
+} from '../../lib/documents/documentLists';
 import { findActiveVoyage } from '../../lib/seaService/voyageDates';
 import { AppText } from '../../ui/AppText';
 import { Banner } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
 import { RowGroup } from '../../ui/RowGroup';
 import { SectionHeading } from '../../ui/SectionHeading';
 import { DocumentRow } from '../documents/DocumentRow';
@@ -42,6 +47,10 @@ export function ExpiringNextSection() {
       expiresBeforeSignOff(expiryDate, plannedSignOff, currentDate),
     ).length;
 
+  function openVault(filter: DocumentFilter) {
+    navigation.navigate('Tabs', { screen: 'Vault', params: { filter } });
+  }
+
   function describeExpiry(expiryDate: IsoDate, alertWindowDays: number): string {
     const date = formatDate(expiryDate);
     const count = countDaysBetween(currentDate, expiryDate);
@@ -54,10 +63,7 @@ export function ExpiringNextSection() {
     <>
       <SectionHeading
         title={t('home.expiringNext')}
-        action={{
-          label: t('common.seeAll'),
-          onPress: () => navigation.navigate('Tabs', { screen: 'Vault' }),
-        }}
+        action={{ label: t('common.seeAll'), onPress: () => openVault('all') }}
       />
       {listedDocuments.length === 0 && <AppText color="muted">{t('home.noExpiryDates')}</AppText>}
       <RowGroup>
@@ -75,7 +81,11 @@ export function ExpiringNextSection() {
         ))}
       </RowGroup>
       {unlistedExpiredCount > 0 && (
-        <Banner tone="danger" message={t('home.moreExpired', { count: unlistedExpiredCount })} />
+        <Banner
+          tone="danger"
+          message={t('home.moreExpired', { count: unlistedExpiredCount })}
+          action={{ label: t('home.review'), onPress: () => openVault('expired') }}
+        />
       )}
       {unlistedDuringContractCount > 0 && (
         <Banner
@@ -83,6 +93,12 @@ export function ExpiringNextSection() {
           message={t('home.moreDuringContract', { count: unlistedDuringContractCount })}
         />
       )}
+      <Button
+        label={t('vault.add')}
+        icon="add"
+        variant="secondary"
+        onPress={() => navigation.navigate('Scan')}
+      />
     </>
   );
 }

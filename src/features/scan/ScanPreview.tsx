@@ -4,6 +4,7 @@ import { useRootNavigation } from '../../hooks/useRootNavigation';
 import type { VaultDocument } from '../../lib/documents/vaultDocument';
 import { listScanFiles } from '../../lib/sharing/listScanFiles';
 import { SPACING } from '../../theme/tokens';
+import { IconTile } from '../../ui/IconTile';
 import { RowGroup } from '../../ui/RowGroup';
 import { PageThumbnail } from './PageThumbnail';
 import { PdfFileRow } from './PdfFileRow';
@@ -41,6 +42,9 @@ export function ScanPreview({ document, minHeight }: ScanPreviewProps) {
           style={{ flex: 1, minHeight }}
         >
           <StoredPageImage imageId={imageId} contentFit="cover" />
+          <View style={styles.zoomIcon}>
+            <IconTile icon="zoom-in" size={32} />
+          </View>
         </PageThumbnail>
       ))}
     </View>
@@ -49,4 +53,5 @@ export function ScanPreview({ document, minHeight }: ScanPreviewProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.sm },
+  zoomIcon: { position: 'absolute', right: SPACING.xs, bottom: SPACING.xs },
 });

@@ -9,15 +9,17 @@ export function SeaTimeCard() {
   const { t } = useTranslator();
   const navigation = useRootNavigation();
   const { totalDays, servedDays } = useSeaTime();
-  const caption =
-    servedDays < totalDays
-      ? t('seaTime.servedSoFar', { days: servedDays })
-      : formatMonthsAndDays(totalDays, t);
+
+  function getCaption() {
+    if (totalDays === 0) return t('home.logVoyage');
+    if (servedDays < totalDays) return t('seaTime.servedSoFar', { days: servedDays });
+    return formatMonthsAndDays(totalDays, t);
+  }
 
   return (
     <FigureCard
       title={t('seaTime.title')}
-      caption={caption}
+      caption={getCaption()}
       onPress={() => navigation.navigate('Tabs', { screen: 'SeaService' })}
     >
       <FigureText

@@ -1,3 +1,4 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useDeferredValue, useMemo, useState } from 'react';
 
 import { DocumentFilterChips } from '../../features/documents/DocumentFilterChips';
@@ -14,6 +15,7 @@ import {
   type DocumentFilter,
 } from '../../lib/documents/documentLists';
 import { searchDocuments } from '../../lib/documents/searchDocuments';
+import type { TabParams } from '../../navigation/routeParams';
 import { Button } from '../../ui/Button';
 import { EmptyContent } from '../../ui/EmptyContent';
 import { IconButton } from '../../ui/IconButton';
@@ -22,7 +24,7 @@ import { ScreenHeading } from '../../ui/ScreenHeading';
 import { ScreenLayout } from '../../ui/ScreenLayout';
 import { SearchField } from '../../ui/SearchField';
 
-export function VaultScreen() {
+export function VaultScreen({ route: { params } }: BottomTabScreenProps<TabParams, 'Vault'>) {
   const { t } = useTranslator();
   const navigation = useRootNavigation();
   const currentDate = useCurrentDate();
@@ -32,6 +34,18 @@ export function VaultScreen() {
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
   const hasDocuments = documents.length > 0;
+
+  function resetCriteria(newFilter: DocumentFilter) {
+    setQuery('');
+    setFilter(newFilter);
+  }
+
+  // A link from another screen replaces the criteria that this tab has retained.
+  const [appliedParams, setAppliedParams] = useState<typeof params>();
+  if (params && params !== appliedParams) {
+    setAppliedParams(params);
+    resetCriteria(params.filter);
+  }
 
   const documentsByFilter = useMemo(
     () => groupDocumentsByFilter(documents, currentDate),
@@ -53,11 +67,6 @@ export function VaultScreen() {
         .filter(({ data }) => data.length > 0),
     [sortedSections, deferredQuery, t],
   );
-
-  function clearCriteria() {
-    setQuery('');
-    setFilter('all');
-  }
 
   const header = (
     <>
@@ -97,7 +106,11 @@ export function VaultScreen() {
         title={t('vault.noMatches.title')}
         message={t('vault.noMatches.message')}
       >
-        <Button label={t('common.seeAll')} variant="secondary" onPress={clearCriteria} />
+        <Button
+          label={t('common.seeAll')}
+          variant="secondary"
+          onPress={() => resetCriteria('all')}
+        />
       </EmptyContent>
     ) : (
       <EmptyVaultContent />
