@@ -1,4 +1,3 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
@@ -8,6 +7,7 @@ import { emailFormSchema } from '../../lib/session/sessionSchemas';
 import { createEmailSignIn, type EmailSignIn } from '../../services/session/createEmailSignIn';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
+import { createYupResolver } from '../forms/createYupResolver';
 import { FormTextField } from '../forms/FormTextField';
 import { useSignInAction } from './useSignInAction';
 
@@ -20,7 +20,7 @@ export function EmailForm({ initialEmail, onCodeSent }: EmailFormProps) {
   const { t, language } = useTranslator();
   const services = useServices();
   const { control, handleSubmit } = useForm({
-    resolver: yupResolver(emailFormSchema),
+    resolver: createYupResolver(emailFormSchema),
     defaultValues: { email: initialEmail },
   });
 

@@ -1,4 +1,3 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
 
 import { useAsyncAction } from '../../hooks/useAsyncAction';
@@ -7,6 +6,7 @@ import { newPinFormSchema } from '../../lib/session/sessionSchemas';
 import { Button } from '../../ui/Button';
 import { TextButton } from '../../ui/TextButton';
 import { useHardwareBackPress } from '../../ui/useHardwareBackPress';
+import { createYupResolver } from '../forms/createYupResolver';
 import { DigitCodeField } from './DigitCodeField';
 import { SetupLayout, type SetupHeading } from './SetupLayout';
 
@@ -19,7 +19,7 @@ interface NewPinFormProps extends SetupHeading {
 export function NewPinForm({ onSubmit, onSelectBiometrics, ...heading }: NewPinFormProps) {
   const { t } = useTranslator();
   const { control, handleSubmit, setFocus } = useForm({
-    resolver: yupResolver(newPinFormSchema),
+    resolver: createYupResolver(newPinFormSchema),
     defaultValues: { pin: '', repeatedPin: '' },
   });
   const [savePin, isSaving] = useAsyncAction(
