@@ -7,6 +7,7 @@ import { isOverlapping, listLineSpans, type Span } from './layout/span';
 import type { TextPage } from './textLine';
 import { findAbbreviatedDates } from './values/findAbbreviatedDates';
 import { findDateValues, type DateValue } from './values/findDateValues';
+import { findDurations, type Duration } from './values/findDurations';
 import { findIdentifiers, type IdentifierValue } from './values/findIdentifiers';
 import { findUnlimitedValues, type UnlimitedValue } from './values/findUnlimitedValues';
 import { parseMrz, type Mrz } from './values/parseMrz';
@@ -19,6 +20,7 @@ export interface ParsedDocument {
   labels: Label[];
   subjects: SubjectMatch[];
   dates: DateValue[];
+  durations: Duration[];
   identifiers: IdentifierValue[];
   unlimitedValues: UnlimitedValue[];
   links: Map<Value, Link>;
@@ -52,7 +54,21 @@ export function parseDocument(pages: TextPage[]): ParsedDocument {
   const identifiers = possibleIdentifiers.filter(
     (value) => !abbreviatedDates.some((date) => isOverlapping(date, value)),
   );
+  const durations = blocks
+    .flatMap(findDurations)
+    .filter((duration) => !dates.some((date) => isOverlapping(date, duration)));
   const links = linkLabels(labels, [...dates, ...identifiers, ...unlimitedValues]);
   const mrz = parseMrz(lines.map(({ text }) => text));
-  return { blocks, lines, labels, subjects, dates, identifiers, unlimitedValues, links, mrz };
+  return {
+    blocks,
+    lines,
+    labels,
+    subjects,
+    dates,
+    durations,
+    identifiers,
+    unlimitedValues,
+    links,
+    mrz,
+  };
 }

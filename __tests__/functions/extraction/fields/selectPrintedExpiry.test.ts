@@ -1,10 +1,7 @@
+import { buildTextPage } from '../../../../bench/extraction/buildTextPage';
 import { extractFields } from '../../../../functions/src/extraction/extractFields';
 import { CONFIDENCE_THRESHOLD } from '../../../../src/lib/callables/extractDocument';
-import {
-  buildTextPage,
-  extractFromCertificate,
-  extractFromText,
-} from '../../../support/extraction/textPages';
+import { extractFromCertificate, extractFromText } from '../../../support/extraction/textPages';
 
 function extractFromPassport(bodyText) {
   return extractFromText(`

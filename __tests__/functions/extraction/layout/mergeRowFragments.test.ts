@@ -1,5 +1,5 @@
+import { buildTextPage } from '../../../../bench/extraction/buildTextPage';
 import { mergeRowFragments } from '../../../../functions/src/extraction/layout/mergeRowFragments';
-import { buildTextPage } from '../../../support/extraction/textPages';
 
 function mergeTexts(...rowTexts) {
   const fragments = rowTexts.flatMap((rowText) => buildTextPage(rowText));

@@ -1,5 +1,5 @@
+import { buildTextPage } from '../../../../bench/extraction/buildTextPage';
 import { applyTextLayer } from '../../../../functions/src/extraction/pages/applyTextLayer';
-import { buildTextPage } from '../../../support/extraction/textPages';
 
 function correctText(recognizedText, probability, textLayer) {
   return applyTextLayer(buildTextPage(recognizedText, probability), textLayer)[0].text;

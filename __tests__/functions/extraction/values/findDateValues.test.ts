@@ -1,6 +1,6 @@
+import { buildTextPage } from '../../../../bench/extraction/buildTextPage';
 import { buildTextBlocks } from '../../../../functions/src/extraction/layout/buildTextBlocks';
 import { findDateValues } from '../../../../functions/src/extraction/values/findDateValues';
-import { buildTextPage } from '../../../support/extraction/textPages';
 
 function findDayFirstDates(pageText) {
   return buildTextBlocks(buildTextPage(pageText), 0)

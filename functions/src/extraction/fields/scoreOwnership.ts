@@ -1,40 +1,24 @@
 import type { DocumentCategory } from '../../../../src/lib/documents/documentFields';
-import { splitPhrases } from '../../../../src/lib/text/splitPhrases';
 import { findMaximum } from '../collections';
-import { EXPIRY_ROLES, type Label, type SubjectMatch } from '../labels/findLabels';
+import type { Label, SubjectMatch } from '../labels/findLabels';
 import type { Link } from '../labels/linkLabels';
 import { isProse } from '../layout/buildTextBlocks';
 import { getColumnGap, getRowOffset } from '../layout/geometry';
-import {
-  getLineSuffix,
-  getSentenceTextBetween,
-  isOnSamePage,
-  isOverlapping,
-  type Span,
-} from '../layout/span';
-import { getOwnership, OWN_SUBJECT_WORDS } from '../vocabulary/subjects';
+import { getSentenceTextBetween, isOnSamePage, isOverlapping, type Span } from '../layout/span';
+import { getOwnership } from '../vocabulary/subjects';
 
 const MAX_SENTENCE_DISTANCE = 130;
+const MIN_SECTION_ROW_OFFSET = -0.5;
 const MAX_SECTION_ROW_OFFSET = 9;
 const COLUMN_GAP_WEIGHT = 0.15;
 const MIN_SENTENCE_OWNERSHIP = 0.5;
 const MIN_SECTION_OWNERSHIP = 0.8;
 const NO_SUBJECT_OWNERSHIP = 0.95;
-const UNKNOWN_SUBJECT_OWNERSHIP = 0.4;
-
-// Matches the end of "Expiry date of the vaccine".
-const UNKNOWN_SUBJECT_PATTERN =
-  /^ of (?!this|(?:the )?(?:cert|document|card|booklet|report|validity))/i;
-// Matches the start of "Union membership expires": a clause without punctuation or a translation.
-const LEADING_CLAUSE_PATTERN = /(?:^|\n|\. )([A-Z][A-Za-z]+(?: [A-Za-z]+){0,5}) $/;
-const OWN_CLAUSE_PATTERN = /\b(?:this|there|it|its|and|fit|valid|validity)\b|^remains$/i;
-const OWN_SUBJECT_PATTERN = new RegExp(
-  `\\b(?:${splitPhrases(OWN_SUBJECT_WORDS).join('|')})(?: is| are| remains?)?$`,
-  'i',
-);
 
 // "… and is valid until" continues the main clause, whose subject is not the nearest one.
 const MAIN_CLAUSE_PATTERN = /and (?:is|remains|shall|will)[a-z ]{0,12}$|\bhas (?!been issued)\w+/;
+// Matches " No. 118 of the Administration, " between "Approval" and "valid until".
+const NUMBER_GAP_PATTERN = /^(?:.{0,25}\d\w?(?: of [\w ]+)?)?[ ,(]*$/;
 
 /** Finds "Passport" in "Passport No. P123 issued at Manila and valid until …". */
 export function findSentenceSubject(span: Span, subjects: SubjectMatch[]): SubjectMatch | null {
@@ -55,9 +39,7 @@ export function findSentenceSubject(span: Span, subjects: SubjectMatch[]): Subje
  */
 function isAttributeOf(label: Label, subject: SubjectMatch, subjects: SubjectMatch[]): boolean {
   const ownSubjects = subjects.filter(({ meaning }) => meaning === 'self');
-  const followsNumber = /^(?:.{0,25}\d\w?(?: of [\w ]+)?)?[ ,(]*$/.test(
-    getSentenceTextBetween(subject, label) ?? '',
-  );
+  const followsNumber = NUMBER_GAP_PATTERN.test(getSentenceTextBetween(subject, label) ?? '');
   return (
     followsNumber && /^[a-z]/.test(label.text) && findSentenceSubject(label, ownSubjects) === null
   );
@@ -74,7 +56,7 @@ function findSectionSubject({ label, value }: Link, subjects: SubjectMatch[]): S
       return false;
     const rowOffset = getRowOffset(subject.box, value.box);
     return (
-      rowOffset > -0.5 &&
+      rowOffset > MIN_SECTION_ROW_OFFSET &&
       rowOffset < MAX_SECTION_ROW_OFFSET &&
       subject.lastLine.box.left < value.box.right
     );
@@ -113,15 +95,6 @@ export function scoreContextOwnership(
   return scaleOwnership(getOwnership(sectionSubject.meaning, category), MIN_SECTION_OWNERSHIP);
 }
 
-/** Detects a `span` whose sentence is about something that `SUBJECTS` does not list. */
-export function followsUnknownSubject(span: Span, subjects: SubjectMatch[]): boolean {
-  if (findSentenceSubject(span, subjects) !== null) return false;
-  const clause = LEADING_CLAUSE_PATTERN.exec(span.block.text.slice(0, span.startIndex))?.[1];
-  return (
-    clause !== undefined && !OWN_CLAUSE_PATTERN.test(clause) && !OWN_SUBJECT_PATTERN.test(clause)
-  );
-}
-
 /** Like `scoreContextOwnership`, but a subject in the label itself is decisive. */
 export function scoreOwnership(
   link: Link,
@@ -130,11 +103,7 @@ export function scoreOwnership(
 ): number {
   const { subject, role } = link.label;
   if (subject !== null) return getOwnership(subject, category);
-  // Another document is not examined or attended, so only the label itself can disown these roles.
+  // Another document is not examined or attended, so the context does not apply to these roles.
   if (role === 'event' || role === 'course') return 1;
-  const ownership = scoreContextOwnership(link, subjects, category);
-  const hasUnknownSubject =
-    UNKNOWN_SUBJECT_PATTERN.test(getLineSuffix(link.label)) ||
-    (EXPIRY_ROLES.includes(role) && followsUnknownSubject(link.label, subjects));
-  return hasUnknownSubject ? Math.min(ownership, UNKNOWN_SUBJECT_OWNERSHIP) : ownership;
+  return scoreContextOwnership(link, subjects, category);
 }

@@ -55,6 +55,10 @@ export function isRightOf(box: Box, reference: Box): boolean {
   );
 }
 
+export function isInLowerRow(box: Box, reference: Box): boolean {
+  return getRowOffset(reference, box) > MIN_LOWER_ROW_OFFSET;
+}
+
 export function isBelow(box: Box, reference: Box): boolean {
-  return getColumnGap(reference, box) < 0 && getRowOffset(reference, box) > MIN_LOWER_ROW_OFFSET;
+  return getColumnGap(reference, box) < 0 && isInLowerRow(box, reference);
 }

@@ -35,14 +35,9 @@ function isImplausible(
   );
 }
 
-function hasConflict(expiry: DateCandidate, candidates: DateCandidate[]): boolean {
-  const hasCompetingExpiry = rankDates(candidates, EXPIRY_ROLE_WEIGHTS).some(
+function hasCompetingExpiry(expiry: DateCandidate, candidates: DateCandidate[]): boolean {
+  return rankDates(candidates, EXPIRY_ROLE_WEIGHTS).some(
     ({ date, score }) => date !== expiry.date && score > CONFLICT_SCORE_RATIO * expiry.score,
-  );
-  // A later date without an expiry label may be an extension or the actual expiry.
-  return (
-    hasCompetingExpiry ||
-    candidates.some(({ role, date }) => !(role in EXPIRY_ROLE_WEIGHTS) && date > expiry.date)
   );
 }
 
@@ -84,7 +79,7 @@ export function calculateExpiryConfidence(
   if (startDates.length === 0) return CONFIDENCE.low;
   if (isImplausible(expiry, startDates, category)) return CONFIDENCE.minimal;
   if (
-    hasConflict(expiry, candidates) ||
+    hasCompetingExpiry(expiry, candidates) ||
     mayBelongToOtherDocument(expiry, startDates, category) ||
     mayBeSuperseded(expiry, startDates, category)
   ) {

@@ -1,13 +1,13 @@
-import { countDaysBetween } from '../../../../src/lib/dates/dateArithmetic';
 import type { IsoDate } from '../../../../src/lib/dates/isoDate';
 import type { DocumentCategory } from '../../../../src/lib/documents/documentFields';
-import { isRightOf } from '../layout/geometry';
-import { getTextBetween, isOnSamePage } from '../layout/span';
-import type { ParsedDocument } from '../parseDocument';
-import type { DateValue } from '../values/findDateValues';
-import { RANGE_CONNECTOR_PATTERN, type DateRole } from '../vocabulary/dateLabels';
-import { resolveDateOrder } from './resolveDateOrder';
 import { findSentenceSubject, scoreOwnership } from '../fields/scoreOwnership';
+import { EXPIRY_ROLES } from '../labels/findLabels';
+import type { ParsedDocument } from '../parseDocument';
+import { parseStatement, type Statement } from '../statements/parseStatement';
+import type { DateValue } from '../values/findDateValues';
+import type { DateRole } from '../vocabulary/dateLabels';
+import { assignRangeRoles } from './assignRangeRoles';
+import { resolveDateOrder } from './resolveDateOrder';
 
 export interface DateCandidate {
   source: DateValue;
@@ -15,13 +15,13 @@ export interface DateCandidate {
   date: IsoDate;
   possibleDates: IsoDate[];
   role: DateRole | 'unlabelled';
+  statement: Statement;
   /** The evidence, 0 to 1, that the label applies to this date and to the scanned document. */
   score: number;
 }
 
-const MAX_CONNECTOR_LENGTH = 20;
-const VALIDITY_START_ROLES: DateCandidate['role'][] = ['validFrom', 'validity', 'expiry'];
-const MAX_COURSE_DAY_COUNT = 300;
+// Ranks "Expiry" above "Union membership expires".
+const UNKNOWN_REFERENT_WEIGHT = 0.7;
 
 function createCandidate(
   source: DateValue,
@@ -30,62 +30,23 @@ function createCandidate(
 ): DateCandidate {
   const possibleDates = resolveDateOrder(source, document);
   const link = document.links.get(source);
-  const candidate = {
-    source,
-    date: possibleDates[0],
-    possibleDates,
-  };
+  const statement = parseStatement(link?.label ?? source, source, document, category);
+  const candidate = { source, date: possibleDates[0], possibleDates, statement };
   // The MRZ omits the century.
-  if (possibleDates[0].slice(2) === document.mrz?.birthDate?.slice(2))
+  if (candidate.date.slice(2) === document.mrz?.birthDate?.slice(2))
     return { ...candidate, role: 'birth', score: 1 };
   if (link === undefined) {
-    const isForeign = findSentenceSubject(source, document.subjects)?.meaning === 'otherDocument';
-    return { ...candidate, role: isForeign ? 'unrelated' : 'unlabelled', score: 1 };
+    const isUnrelated = findSentenceSubject(source, document.subjects)?.meaning === 'otherDocument';
+    return { ...candidate, role: isUnrelated ? 'unrelated' : 'unlabelled', score: 1 };
   }
-  const score = Math.sqrt(link.score) * scoreOwnership(link, document.subjects, category);
+  const { role, subject } = link.label;
+  const weight =
+    EXPIRY_ROLES.includes(role) && statement.referent === 'unknown' ? UNKNOWN_REFERENT_WEIGHT : 1;
+  // The square root makes the wording of a label count for more than its distance.
+  const score = weight * Math.sqrt(link.score) * scoreOwnership(link, document.subjects, category);
   // "Date" with a subject, as in "Date of certificate", is that document's issue date.
-  const isSubjectDate = link.label.role === 'unspecified' && link.label.subject !== null;
-  return { ...candidate, role: isSubjectDate ? 'weakIssue' : (link.label.role as DateRole), score };
-}
-
-function isRange(start: DateCandidate, end: DateCandidate, { links }: ParsedDocument): boolean {
-  if (start === end || !isOnSamePage(start.source, end.source) || start.role === 'birth')
-    return false;
-  const hasSameLabel = links.get(start.source)?.label === links.get(end.source)?.label;
-  if (start.role === 'validity' && hasSameLabel) return start.date < end.date;
-  // Two cells of a "To" column end different ranges.
-  if (end.role === 'rangeEnd' && hasSameLabel) return false;
-  if (end.role === 'rangeEnd' && isRightOf(end.source.box, start.source.box)) return true;
-  const textBetween = getTextBetween(start.source, end.source);
-  if (textBetween === null) return false;
-  if (end.role === 'rangeEnd') return textBetween.length <= MAX_CONNECTOR_LENGTH;
-  return !links.has(end.source) && RANGE_CONNECTOR_PATTERN.test(textBetween.trim());
-}
-
-/**
- * "From A to B" is the validity or the duration of a course; its label or its length tells
- * which.
- */
-function assignRangeRoles(
-  start: DateCandidate,
-  end: DateCandidate,
-  { links }: ParsedDocument,
-  category: DocumentCategory,
-) {
-  const isLong = countDaysBetween(start.date, end.date) > MAX_COURSE_DAY_COUNT;
-  if (VALIDITY_START_ROLES.includes(start.role) || category === 'visa') {
-    // The label "Date of issue / expiry" names both ends of the range.
-    const startsAtIssue =
-      start.role === 'issue' || /issue/i.test(links.get(start.source)?.label.text ?? '');
-    start.role = startsAtIssue ? 'issue' : 'validFrom';
-    end.role = 'expiry';
-    end.score = start.score;
-  } else if (isLong && start.role !== 'course') {
-    end.role = 'rangeEnd';
-  } else {
-    end.role = start.role === 'event' ? 'event' : 'course';
-    start.role = 'unrelated';
-  }
+  const isSubjectDate = role === 'unspecified' && subject !== null;
+  return { ...candidate, role: isSubjectDate ? 'weakIssue' : (role as DateRole), score };
 }
 
 /** Gives each printed date its possible readings and the role that its label implies. */
@@ -94,10 +55,7 @@ export function listDateCandidates(
   category: DocumentCategory,
 ): DateCandidate[] {
   const candidates = document.dates.map((date) => createCandidate(date, document, category));
-  for (const end of candidates) {
-    const start = candidates.findLast((candidate) => isRange(candidate, end, document));
-    if (start) assignRangeRoles(start, end, document, category);
-  }
+  assignRangeRoles(candidates, document, category);
   return candidates.filter(
     ({ role, score }) => score > 0 && role !== 'birth' && role !== 'unrelated',
   );

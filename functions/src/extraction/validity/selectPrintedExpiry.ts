@@ -80,7 +80,12 @@ function reconcileWithMrz(
   candidates: DateCandidate[],
   category: DocumentCategory,
 ): DateReading {
-  const mrzReading = { value: mrzDate, possibleDates: [mrzDate], rawText: mrzDate };
+  const mrzReading = {
+    value: mrzDate,
+    possibleDates: [mrzDate],
+    rawText: mrzDate,
+    statement: null,
+  };
   if (printed === null) return { ...mrzReading, confidence: CONFIDENCE.high };
   if (printed.possibleDates.includes(mrzDate))
     return { ...mrzReading, confidence: CONFIDENCE.corroborated };

@@ -10,6 +10,10 @@ import type { DocumentCategory } from '../../../../src/lib/documents/documentFie
 
 const DAYS_PER_MONTH = 365.25 / 12;
 const ROUND_DAY_COUNTS = [90, 180, 360];
+const MIN_MONTH_COUNT = 0.9;
+
+/** The validity may start at an examination before the issue date, or shortly after that date. */
+export const MAX_START_OFFSET_DAY_COUNT = 31;
 
 /** A maximum allows for early revalidation, which adds up to a year to the usual period. */
 const VALIDITY_MONTHS: Record<DocumentCategory, { typical: number[]; maximum: number }> = {
@@ -62,5 +66,5 @@ export function isPlausiblePeriod(
   category: DocumentCategory,
 ): boolean {
   const monthCount = countDaysBetween(startDate, endDate) / DAYS_PER_MONTH;
-  return monthCount > 0.9 && monthCount <= VALIDITY_MONTHS[category].maximum;
+  return monthCount > MIN_MONTH_COUNT && monthCount <= VALIDITY_MONTHS[category].maximum;
 }

@@ -57,7 +57,8 @@ export const DATE_LABELS = {
     vigente hasta | fecha de término | data de vencimento | fin de validité | valevole fino al
     udløber | utløper | voimassa | viimeinen voimassaolopäivä | giltig t.o.m
     有効期間満了日 | must enter by | validity limited to | contract end date | limit of validity
-    limite de validade | limite de validité | date de fin de validité | good thru`,
+    limite de validade | limite de validité | date de fin de validité | good thru
+    valide jusqu'au`,
   /** The holder must act by this date. It is the expiry date if no other is printed. */
   renewal: `
     renewal due | renewal date | renew by | renew before | renewed by | renewed before
@@ -78,7 +79,8 @@ export const DATE_LABELS = {
     new expiry date | new date of expiry | prorogé jusqu'au | prorrogado hasta
     prorrogado até | verlängert bis | przedłużono do | prelungit până la | diperpanjang sampai
     diperpanjang hingga | gia hạn đến | 延期至 | validity extended | hereby extended for
-    has been extended`,
+    has been extended | extended for | extended by | renewed for | revalidated for | prolonged
+    for a further | for another`,
   /** Introduces either a range or only its end. */
   validity: `
     validity | valid | period of validity | validity period | term of validity | valid from to

@@ -67,11 +67,6 @@ export const SUBJECTS = {
     room | company | co reg | vat | 印刷 | 身份证`,
 };
 
-/** Directly before an expiry label, these words also refer to the scanned document. */
-export const OWN_SUBJECT_WORDS = `
-  the | date | document | card | report | result | results | fitness | examination | qualification
-  training | refresher | course | stcw | agreement | contract | recommended`;
-
 export type Subject = keyof typeof SUBJECTS;
 
 type OwnershipRow = Partial<Record<DocumentCategory, number>> & { default: number };

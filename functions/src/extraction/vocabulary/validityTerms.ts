@@ -48,7 +48,7 @@ export const NUMBER_WORDS = {
   90: 'ninety',
 };
 
-export const YEAR_UNITS = 'years?|yrs?|anos?|ans|ani|anni|jahre?|jaar|lata?|yil|tahun|年';
+export const YEAR_UNITS = 'years?|yrs?|jahre?|jaar|tahun|年|(?:anos?|ans|ani|anni|lata?|yil)\\b';
 export const MONTH_UNITS = 'months?|meses|mois|luni|monate|bulan|个月';
 export const WEEK_UNITS = 'weeks?|semanas|semaines';
 export const DAY_UNITS = 'days|dias|jours';
@@ -57,9 +57,3 @@ export const DAY_UNITS = 'days|dias|jours';
 export const VALIDITY_STEMS = `
   va[li]{1,2}d | expir | lapse | in ?force | effective | good ?for | vigen | valab | gultig
   geldig | gyldig | wazn | berlaku | 有效期 | restricted to | be renewed`;
-
-/** Near one of these stems, a period is a limit, has exceptions or describes something else. */
-export const CONDITION_STEMS = `
-  maximum | up to | exceed | more than | at least | unless | under the age | under 18 | vision
-  passport | stay | within | approval | accredit | begin | qr code | link | renewed | extend
-  hundred | end of the year | end of the month`;

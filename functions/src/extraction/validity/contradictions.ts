@@ -1,0 +1,89 @@
+import { countDaysBetween } from '../../../../src/lib/dates/dateArithmetic';
+import type { IsoDate } from '../../../../src/lib/dates/isoDate';
+import { createSpan, getLineSuffix, isOverlapping } from '../layout/span';
+import type { ParsedDocument } from '../parseDocument';
+import type { Duration } from '../values/findDurations';
+import { addDuration } from './calculateExpiry';
+import type { DateCandidate } from './listDateCandidates';
+import { MAX_START_OFFSET_DAY_COUNT } from './typicalPeriods';
+import type { ValidityContext } from './validityContext';
+
+const START_ROLES: DateCandidate['role'][] = ['validFrom', 'rangeStart'];
+const YEAR_PATTERN = /\b20[2-4]\d\b/g;
+
+/** Detects a date after the start of validity that is neither `expiryDate` nor another document's. */
+export function hasUnexplainedDate(
+  issueDate: IsoDate | null,
+  expiryDate: IsoDate | null,
+  candidates: DateCandidate[],
+): boolean {
+  return candidates.some(({ date, possibleDates, role, statement }) => {
+    if (statement.referent === 'otherDocument') return false;
+    if (expiryDate !== null) {
+      if (possibleDates.includes(expiryDate)) return false;
+      if (date > expiryDate) return true;
+      if (START_ROLES.includes(role)) return false;
+    }
+    return issueDate !== null && countDaysBetween(issueDate, date) > MAX_START_OFFSET_DAY_COUNT;
+  });
+}
+
+/** Detects a year after `expiryDate` in a correction, or in a date that could not be parsed. */
+function hasLaterYear(expiryDate: IsoDate, { blocks, dates, links }: ParsedDocument): boolean {
+  const parsedValues = [...dates, ...links.keys()];
+  return blocks
+    .flatMap((block) =>
+      [...block.text.matchAll(YEAR_PATTERN)].map(({ 0: text, index }) =>
+        createSpan(block, index, index + text.length),
+      ),
+    )
+    .filter((year) => !parsedValues.some((value) => isOverlapping(value, year)))
+    .some((year) => `${year.text}-01-01` > expiryDate);
+}
+
+/** Detects a validity period, or any number of months or years, that does not end at `expiryDate`. */
+function hasUnexplainedDuration(
+  expiryDate: IsoDate,
+  { document, candidates, periods }: ValidityContext,
+): boolean {
+  const endsAtExpiry = (duration: Duration) =>
+    candidates.some(
+      ({ date }) =>
+        date < expiryDate &&
+        Math.abs(countDaysBetween(addDuration(date, duration), expiryDate)) <=
+          MAX_START_OFFSET_DAY_COUNT,
+    );
+  const matchingDurations = document.durations.filter(endsAtExpiry);
+  const isPrinted = candidates.some(({ date }) => date === expiryDate);
+  // A printed date selects one alternative of "two years, or one year if under 18".
+  const isAlternative = ({ firstLine }: Duration) =>
+    isPrinted && matchingDurations.some((other) => other.firstLine === firstLine);
+  return document.durations
+    .filter((duration) => !matchingDurations.includes(duration) && !isAlternative(duration))
+    .some((duration) => {
+      const period = periods.find((candidate) => candidate.duration === duration);
+      return period ? period.statement.referent !== 'otherDocument' : duration.monthCount > 0;
+    });
+}
+
+/** Detects an extension that has a period instead of a date, or a date that OCR could not read. */
+function hasUndatedExtension({ labels, links }: ParsedDocument): boolean {
+  const linkedLines = [...links.values()].map(({ label }) => label.lastLine);
+  return labels
+    .filter(({ role, lastLine }) => role === 'extension' && !linkedLines.includes(lastLine))
+    .some((label) => /\d|year|month/i.test(getLineSuffix(label)));
+}
+
+/** Returns whether the pages have a date, a year or a duration that may supersede `expiryDate`. */
+export function mayBeContradicted(
+  issueDate: IsoDate | null,
+  expiryDate: IsoDate,
+  context: ValidityContext,
+): boolean {
+  return (
+    hasUnexplainedDate(issueDate, expiryDate, context.candidates) ||
+    hasLaterYear(expiryDate, context.document) ||
+    hasUnexplainedDuration(expiryDate, context) ||
+    hasUndatedExtension(context.document)
+  );
+}
