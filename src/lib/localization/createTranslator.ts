@@ -1,5 +1,6 @@
 import { I18n } from 'i18n-js';
-import { bn, en, fil, hi, my, ro, si, uk, vi, zh } from 'make-plural/cardinals';
+// The version and the entry point are those that i18n-js imports, so the bundle has one copy.
+import { bn, en, fil, hi, my, ro, si, uk, vi, zh } from 'make-plural';
 
 import { createFormatters, type Formatters } from './createFormatters';
 import type { Language } from './languages';
