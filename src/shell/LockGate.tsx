@@ -4,13 +4,13 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { useAppStore } from '../hooks/useAppStore';
 import { LockScreen } from '../screens/session/LockScreen';
 import { usePalette } from '../theme/PaletteContext';
-import { ConcealmentContext } from '../ui/ConcealmentContext';
+import { HiddenByLockContext } from '../ui/HiddenByLockContext';
 
 interface LockGateProps {
   children: ReactNode;
 }
 
-/** Mounts `children` at the first unlock. Later locks only conceal them, so a form keeps its text. */
+/** Mounts `children` at the first unlock. Later locks only hide them, so a form keeps its text. */
 export function LockGate({ children }: LockGateProps) {
   const { canvas } = usePalette();
   const isLocked = useAppStore('lock', (state) => state.isLocked);
@@ -32,7 +32,7 @@ export function LockGate({ children }: LockGateProps) {
         collapsable={false}
         style={[styles.fill, isInvisible && styles.invisible]}
       >
-        <ConcealmentContext value={isLocked}>{hasBeenUnlocked && children}</ConcealmentContext>
+        <HiddenByLockContext value={isLocked}>{hasBeenUnlocked && children}</HiddenByLockContext>
       </View>
       {isLocked && (
         <View style={StyleSheet.absoluteFill}>

@@ -1,11 +1,11 @@
 import { useContext, useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-import { ConcealmentContext } from './ConcealmentContext';
+import { HiddenByLockContext } from './HiddenByLockContext';
 
-/** Consumes Android's back press, unless `onPress` is `null` or the component is concealed. */
+/** Consumes Android's back press, unless `onPress` is `null` or the lock hides the component. */
 export function useHardwareBackPress(onPress: (() => void) | null): void {
-  const isEnabled = !useContext(ConcealmentContext) && onPress !== null;
+  const isEnabled = !useContext(HiddenByLockContext) && onPress !== null;
   // The latest subscription receives the press first, so a re-render must not subscribe again.
   const handlePress = useEffectEvent(() => onPress?.());
 

@@ -2,7 +2,7 @@ import { useContext, useEffect, useMemo, useRef } from 'react';
 import { AccessibilityInfo, Keyboard } from 'react-native';
 import { useToast } from 'react-native-toast-notifications';
 
-import { ConcealmentContext } from './ConcealmentContext';
+import { HiddenByLockContext } from './HiddenByLockContext';
 
 interface Toasts {
   showSuccess: (message: string) => void;
@@ -11,18 +11,18 @@ interface Toasts {
 
 export function useToasts(): Toasts {
   const toast = useToast();
-  const isConcealed = useContext(ConcealmentContext);
+  const isHiddenByLock = useContext(HiddenByLockContext);
   // A ref, because an action that began before the lock engaged can finish behind it.
-  const isConcealedRef = useRef(isConcealed);
+  const isHiddenByLockRef = useRef(isHiddenByLock);
   useEffect(() => {
-    isConcealedRef.current = isConcealed;
-  }, [isConcealed]);
+    isHiddenByLockRef.current = isHiddenByLock;
+  }, [isHiddenByLock]);
 
   return useMemo(() => {
     function showToast(message: string, type: 'success' | 'danger') {
       // Android's keyboard would cover a toast at the bottom.
       toast.show(message, { type, placement: Keyboard.isVisible() ? 'top' : 'bottom' });
-      if (!isConcealedRef.current) AccessibilityInfo.announceForAccessibility(message);
+      if (!isHiddenByLockRef.current) AccessibilityInfo.announceForAccessibility(message);
     }
     return {
       showSuccess: (message) => showToast(message, 'success'),

@@ -4,7 +4,7 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useServices } from '../../hooks/useServices';
 import { useVaultStores } from '../../hooks/useVaultStore';
 import { exportVault } from '../../store/dataTransfer/exportVault';
-import { ConcealmentContext } from '../../ui/ConcealmentContext';
+import { HiddenByLockContext } from '../../ui/HiddenByLockContext';
 import { useReauthentication } from '../session/useReauthentication';
 import { MissingScansSheet } from './MissingScansSheet';
 import { usePrompt } from './usePrompt';
@@ -13,7 +13,7 @@ import { useTransferProgress } from './useTransferProgress';
 export function useExport() {
   const services = useServices();
   const vaultStores = useVaultStores();
-  const isConcealed = useContext(ConcealmentContext);
+  const isHiddenByLock = useContext(HiddenByLockContext);
   const { reauthenticateUser, reauthenticationSheet } = useReauthentication();
   const { question, requestAnswer, submitAnswer } = usePrompt<readonly string[], true>();
   const { progress, runTransfer, createProgressListener, cancelTransfer } =
@@ -21,8 +21,8 @@ export function useExport() {
 
   // The share sheet must not open over the lock screen.
   useEffect(() => {
-    if (isConcealed) cancelTransfer();
-  }, [isConcealed, cancelTransfer]);
+    if (isHiddenByLock) cancelTransfer();
+  }, [isHiddenByLock, cancelTransfer]);
 
   async function exportAfterReauthentication() {
     if (!(await reauthenticateUser())) return;

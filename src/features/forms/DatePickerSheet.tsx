@@ -5,7 +5,7 @@ import { useTranslator } from '../../i18n/TranslatorContext';
 import type { IsoDate } from '../../lib/dates/isoDate';
 import { usePalette } from '../../theme/PaletteContext';
 import { Button } from '../../ui/Button';
-import { ConcealmentContext } from '../../ui/ConcealmentContext';
+import { HiddenByLockContext } from '../../ui/HiddenByLockContext';
 import { Sheet } from '../../ui/Sheet';
 
 interface DatePickerSheetProps {
@@ -19,13 +19,13 @@ export function DatePickerSheet({ title, initialDate, onSelect, onClose }: DateP
   const { t, language } = useTranslator();
   const { colorScheme, text } = usePalette();
   const { presentation, Picker } = useServices().datePicker;
-  const isConcealed = useContext(ConcealmentContext);
+  const isHiddenByLock = useContext(HiddenByLockContext);
   const [date, setDate] = useState(initialDate);
   const pickerProps = { value: date, language, colorScheme, textColor: text, onDismiss: onClose };
 
   if (presentation === 'dialog') {
     // A system dialog would stay above the lock screen.
-    return isConcealed ? null : <Picker {...pickerProps} onChange={onSelect} />;
+    return isHiddenByLock ? null : <Picker {...pickerProps} onChange={onSelect} />;
   }
   return (
     <Sheet title={title} onClose={onClose}>

@@ -2,7 +2,7 @@ import { useContext, useState } from 'react';
 
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { Button } from '../../ui/Button';
-import { ConcealmentContext } from '../../ui/ConcealmentContext';
+import { HiddenByLockContext } from '../../ui/HiddenByLockContext';
 import { EmptyContent } from '../../ui/EmptyContent';
 import { LoadingIndicator } from '../../ui/LoadingIndicator';
 import { CameraPanel, type CaptureProps } from './CameraPanel';
@@ -14,10 +14,10 @@ export function CapturePanel(captureProps: CaptureProps) {
   const { permission, enableCamera } = useCameraPermission();
   const [hasMountFailed, setHasMountFailed] = useState(false);
   // The camera and the torch must not run behind the lock screen.
-  const isConcealed = useContext(ConcealmentContext);
+  const isHiddenByLock = useContext(HiddenByLockContext);
   const cameraState = hasMountFailed ? 'failed' : permission;
 
-  if (cameraState === null || isConcealed) return <LoadingIndicator />;
+  if (cameraState === null || isHiddenByLock) return <LoadingIndicator />;
   if (cameraState === 'granted') {
     return <CameraPanel {...captureProps} onMountError={() => setHasMountFailed(true)} />;
   }

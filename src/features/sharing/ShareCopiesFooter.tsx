@@ -13,7 +13,7 @@ import { planCopies } from '../../lib/sharing/planCopies';
 import { shareCopies } from '../../services/sharing/shareCopies';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
-import { ConcealmentContext } from '../../ui/ConcealmentContext';
+import { HiddenByLockContext } from '../../ui/HiddenByLockContext';
 import { ConfirmationSheet } from '../../ui/ConfirmationSheet';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { SplitRow } from '../../ui/SplitRow';
@@ -29,7 +29,7 @@ export function ShareCopiesFooter({ selectedDocuments, imageSizes }: ShareCopies
   const { fileSharer } = useServices();
   const { displayName: name } = useProfile();
   const readImage = useVaultStore('images', (state) => state.readImage);
-  const isConcealed = useContext(ConcealmentContext);
+  const isHiddenByLock = useContext(HiddenByLockContext);
   const [isConfirming, setIsConfirming] = useState(false);
   const [progress, setProgress] = useState(0);
   const abortControllerRef = useRef<AbortController>(null);
@@ -46,7 +46,7 @@ export function ShareCopiesFooter({ selectedDocuments, imageSizes }: ShareCopies
     t('shareCopies.incomplete.title', { count: incompleteDocuments.length });
 
   // The share sheet must not open after the user has left the screen, or over the lock screen.
-  useEffect(() => () => abortControllerRef.current?.abort(), [isConcealed]);
+  useEffect(() => () => abortControllerRef.current?.abort(), [isHiddenByLock]);
 
   const [startSharing, isSharing] = useAsyncAction(async () => {
     setIsConfirming(false);

@@ -1,4 +1,4 @@
 import { createContext } from 'react';
 
 /** `true` for components that remain mounted behind the lock screen. */
-export const ConcealmentContext = createContext(false);
+export const HiddenByLockContext = createContext(false);
