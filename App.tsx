@@ -5,9 +5,10 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { AppStoresContext } from './src/hooks/useAppStore';
 import { ServicesContext } from './src/hooks/useServices';
 import type { AppServices } from './src/services/AppServices';
-import { AppearanceProvider } from './src/shell/AppearanceProvider';
 import { AppErrorBoundary } from './src/shell/AppErrorBoundary';
+import { PaletteProvider } from './src/shell/PaletteProvider';
 import { SessionGate } from './src/shell/SessionGate';
+import { TranslatorProvider } from './src/shell/TranslatorProvider';
 import { createAppStores } from './src/store/createAppStores';
 
 interface AppProps {
@@ -24,11 +25,13 @@ export function App({ services }: AppProps) {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ServicesContext value={services}>
           <AppStoresContext value={appStores}>
-            <AppearanceProvider>
-              <AppErrorBoundary logger={services.logger}>
-                <SessionGate />
-              </AppErrorBoundary>
-            </AppearanceProvider>
+            <PaletteProvider>
+              <TranslatorProvider>
+                <AppErrorBoundary logger={services.logger}>
+                  <SessionGate />
+                </AppErrorBoundary>
+              </TranslatorProvider>
+            </PaletteProvider>
           </AppStoresContext>
         </ServicesContext>
       </SafeAreaProvider>

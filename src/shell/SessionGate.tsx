@@ -5,16 +5,18 @@ import { loadAppStores } from '../store/createAppStores';
 import { OverlayHost } from '../ui/OverlayHost';
 import { LoadGate } from './LoadGate';
 import { SessionRouter } from './SessionRouter';
-import { usePrivacyProtection } from './usePrivacyProtection';
+import { useOutgoingFileCleanup } from './useOutgoingFileCleanup';
+import { useScreenPrivacy } from './useScreenPrivacy';
 
 export function SessionGate() {
   const appStores = useAppStores();
   const loadApp = useCallback(() => loadAppStores(appStores), [appStores]);
-  usePrivacyProtection();
+  useScreenPrivacy();
+  useOutgoingFileCleanup();
 
   return (
     <LoadGate loadData={loadApp}>
-      {/* Serves set-up and the lock screen. The vault has its own host, behind the lock. */}
+      {/* For set-up and the lock screen. The vault has its own OverlayHost inside LockGate. */}
       <OverlayHost>
         <SessionRouter />
       </OverlayHost>

@@ -3,7 +3,8 @@ import { renderAsync } from '@testing-library/react-native';
 import { AppStoresContext } from '../../../src/hooks/useAppStore';
 import { ServicesContext } from '../../../src/hooks/useServices';
 import { RecoveryCodeScreen } from '../../../src/screens/session/RecoveryCodeScreen';
-import { AppearanceProvider } from '../../../src/shell/AppearanceProvider';
+import { PaletteProvider } from '../../../src/shell/PaletteProvider';
+import { TranslatorProvider } from '../../../src/shell/TranslatorProvider';
 import { createAppStores, loadAppStores } from '../../../src/store/createAppStores';
 import { OverlayHost } from '../../../src/ui/OverlayHost';
 import { provisionDevice } from '../../support/provisionDevice';
@@ -20,11 +21,13 @@ async function requestRecoveryCode({ pin, biometricResult = 'success' }) {
   const view = await renderAsync(
     <ServicesContext value={device.services}>
       <AppStoresContext value={appStores}>
-        <AppearanceProvider>
-          <OverlayHost>
-            <RecoveryCodeScreen />
-          </OverlayHost>
-        </AppearanceProvider>
+        <PaletteProvider>
+          <TranslatorProvider>
+            <OverlayHost>
+              <RecoveryCodeScreen />
+            </OverlayHost>
+          </TranslatorProvider>
+        </PaletteProvider>
       </AppStoresContext>
     </ServicesContext>,
   );

@@ -7,16 +7,10 @@ import { useServices } from '../hooks/useServices';
 const OUTGOING_FILE_LIFETIME_HOURS = 1;
 const CLEANUP_INTERVAL_MS = 10 * 60_000;
 
-/** Hides the app's content in the app switcher and deletes expired plaintext files. */
-export function usePrivacyProtection(): void {
-  const { operatingSystem, fileSharer, clock, logger } = useServices();
+/** Periodically deletes the expired plaintext files that were created for sharing. */
+export function useOutgoingFileCleanup(): void {
+  const { fileSharer, clock, logger } = useServices();
   const isBackground = useAppStore('environment', (state) => state.lifecycleState === 'background');
-
-  useEffect(() => {
-    operatingSystem
-      .enableScreenPrivacy()
-      .catch((error: unknown) => logger.logError('Enabling screen privacy failed', error));
-  }, [operatingSystem, logger]);
 
   useEffect(() => {
     if (isBackground) return;
