@@ -49,10 +49,10 @@ export function collectLicences(): LicenceList {
     });
   }
 
-  const readCredit = (fileName: string) => readParagraphs(path.join(__dirname, fileName));
+  const readAttribution = (fileName: string) => readParagraphs(path.join(__dirname, fileName));
   return {
-    ocrModels: createNotice('PaddleOCR', 'Apache-2.0', readCredit('paddleocr.txt')),
-    countryNames: createNotice('Unicode CLDR', 'Unicode-3.0', readCredit('unicode-cldr.txt')),
+    ocrModels: createNotice('PaddleOCR', 'Apache-2.0', readAttribution('paddleocr.txt')),
+    countryNames: createNotice('Unicode CLDR', 'Unicode-3.0', readAttribution('unicode-cldr.txt')),
     app: listDependencyNotices(REPOSITORY_DIRECTORY),
     server: listDependencyNotices(path.join(REPOSITORY_DIRECTORY, 'functions')),
     texts,

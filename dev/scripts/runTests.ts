@@ -1,5 +1,6 @@
 import { runWithTemporaryBackend } from '../backend/runWithTemporaryBackend';
-import { runNodeProcess, runScript } from './runScript';
+import { runNodeProcess } from './runNodeProcess';
+import { runScript } from './runScript';
 
 runScript(() =>
   runWithTemporaryBackend((clientOptions) =>

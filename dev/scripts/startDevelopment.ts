@@ -5,7 +5,8 @@ import { assertPortsAvailable } from '../backend/ports';
 import { runWithBackend } from '../backend/runWithBackend';
 import { DEMO_EMAIL } from '../demo/demoLogin';
 import { seedDemoAccount } from '../demo/seedDemoAccount';
-import { runNodeProcess, runScript } from './runScript';
+import { runExpoCli } from './runExpoCli';
+import { runScript } from './runScript';
 
 const METRO_PORT = 8081;
 
@@ -38,23 +39,11 @@ async function prepareDemoAccount(): Promise<void> {
   }
 }
 
-function runMetro(signal: AbortSignal): Promise<number> {
-  // These skip the Expo account, requests to Expo's servers and the DevTools shell download.
-  const env = {
-    ...process.env,
-    EXPO_OFFLINE: '1',
-    EXPO_NO_TELEMETRY: '1',
-    EXPO_UNSTABLE_HEADLESS: '1',
-  };
-  const expoArguments = ['start', 'dev', '--go', '--port', String(METRO_PORT)];
-  return runNodeProcess([require.resolve('expo/bin/cli'), ...expoArguments], { env, signal });
-}
-
 runScript(async () => {
   await assertPortsAvailable({ metro: METRO_PORT });
   return runWithBackend(BACKEND_OPTIONS, async (signal) => {
     await prepareDemoAccount();
     printAppAddresses();
-    return runMetro(signal);
+    return runExpoCli(['start', 'dev', '--go', '--port', String(METRO_PORT)], signal);
   });
 });

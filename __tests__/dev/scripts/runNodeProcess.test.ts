@@ -1,4 +1,4 @@
-import { runNodeProcess } from '../../../dev/scripts/runScript';
+import { runNodeProcess } from '../../../dev/scripts/runNodeProcess';
 
 describe('runNodeProcess', () => {
   it('resolves to the exit code of the process', async () => {
