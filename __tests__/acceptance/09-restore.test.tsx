@@ -1,3 +1,4 @@
+import { KDF_ITERATION_COUNT } from '../../src/lib/session/keyWrapping';
 import { loadDeviceVault, uploadDeviceVault } from '../support/deviceVault';
 import { provisionDevice } from '../support/provisionDevice';
 import { renderApp } from '../support/renderApp';
@@ -7,6 +8,7 @@ import {
   restoreVault,
   signIn,
 } from '../support/sessionFlows';
+import { createVaultAccount } from '../support/vaultAccount';
 import { waitUntil } from '../support/waitUntil';
 
 const PAGE_BYTES = Uint8Array.of(0xff, 0xd8, 0xff, 0xe0, 1, 2, 3, 0xff, 0xd9);
@@ -14,13 +16,14 @@ const PAGE_BYTES = Uint8Array.of(0xff, 0xd8, 0xff, 0xe0, 1, 2, 3, 0xff, 0xd9);
 let account;
 
 beforeEach(async () => {
+  account = await createVaultAccount(KDF_ITERATION_COUNT);
   const firstInstallation = await provisionDevice({
+    account,
     documents: [{ name: 'Yellow fever', expiryDate: '2099-06-01', pages: [PAGE_BYTES] }],
     voyages: [{ vesselName: 'Baltic Trader' }],
     profile: { displayName: 'Arnel Salonga' },
   });
   await uploadDeviceVault(firstInstallation.device);
-  account = firstInstallation.account;
 });
 
 it('restores all records, images and alerts on a second device', async () => {

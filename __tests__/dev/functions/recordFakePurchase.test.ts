@@ -1,3 +1,4 @@
+import { createSignedInClient } from '../../../dev/backend/emulatorClient';
 import sharp from 'sharp';
 
 import { expectRefusal } from '../../support/backend/expectRefusal';
@@ -56,7 +57,7 @@ describe('recordFakePurchase', () => {
     const account = await createTestAccount();
     await account.callFunction('recordFakePurchase', PURCHASE);
     await account.callFunction('deleteAccount', {});
-    const newAccount = await createTestAccount(account.email);
+    const newAccount = await createSignedInClient(account.email);
 
     await newAccount.callFunction('recordFakePurchase', {});
 

@@ -1,4 +1,4 @@
-import { createEmulatorClient } from '../../../dev/backend/emulatorClient';
+import { createEmulatorClient, createSignedInClient } from '../../../dev/backend/emulatorClient';
 import { deleteAccount } from '../../../functions/src/account/deleteAccount';
 import { calculateEntitlement } from '../../../src/lib/subscription/entitlement';
 import { getAdminAuth } from '../../support/backend/adminSdk';
@@ -72,7 +72,7 @@ describe('deleteAccount', () => {
     await expireTrial(uid);
     await callFunction('deleteAccount');
 
-    const newClient = await createTestAccount(email);
+    const newClient = await createSignedInClient(email);
 
     const account = await newClient.callFunction('getAccount');
     expect(calculateEntitlement(account, new Date()).status).toBe('trial');

@@ -1,5 +1,5 @@
 import { getBackendPorts, LOOPBACK_HOST, PROJECT_ID } from '../../../dev/backend/backendAddresses';
-import { createEmulatorClient } from '../../../dev/backend/emulatorClient';
+import { createEmulatorClient, createSignedInClient } from '../../../dev/backend/emulatorClient';
 import { listMessages, readSignInCode } from '../../../dev/backend/inbox';
 import { getSignInCodeReference } from '../../../functions/src/signIn/signInCodes';
 import { SENDS_PER_EMAIL, SENDS_PER_NETWORK } from '../../../functions/src/signIn/signInLimits';
@@ -124,7 +124,7 @@ describe('requestSignInCode', () => {
   });
 
   it('resets the count of the address after a successful sign-in', async () => {
-    await createTestAccount(email);
+    await createSignedInClient(email);
 
     expect(await readCount(SENDS_PER_EMAIL, email)).toBe(0);
   });

@@ -1,4 +1,4 @@
-import { createEmulatorClient } from '../../../dev/backend/emulatorClient';
+import { createEmulatorClient, createSignedInClient } from '../../../dev/backend/emulatorClient';
 import { getSignInCodeReference, storeSignInCode } from '../../../functions/src/signIn/signInCodes';
 import { FAILURES_PER_EMAIL } from '../../../functions/src/signIn/signInLimits';
 import { getAdminAuth } from '../../support/backend/adminSdk';
@@ -9,7 +9,7 @@ import {
   setTrialStart,
   writeServerDocument,
 } from '../../support/backend/serverData';
-import { createTestAccount, createUniqueEmail } from '../../support/backend/testAccount';
+import { createUniqueEmail } from '../../support/backend/testAccount';
 
 const CODE = '012345';
 const WRONG_CODE = '999999';
@@ -100,7 +100,7 @@ describe('verifySignInCode', () => {
 
 describe('the account after verifySignInCode', () => {
   it('has an Auth user with the verified address', async () => {
-    const { uid, email } = await createTestAccount();
+    const { uid, email } = await createSignedInClient(createUniqueEmail());
 
     expect(await getAdminAuth().getUser(uid)).toMatchObject({ email, emailVerified: true });
   });
@@ -108,18 +108,18 @@ describe('the account after verifySignInCode', () => {
   it('starts its trial on the first sign-in', async () => {
     const signInTimeMs = Date.now();
 
-    const { uid } = await createTestAccount();
+    const { uid } = await createSignedInClient(createUniqueEmail());
 
     const { trialStart } = await readServerDocument(`users/${uid}`);
     expect(trialStart.toMillis()).toBeGreaterThanOrEqual(signInTimeMs);
   });
 
   it('keeps its trialStart on a later sign-in', async () => {
-    const { uid, email } = await createTestAccount();
+    const { uid, email } = await createSignedInClient(createUniqueEmail());
     const trialStart = '2026-03-01T00:00:00.000Z';
     await setTrialStart(uid, trialStart);
 
-    const secondClient = await createTestAccount(email);
+    const secondClient = await createSignedInClient(email);
 
     expect(await secondClient.callFunction('getAccount')).toMatchObject({ trialStart });
   });
@@ -127,16 +127,16 @@ describe('the account after verifySignInCode', () => {
   it('is completed when an interrupted sign-in created only the Auth user', async () => {
     const { uid, email } = await getAdminAuth().createUser({ email: createUniqueEmail() });
 
-    await createTestAccount(email);
+    await createSignedInClient(email);
 
     expect(await readServerDocument(`users/${uid}`)).toHaveProperty('trialStart');
   });
 
   it('replaces an account whose deletion was interrupted', async () => {
-    const { uid, email } = await createTestAccount();
+    const { uid, email } = await createSignedInClient(createUniqueEmail());
     await writeServerDocument(`users/${uid}`, { deletionStartedAt: new Date() });
 
-    const newAccount = await createTestAccount(email);
+    const newAccount = await createSignedInClient(email);
 
     expect(newAccount.uid).not.toBe(uid);
     expect(await readServerDocument(`users/${uid}`)).toBeUndefined();

@@ -1,7 +1,7 @@
 import { serverTimestamp, setLogLevel } from 'firebase/firestore/lite';
 import { randomUUID } from 'node:crypto';
 
-import { createMockTokenFirestore, writeServerDocument } from './serverData';
+import { createAccountDocument, createMockTokenFirestore } from './serverData';
 
 // The SDK logs a warning for each denied request.
 setLogLevel('error');
@@ -17,13 +17,8 @@ export function buildRecordFields(recordPath, overrides = {}) {
 /** Creates a live account document and a Firestore client that has its uid. */
 export async function createRulesUser() {
   const uid = randomUUID();
-  const accountPath = `users/${uid}`;
-  await writeServerDocument(accountPath, {
-    trialStart: new Date(),
-    subscription: null,
-    deletionStartedAt: null,
-  });
-  return { uid, accountPath, firestore: createMockTokenFirestore({ sub: uid }) };
+  await createAccountDocument(uid);
+  return { uid, accountPath: `users/${uid}`, firestore: createMockTokenFirestore({ sub: uid }) };
 }
 
 /** Rows for `describe.each`: a description and a factory of the Firestore client. */

@@ -43,6 +43,11 @@ export function deleteServerDocument(documentPath) {
   return deleteDoc(doc(firestore, documentPath));
 }
 
+export function createAccountDocument(uid) {
+  const fields = { trialStart: new Date(), subscription: null, deletionStartedAt: null };
+  return writeServerDocument(`users/${uid}`, fields);
+}
+
 export function getTimeDaysAgo(dayCount) {
   return new Date(Date.now() - dayCount * MILLISECONDS_PER_DAY);
 }
