@@ -34,6 +34,8 @@ export function spawnEmulators(options: BackendOptions) {
   const cliProcess = spawn('firebase', cliArguments, {
     cwd: options.buildDirectory,
     env: {
+      // The JVM's optimising compiler costs more CPU time than it saves in the Firestore emulator.
+      JDK_JAVA_OPTIONS: '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC',
       ...process.env,
       TMPDIR: temporaryDirectory,
       METADATA_SERVER_DETECTION: 'none',
