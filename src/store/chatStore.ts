@@ -16,7 +16,7 @@ import type { VaultContext } from './VaultContext';
 export const MAX_STORED_MESSAGE_COUNT = 60;
 
 /** The request fields that the screen determines. */
-export type ChatSettings = Pick<AskAssistantRequest, 'language' | 'disclosedEngine'>;
+type ChatSettings = Pick<AskAssistantRequest, 'language' | 'disclosedEngine'>;
 
 export interface ChatState {
   historyStatus: 'loading' | 'loaded' | 'unreadable';

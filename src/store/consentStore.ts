@@ -29,8 +29,9 @@ export function createConsentStore({ services, vaultSession }: VaultContext) {
       const storedValue = await services.keyValueStorage.getItem(storageKey);
       const hasLanguageModelConsent = storedValue === LANGUAGE_MODEL_CONSENT;
       const aiConsent = hasLanguageModelConsent ? 'granted' : storedValue;
-      if (aiConsent === 'granted' || aiConsent === 'declined')
+      if (aiConsent === 'granted' || aiConsent === 'declined') {
         set({ aiConsent, hasLanguageModelConsent });
+      }
     },
 
     setAiConsent: async (aiConsent, disclosedEngine) => {

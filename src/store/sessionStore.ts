@@ -143,8 +143,9 @@ export function createSessionStore(
         const { isRestore } = get().requireSession();
         const { vaultSession } = get();
         const { language } = preferences.getState().preferences;
-        if (vaultSession && !isRestore)
+        if (vaultSession && !isRestore) {
           await createInitialProfile({ services, vaultSession }, language);
+        }
         await updateSession({ step: isRestore ? 'recordDownload' : 'complete' });
       },
 

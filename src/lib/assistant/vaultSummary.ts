@@ -1,3 +1,4 @@
+import { pickDocumentFields } from '../documents/documentFields';
 import { isCurrentDocument } from '../documents/documentStatus';
 import type { VaultDocument } from '../documents/vaultDocument';
 import type { ProfileContent, RequirementOverrides } from '../profile/profile';
@@ -20,13 +21,11 @@ interface VaultRecords {
   profile: ProfileContent;
 }
 
-// Fields are listed by name, so that a field added to a record is not sent by accident.
 function summarizeDocument(document: VaultDocument): ReadinessDocument {
-  const { id, name, category, number, issuer, issueDate, expiryDate, noExpiry, alertWindowDays } =
-    document;
-  return { id, name, category, number, issuer, issueDate, expiryDate, noExpiry, alertWindowDays };
+  return { id: document.id, ...pickDocumentFields(document) };
 }
 
+// Fields are listed by name, so that a field added to a record is not sent by accident.
 function summarizeVoyage(voyage: VoyageSummary): VoyageSummary {
   const { vesselName, vesselType, flag, rank, signOn, signOff, plannedSignOff } = voyage;
   return { vesselName, vesselType, flag, rank, signOn, signOff, plannedSignOff };

@@ -1,6 +1,6 @@
 export const TAG_BYTE_COUNT = 16;
 
-export interface AesGcmParameters {
+interface AesGcmParameters {
   key: Uint8Array;
   iv: Uint8Array;
   associatedData: Uint8Array;

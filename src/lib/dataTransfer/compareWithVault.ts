@@ -97,8 +97,9 @@ export function compareWithVault(manifest: ExportManifest, vault: ImportTarget):
         [requirementId, documentId && getLocalId(documentId)] as const,
     );
     const record = { ...profile, linkedDocumentIds: Object.fromEntries(links) };
-    if (!isSameAccount && !hasSharedRecord(manifest, vault))
+    if (!isSameAccount && !hasSharedRecord(manifest, vault)) {
       return mergeProfiles(record, vault.profile);
+    }
     return { action: selectImportAction(record, vault.profile, isSameAccount), record };
   }
 

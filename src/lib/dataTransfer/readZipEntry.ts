@@ -44,8 +44,9 @@ function inflateEntry(compressedBytes: Uint8Array, entry: ZipEntry): Uint8Array 
 
 async function readCompressedBytes(source: ByteSource, entry: ZipEntry): Promise<Uint8Array> {
   function readRange(offset: number, byteCount: number) {
-    if (offset + byteCount > source.byteCount)
+    if (offset + byteCount > source.byteCount) {
       throw new ImportFileError('corruptEntry', entry.path);
+    }
     return source.readBytes(offset, byteCount);
   }
 

@@ -12,6 +12,7 @@ import {
   MAX_ISSUER_LENGTH,
   MAX_NAME_LENGTH,
   MAX_NUMBER_LENGTH,
+  pickDocumentFields,
   type DocumentCategory,
   type DocumentFields,
 } from './documentFields';
@@ -52,15 +53,10 @@ export function toDocumentFormValues(
   document: DocumentFields,
   defaultWindowDays: DefaultWindowDays,
 ): DocumentFormValues {
-  const { name, category, issuer, issueDate, expiryDate, noExpiry, alertWindowDays } = document;
+  const { name, category, alertWindowDays } = document;
   return {
-    name,
+    ...pickDocumentFields(document),
     category: name === '' ? null : category,
-    number: document.number,
-    issuer,
-    issueDate,
-    expiryDate,
-    noExpiry,
     alertWindowDays: alertWindowDays === defaultWindowDays[category] ? null : alertWindowDays,
   };
 }

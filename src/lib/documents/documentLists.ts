@@ -44,8 +44,9 @@ export function groupDocumentsByFilter(
     noExpiry: [],
     archived: documents.filter((document) => !isCurrentDocument(document)),
   };
-  for (const document of groups.all)
+  for (const document of groups.all) {
     groups[getDocumentStatus(document, currentDate)].push(document);
+  }
   return groups;
 }
 

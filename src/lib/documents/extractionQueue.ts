@@ -5,8 +5,7 @@ import {
 } from '../callables/extractDocument';
 
 /** The reason why a queued scan is not sent to `extractDocument`. */
-export type ExtractionBlocker =
-  'noEntitlement' | 'noConsent' | 'offline' | 'dataSaver' | 'otherDevice';
+type ExtractionBlocker = 'noEntitlement' | 'noConsent' | 'offline' | 'dataSaver' | 'otherDevice';
 
 export type TransientFailureReason =
   'imageUnavailable' | 'rateLimited' | 'notSignedIn' | 'requestFailed';

@@ -5,7 +5,7 @@ import type { DocumentFields } from './documentFields';
 
 export const MAX_DOCUMENT_COUNT = 2000;
 
-export type ExtractionState = 'none' | 'queued' | 'needsReview';
+type ExtractionState = 'none' | 'queued' | 'needsReview';
 
 export type ScanMimeType = 'image/jpeg' | 'application/pdf';
 

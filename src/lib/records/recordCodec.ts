@@ -24,7 +24,7 @@ export interface RecordCopy {
   record: AnyRecord;
 }
 
-export type DecryptionResult =
+type DecryptionResult =
   { copy: RecordCopy; failure: null } | { copy: null; failure: DecryptionFailure };
 
 export interface RecordCodec {

@@ -4,7 +4,7 @@ import type { IsoInstant } from '../dates/isoDate';
 export const RECORD_ID_PATTERN = /^[A-Za-z0-9-]{1,64}$/;
 
 /** The fields that every record has inside its ciphertext. */
-export interface RecordMetadata {
+interface RecordMetadata {
   id: string;
   userId: string;
   /** The edit time on the device. It selects the winner of a conflict. */

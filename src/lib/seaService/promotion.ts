@@ -12,7 +12,7 @@ import { calculateSeaTime, DAYS_PER_MONTH } from './seaTime';
 import type { VoyageSummary } from './voyage';
 import { findActiveVoyage, getVoyageStatus } from './voyageDates';
 
-export interface ConditionProgress extends ServiceCondition {
+interface ConditionProgress extends ServiceCondition {
   requiredDays: number;
   /** May exceed `requiredDays`. */
   servedDays: number;

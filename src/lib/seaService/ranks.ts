@@ -26,7 +26,7 @@ export const RANKS_BY_DEPARTMENT = {
   catering: ['chiefCook', 'secondCook', 'steward', 'messman'],
 } as const;
 
-export type Department = keyof typeof RANKS_BY_DEPARTMENT;
+type Department = keyof typeof RANKS_BY_DEPARTMENT;
 
 export type RankCode = (typeof RANKS_BY_DEPARTMENT)[Department][number];
 

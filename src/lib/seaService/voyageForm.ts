@@ -29,7 +29,6 @@ export interface VoyageFormContext {
 export const SECOND_ACTIVE_VOYAGE_MESSAGE = encodeValidationMessage(
   'voyageErrors.secondActiveVoyage',
 );
-const END_BEFORE_SIGN_ON_MESSAGE = encodeValidationMessage('voyageErrors.endBeforeSignOn');
 
 function createParsableTextSchema(parseText: (text: string) => unknown, message: string) {
   return createOptionalTextSchema(MAX_VOYAGE_TEXT_LENGTH).test(
@@ -44,19 +43,24 @@ const quantitySchema = createParsableTextSchema(
   encodeValidationMessage('voyageErrors.invalidQuantity', { max: MAX_VESSEL_QUANTITY }),
 );
 
-function isEndDateValid(endDate: IsoDate | null, { signOn }: Partial<VoyageDates>): boolean {
-  return !endDate || !signOn || endDate >= signOn;
-}
+const endDateSchema = optionalDateSchema.test(
+  'dateOrder',
+  encodeValidationMessage('voyageErrors.endBeforeSignOn'),
+  (endDate, { parent }) => {
+    const { signOn } = parent as Partial<VoyageDates>;
+    return !endDate || !signOn || endDate >= signOn;
+  },
+);
 
-const signOffSchema = optionalDateSchema
-  .test('dateOrder', END_BEFORE_SIGN_ON_MESSAGE, (signOff, { parent }) =>
-    isEndDateValid(signOff, parent as VoyageDates),
-  )
-  .test('singleActiveVoyage', SECOND_ACTIVE_VOYAGE_MESSAGE, (_signOff, { parent, options }) => {
+const signOffSchema = endDateSchema.test(
+  'singleActiveVoyage',
+  SECOND_ACTIVE_VOYAGE_MESSAGE,
+  (_signOff, { parent, options }) => {
     const { blockingVoyage, currentDate } = options.context as VoyageFormContext;
     const dates = normalizeSignOff(parent as VoyageDates, currentDate);
     return !blockingVoyage || !dates.signOn || !isVoyageActive(dates, currentDate);
-  });
+  },
+);
 
 export const voyageFormSchema = object({
   vesselName: createRequiredTextSchema(MAX_VOYAGE_TEXT_LENGTH),
@@ -67,13 +71,7 @@ export const voyageFormSchema = object({
   signOn: requiredDateSchema,
   signOff: signOffSchema,
   // `signOff` supersedes this field, and the form then hides it.
-  plannedSignOff: optionalDateSchema.when('signOff', {
-    is: null,
-    then: (schema) =>
-      schema.test('dateOrder', END_BEFORE_SIGN_ON_MESSAGE, (plannedSignOff, { parent }) =>
-        isEndDateValid(plannedSignOff, parent as VoyageDates),
-      ),
-  }),
+  plannedSignOff: optionalDateSchema.when('signOff', { is: null, then: () => endDateSchema }),
   company: createOptionalTextSchema(MAX_VOYAGE_TEXT_LENGTH),
   grossTonnage: quantitySchema,
   deadweightTonnage: quantitySchema,

@@ -3,7 +3,7 @@
  * `keyCreation` or `keyRestore`, then `lockSetup`, `notificationSetup` and, after a restore,
  * `recordDownload`. `signOut` and `erasure` are persisted so that an interrupted one completes.
  */
-export type SessionStep =
+type SessionStep =
   | 'keyLookup'
   | 'keyCreation'
   | 'keyRestore'

@@ -5,7 +5,7 @@ import { base64 } from '@scure/base';
 
 import type { RandomSource } from '../crypto/RandomSource';
 
-export interface PinLock {
+interface PinLock {
   method: 'pin';
   salt: string;
   pinHash: string;

@@ -45,8 +45,9 @@ export function parseDateCell(cell: string): DateReadings | null {
 
   const { dayFirst, monthFirst } = match;
   const [, year, month, day] = TWO_DIGIT_YEAR_PATTERN.exec(cell) ?? [];
-  if (year && month && day)
+  if (year && month && day) {
     return { dayFirst, monthFirst, yearFirst: buildIsoDate(year, month, day) };
+  }
   return { dayFirst, monthFirst, yearFirst: dayFirst === monthFirst ? dayFirst : null };
 }
 

@@ -34,10 +34,12 @@ export function findHeaderRow(text: string, language: Language): HeaderRow {
         .map((cell, index) => cell || (rows[rowIndex - 1]?.cells[index] ?? ''));
       const columnIndexes = findColumns(cells);
       const missingColumns = listMissingColumns(columnIndexes);
-      if (missingColumns.length === 0)
+      if (missingColumns.length === 0) {
         return { delimiter, lineNumber: row.lineNumber, cells, columnIndexes };
-      if (missingColumns.length < fewestMissingColumns.length)
+      }
+      if (missingColumns.length < fewestMissingColumns.length) {
         fewestMissingColumns = missingColumns;
+      }
     }
   }
   const labels = loadMessages(language).voyageFields;

@@ -43,7 +43,8 @@ export function parseRowDates(
   const signOn = parseDate('signOn');
   const signOff = parseEndDate('signOff');
   const plannedSignOff = parseEndDate('plannedSignOff');
-  if ((signOff ?? plannedSignOff ?? signOn) < signOn)
+  if ((signOff ?? plannedSignOff ?? signOn) < signOn) {
     throw new InvalidRowError(row, 'endBeforeSignOn');
+  }
   return { signOn, signOff, plannedSignOff };
 }

@@ -43,8 +43,13 @@ function isTotalsRow(row: CsvRow, { vesselName, rank, signOn = '' }: VoyageCells
 /** Returns `null` for a totals row, a repeated header or a row with nothing in the known columns. */
 function toVoyageRow(row: CsvRow, header: HeaderRow, headers: VoyageCells): VoyageRow | null {
   const cells = selectCells(row.cells, header.columnIndexes);
-  if (isTotalsRow(row, cells) || cells.signOn === headers.signOn || Object.keys(cells).length === 0)
+  if (
+    isTotalsRow(row, cells) ||
+    cells.signOn === headers.signOn ||
+    Object.keys(cells).length === 0
+  ) {
     return null;
+  }
   const hasExtraCells = row.cells.slice(header.cells.length).some(Boolean);
   return { lineNumber: row.lineNumber, cells, hasExtraCells };
 }

@@ -39,8 +39,9 @@ export function createCloudFunctions(
         try {
           return (await sendRequest(request)).data;
         } catch (error) {
-          if (idToken === null || toCallableError(name, error).reason !== 'notSignedIn')
+          if (idToken === null || toCallableError(name, error).reason !== 'notSignedIn') {
             throw error;
+          }
           // The SDK reads a token's expiry from the device's clock, which crews set back at sea.
           await authentication.getIdToken({ forceRefresh: true });
           return (await sendRequest(request)).data;

@@ -12,7 +12,7 @@ export interface KeyValueStorage {
 /** The keychain or keystore. Keys may contain only letters, digits, `.`, `-` and `_`. */
 export type SecureStorage = Pick<KeyValueStorage, 'getItem' | 'setItem' | 'removeItem'>;
 
-export interface StoredFile {
+interface StoredFile {
   name: string;
   byteCount: number;
 }

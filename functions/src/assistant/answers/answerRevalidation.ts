@@ -2,15 +2,17 @@ import { calculateRevalidationStatus } from '../../../../src/lib/seaService/reva
 import type { AnswerContext, Reply } from './reply';
 
 export function answerRevalidation({ vault, currentDate, t }: AnswerContext): Reply {
-  const standing = calculateRevalidationStatus(vault.voyages, currentDate);
+  const revalidation = calculateRevalidationStatus(vault.voyages, currentDate);
   const items = (['lastFiveYears', 'lastSixMonths'] as const).map((periodName) => {
-    const { servedDays, requiredDays } = standing[periodName];
+    const { servedDays, requiredDays } = revalidation[periodName];
     const detail = t('answers.revalidation.progress', {
       served: servedDays,
       required: requiredDays,
     });
     return t('answers.listItem', { name: t(`revalidation.${periodName}`), detail });
   });
-  const heading = t(standing.isMet ? 'answers.revalidation.met' : 'answers.revalidation.notMet');
+  const heading = t(
+    revalidation.isMet ? 'answers.revalidation.met' : 'answers.revalidation.notMet',
+  );
   return [{ heading, items }, t('revalidation.note')];
 }
