@@ -87,13 +87,23 @@ it('retains only the newest MAX_STORED_MESSAGE_COUNT messages', async () => {
   expect(listTexts(chat)[0]).toBe('Question 1');
 });
 
-it('keeps a failed question across a restart without sending it again', async () => {
-  const { chat, services } = await openChat();
-  streamAnswer.mockRejectedValue(new CallableError('askAssistant', 'unreachable'));
-  await sendQuestion(chat);
+describe('after a failed question and a restart', () => {
+  let restartedChat;
 
-  expect(listTexts((await openChat(services)).chat)).toEqual(['Question']);
-  expect(streamAnswer).toHaveBeenCalledTimes(1);
+  beforeEach(async () => {
+    const { chat, services } = await openChat();
+    streamAnswer.mockRejectedValue(new CallableError('askAssistant', 'unreachable'));
+    await sendQuestion(chat);
+    restartedChat = (await openChat(services)).chat;
+  });
+
+  it('keeps the question', () => {
+    expect(listTexts(restartedChat)).toEqual(['Question']);
+  });
+
+  it('does not send the question again', () => {
+    expect(streamAnswer).toHaveBeenCalledTimes(1);
+  });
 });
 
 it('ignores requestReply while a reply is in progress', async () => {

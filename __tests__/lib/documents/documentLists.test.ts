@@ -2,7 +2,7 @@ import {
   expiresBeforeSignOff,
   groupDocumentsByCategory,
   groupDocumentsByFilter,
-  listDocumentsByExpiry,
+  partitionByExpiry,
 } from '../../../src/lib/documents/documentLists';
 import { buildDocument } from '../../support/builders';
 
@@ -10,7 +10,7 @@ const archivedDocument = buildDocument({
   expiryDate: '2020-01-01',
   archivedAt: '2020-02-01T00:00:00.000Z',
 });
-const unlimitedDocument = buildDocument({ expiryDate: null, noExpiry: true });
+const undatedDocument = buildDocument({ expiryDate: null, noExpiry: true });
 
 it('groups an archived document only under the archived filter', () => {
   const groups = groupDocumentsByFilter([archivedDocument], '2027-01-08');
@@ -31,21 +31,25 @@ it('orders a section by expiry date, with undated documents last', () => {
   const earlier = buildDocument({ expiryDate: '2028-01-01' });
   const later = buildDocument({ expiryDate: '2029-01-01' });
 
-  const [section] = groupDocumentsByCategory([unlimitedDocument, later, earlier]);
+  const [section] = groupDocumentsByCategory([undatedDocument, later, earlier]);
 
-  expect(section.data).toEqual([earlier, later, unlimitedDocument]);
+  expect(section.data).toEqual([earlier, later, undatedDocument]);
 });
 
-it('lists the current documents that have an expiry date, earliest first', () => {
+it('partitions the current documents that have an expiry date, earliest first', () => {
   const documents = [2026, 2027, 2028].map((year) =>
     buildDocument({ expiryDate: `${year}-01-01` }),
   );
 
-  const sortedDocuments = listDocumentsByExpiry(
-    [...documents, archivedDocument, unlimitedDocument].reverse(),
+  const partition = partitionByExpiry(
+    [...documents, archivedDocument, undatedDocument].reverse(),
+    '2027-01-01',
   );
 
-  expect(sortedDocuments).toEqual(documents);
+  expect(partition).toEqual({
+    expiredDocuments: documents.slice(0, 1),
+    unexpiredDocuments: documents.slice(1),
+  });
 });
 
 it.each([

@@ -14,7 +14,7 @@ function reconcileIds(
   return reconcileNotifications(notifications, plan, signal);
 }
 
-it('cancels the unplanned notifications and schedules the missing ones', async () => {
+it('makes the schedule equal to a changed plan', async () => {
   const notifications = createFakeNotifications();
   await reconcileIds(notifications, ['first', 'second']);
 

@@ -6,14 +6,25 @@ it('resolves to null on cancellation', async () => {
   expect(await pickPdf(createFakeFilePicker())).toBeNull();
 });
 
-it.each([
+describe.each([
   ['an oversized file', new Uint8Array(MAX_EXTRACTION_BYTE_COUNT + 1), 'scan.pdfTooLarge'],
   ['an empty file', new Uint8Array(0), 'scan.notPdf'],
   ['an HTML file', Buffer.from('<html>'), 'scan.notPdf'],
-])('refuses %s and deletes its plaintext copy', async (_description, bytes, messageKey) => {
-  const filePicker = createFakeFilePicker();
-  filePicker.queueFile('certificate.pdf', bytes);
+])('%s', (_description, bytes, messageKey) => {
+  let filePicker;
 
-  await expect(pickPdf(filePicker)).rejects.toMatchObject({ messageKey });
-  expect([...filePicker.undeletedCopyNames]).toEqual([]);
+  beforeEach(() => {
+    filePicker = createFakeFilePicker();
+    filePicker.queueFile('certificate.pdf', bytes);
+  });
+
+  it(`is refused with ${messageKey}`, async () => {
+    await expect(pickPdf(filePicker)).rejects.toMatchObject({ messageKey });
+  });
+
+  it('leaves no plaintext copy', async () => {
+    await Promise.allSettled([pickPdf(filePicker)]);
+
+    expect([...filePicker.undeletedCopyNames]).toEqual([]);
+  });
 });
