@@ -2,7 +2,7 @@ import { waitFor } from '@testing-library/react-native';
 
 import { buildDemoDocuments } from '../../dev/demo/demoDocuments';
 import { buildDemoVoyages } from '../../dev/demo/demoVoyages';
-import { addDaysToDate } from '../../src/lib/dates/dateArithmetic';
+import { addDaysToDate, countDaysBetween } from '../../src/lib/dates/dateArithmetic';
 import { toLocalIsoDate } from '../../src/lib/dates/localDate';
 import { getContent } from '../../src/lib/records/recordContent';
 import { expireTrial } from '../support/backend/serverData';
@@ -78,8 +78,14 @@ async function readVaultContent({ device }) {
 
 it('shows the next expiry on Home after nine months offline', async () => {
   const app = await restartAfterNineMonths(await renderAtDeparture());
+  const documents = await readStoredDocuments(app);
+  const { expiryDate } = documents.find(({ name }) => name === 'Advanced Oil Tanker Training');
+  // 16 or 17, depending on the number of leap days within the certificate's validity.
+  const dayCount = countDaysBetween(toLocalIsoDate(RETURN_TIME), expiryDate);
 
-  expect(app.getByRole('button', { name: /In 16 days/ })).toHaveTextContent(/Advanced Oil Tanker/);
+  expect(app.getByRole('button', { name: new RegExp(`In ${dayCount} days`) })).toHaveTextContent(
+    /Advanced Oil Tanker/,
+  );
 });
 
 it('has alerts scheduled at departure that reach beyond the nine months', async () => {
