@@ -1,5 +1,5 @@
 import type { IsoDate } from '../dates/isoDate';
-import { listDocumentsByExpiry } from './documentLists';
+import { partitionByExpiry } from './documentLists';
 import { toComparableText } from './searchDocuments';
 import type { VaultDocument } from './vaultDocument';
 
@@ -13,7 +13,5 @@ export function suggestPredecessor(
   const matchingDocuments = documents.filter(
     (document) => toComparableText(document.name) === comparableName,
   );
-  return listDocumentsByExpiry(matchingDocuments)
-    .filter((document) => document.expiryDate < expiryDate)
-    .at(-1);
+  return partitionByExpiry(matchingDocuments, expiryDate).expiredDocuments.at(-1);
 }
