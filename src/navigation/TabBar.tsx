@@ -49,7 +49,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             role="tab"
             aria-label={t(labelKey)}
             aria-selected={isSelected}
-            onPress={() => navigation.navigate(route.name)}
+            onPress={() => {
+              // `useScrollToTop` listens for this event.
+              navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+              navigation.navigate(route.name);
+            }}
             style={[styles.tab, { borderColor: isSelected ? palette.primary : palette.surface }]}
           >
             <Icon name={icon} size={24} color={color} />

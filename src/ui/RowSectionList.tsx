@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef, type ReactElement } from 'react';
 import { SectionList, StyleSheet, View, type ScrollViewProps } from 'react-native';
 
 import { SPACING } from '../theme/tokens';
@@ -29,8 +30,12 @@ export function RowSectionList<Item extends { id: string }>({
   emptyContent,
   refreshControl,
 }: RowSectionListProps<Item>) {
+  const listRef = useRef<SectionList<Item, RowSection<Item>>>(null);
+  useScrollToTop(listRef);
+
   return (
     <SectionList<Item, RowSection<Item>>
+      ref={listRef}
       sections={sections}
       keyExtractor={(item) => item.id}
       renderItem={({ item, index, section }) => (

@@ -1,4 +1,5 @@
-import { useMemo, useState } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useMemo, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { useCountedVoyages } from '../../hooks/useCountedVoyages';
@@ -7,6 +8,7 @@ import { useSyncRefreshControl } from '../../hooks/useSyncRefreshControl';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { findOverlappingVoyages } from '../../lib/seaService/overlaps';
 import { sortVoyagesNewestFirst } from '../../lib/seaService/voyageDates';
+import type { Voyage } from '../../lib/seaService/voyage';
 import { SPACING } from '../../theme/tokens';
 import { Chip } from '../../ui/Chip';
 import { ChipGroup } from '../../ui/ChipGroup';
@@ -24,6 +26,8 @@ export function VoyageList() {
   const voyages = useCountedVoyages();
   const currentDate = useCurrentDate();
   const refreshControl = useSyncRefreshControl();
+  const listRef = useRef<FlatList<Voyage>>(null);
+  useScrollToTop(listRef);
   const [selectedView, setSelectedView] = useState<(typeof VIEWS)[number]>('voyages');
   const sortedVoyages = useMemo(() => sortVoyagesNewestFirst(voyages), [voyages]);
   const overlappingVoyages = useMemo(
@@ -52,6 +56,7 @@ export function VoyageList() {
 
   return (
     <FlatList
+      ref={listRef}
       data={selectedView === 'voyages' ? sortedVoyages : []}
       keyExtractor={(voyage) => voyage.id}
       contentContainerStyle={CONTENT_CONTAINER_STYLE}
