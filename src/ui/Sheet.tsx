@@ -1,3 +1,4 @@
+import { NavigationContext } from '@react-navigation/native';
 import { useContext, useEffect, useLayoutEffect } from 'react';
 import { Keyboard } from 'react-native';
 
@@ -10,6 +11,9 @@ import { useHardwareBackPress } from './useHardwareBackPress';
  * outside the screen's own contexts, and should hold the state of any text input themselves.
  */
 export function Sheet(panelProps: SheetPanelProps) {
+  const { onClose } = panelProps;
+  // `undefined` during set-up and on the lock screen, which are outside the navigator.
+  const navigation = useContext(NavigationContext);
   const setSheet = useContext(SheetOutletContext);
   if (!setSheet) throw new Error('Sheet requires an OverlayHost ancestor');
 
@@ -20,7 +24,10 @@ export function Sheet(panelProps: SheetPanelProps) {
 
   useEffect(() => Keyboard.dismiss(), []);
 
-  useHardwareBackPress(panelProps.onClose);
+  // A tapped alert opens another screen, which the sheet would cover.
+  useEffect(() => navigation?.addListener('blur', () => onClose()), [navigation, onClose]);
+
+  useHardwareBackPress(onClose);
 
   return null;
 }
