@@ -1,6 +1,6 @@
+import type { Profile, ProfileContent } from '../lib/profile/profile';
 import { useAsyncAction } from './useAsyncAction';
 import { useVaultStore } from './useVaultStore';
-import type { Profile, ProfileContent } from '../lib/profile/profile';
 
 export function useProfile(): Profile {
   return useVaultStore('records', (state) => state.profile);

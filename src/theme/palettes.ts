@@ -2,7 +2,7 @@ import type { ThemePreference } from '../lib/preferences/preferences';
 
 export type Tone = 'neutral' | 'primary' | 'success' | 'warning' | 'danger';
 
-export interface ToneColors {
+interface ToneColors {
   foreground: string;
   background: string;
   border: string;
@@ -19,7 +19,7 @@ export interface Palette {
   /** Text and icons on a `primary` or `tones.danger.foreground` fill. */
   onPrimary: string;
   scrim: string;
-  /** Drawn over a scan's thumbnail, so that white paper does not dazzle. */
+  /** Drawn over a scan's thumbnail to reduce the brightness of white paper. */
   thumbnailTint: string;
   tones: Record<Tone, ToneColors>;
 }

@@ -31,7 +31,7 @@ export type TextVariant = keyof typeof TYPOGRAPHY;
 const MAX_BODY_FONT_SIZE = 32;
 const MAX_TITLE_FONT_SCALE = 1.4;
 
-/** Body text scales to at least 200%. Headings scale less, and none outgrows the screen's title. */
+/** Body text scales to at least 200%. Headings scale less, and none exceeds the screen title. */
 export function getMaxFontScale(fontSize: number): number {
   return Math.max(MAX_TITLE_FONT_SCALE, MAX_BODY_FONT_SIZE / fontSize);
 }

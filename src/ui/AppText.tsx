@@ -1,11 +1,9 @@
 import { Text, type TextProps } from 'react-native';
 
 import { useTranslator } from '../i18n/TranslatorContext';
+import { getForegroundColor, type ForegroundColor } from '../theme/getForegroundColor';
 import { usePalette } from '../theme/PaletteContext';
-import type { Palette, Tone } from '../theme/palettes';
 import { getMaxFontScale, TYPOGRAPHY, type TextVariant } from '../theme/tokens';
-
-export type ForegroundColor = 'text' | 'muted' | 'onPrimary' | Tone;
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -20,11 +18,6 @@ const LINE_HEIGHT_RATIOS: Partial<Record<string, number>> = {
   hi: 1.55,
 };
 const DEFAULT_LINE_HEIGHT_RATIO = 1.3;
-
-export function getForegroundColor(palette: Palette, color: ForegroundColor): string {
-  if (color === 'text' || color === 'muted' || color === 'onPrimary') return palette[color];
-  return palette.tones[color].foreground;
-}
 
 export function AppText({ variant = 'body', color = 'text', style, ...textProps }: AppTextProps) {
   const palette = usePalette();

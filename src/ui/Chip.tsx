@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../theme/PaletteContext';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
-import type { LabelledAction } from './TextButton';
 import { Icon, type IconName } from './Icon';
+import type { LabelledAction } from './TextButton';
 import { Touchable } from './Touchable';
 
 interface ChipProps extends LabelledAction {

@@ -15,18 +15,19 @@ interface FigureTextProps {
   tone?: Tone;
 }
 
-/** Draws the number in a phrase in large type, wherever the language places it. */
+/** Renders `figure` in a large font, at its position in `text`. */
 export function FigureText({ text, figure, variant = 'figure', tone }: FigureTextProps) {
   const { formatNumber } = useTranslator();
   const { muted } = usePalette();
   const formattedFigure = formatNumber(figure);
   const figureIndex = text.indexOf(formattedFigure);
-  if (figureIndex === -1)
+  if (figureIndex === -1) {
     return (
       <AppText variant="section" color={tone}>
         {text}
       </AppText>
     );
+  }
 
   const wordStyle =
     variant === 'figure' || tone ? TYPOGRAPHY.bodyStrong : [TYPOGRAPHY.caption, { color: muted }];

@@ -1,7 +1,7 @@
 import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 
+import { getForegroundColor, type ForegroundColor } from '../theme/getForegroundColor';
 import { usePalette } from '../theme/PaletteContext';
-import { getForegroundColor, type ForegroundColor } from './AppText';
 
 export type IconName = keyof typeof MaterialIcons.glyphMap;
 
