@@ -15,7 +15,7 @@ beforeEach(() => {
 
 afterEach(() => jest.restoreAllMocks());
 
-it('returns from the sign-in code to Welcome, which keeps the address', async () => {
+it('returns from the sign-in code to the filled e-mail field', async () => {
   const email = createUniqueEmail();
   const app = await renderApp();
   await requestSignInCode(app, email);

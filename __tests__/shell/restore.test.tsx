@@ -52,18 +52,31 @@ it('opens Home while the images are still downloading', async () => {
   completeDownload(null);
 });
 
-it('offers a retry instead of an empty Home when the first pull fails', async () => {
-  const app = await renderRestoreScreen();
-  const listRecords = jest
-    .spyOn(app.device.services.remoteVault, 'listRecords')
-    .mockRejectedValue(new Error('Offline'));
-  await enterRecoveryCode(app, account.recoveryCode);
-  await pressButton(app, 'Use fingerprint or face');
-  await pressButton(app, 'Allow alerts');
+describe('a failed first pull', () => {
+  let app;
+  let listRecords;
 
-  expect(await app.findByRole('button', { name: 'Try again' })).toBeVisible();
-  listRecords.mockRestore();
-  expect(await app.findByText('Yellow fever')).toBeVisible();
+  beforeEach(async () => {
+    app = await renderRestoreScreen();
+    listRecords = jest
+      .spyOn(app.device.services.remoteVault, 'listRecords')
+      .mockRejectedValue(new Error('Offline'));
+    await enterRecoveryCode(app, account.recoveryCode);
+    await pressButton(app, 'Use fingerprint or face');
+    await pressButton(app, 'Allow alerts');
+  });
+
+  it('shows a retry button instead of an empty Home', async () => {
+    expect(await app.findByRole('button', { name: 'Try again' })).toBeVisible();
+  });
+
+  it('is retried automatically', async () => {
+    await app.findByRole('button', { name: 'Try again' });
+
+    listRecords.mockRestore();
+
+    expect(await app.findByText('Yellow fever')).toBeVisible();
+  });
 });
 
 it('requires the code again after a restart between the restore and the lock set-up', async () => {
@@ -98,7 +111,7 @@ describe('a missing data key', () => {
   });
 });
 
-describe('keychain entries that survive a reinstall', () => {
+describe('keychain entries that persist after a reinstall', () => {
   beforeEach(async () => {
     firstDevice.services.keyValueStorage.entries.clear();
     await firstDevice.restart();

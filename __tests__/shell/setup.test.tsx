@@ -40,21 +40,31 @@ it('copies the recovery code in its grouped form', async () => {
   expect(copiedGroups).toEqual((await readRecoveryCode(app)).match(/.{6}/g));
 });
 
-it('falls back to a restore on the slower of two new devices', async () => {
-  const firstApp = await renderApp();
-  const secondApp = await renderApp();
-  const email = await signIn(firstApp);
-  const recoveryCode = await readRecoveryCode(firstApp);
-  await signIn(secondApp, email);
-  await readRecoveryCode(secondApp);
-  await confirmRecoveryCode(firstApp);
-  await completeSetup(firstApp);
+describe('after another device has created the vault key first', () => {
+  let firstRecoveryCode;
+  let secondApp;
 
-  await confirmRecoveryCode(secondApp);
+  beforeEach(async () => {
+    const firstApp = await renderApp();
+    secondApp = await renderApp();
+    const email = await signIn(firstApp);
+    firstRecoveryCode = await readRecoveryCode(firstApp);
+    await signIn(secondApp, email);
+    await readRecoveryCode(secondApp);
+    await confirmRecoveryCode(firstApp);
+    await completeSetup(firstApp);
+    await confirmRecoveryCode(secondApp);
+  });
 
-  expect(await secondApp.findByText(/The code shown on this phone is void/)).toBeVisible();
-  await enterRecoveryCode(secondApp, recoveryCode);
-  expect(await secondApp.findByText('Lock your vault')).toBeVisible();
+  it('reports that the displayed code is void', async () => {
+    expect(await secondApp.findByText(/The code shown on this phone is void/)).toBeVisible();
+  });
+
+  it("restores the key with the first device's code", async () => {
+    await enterRecoveryCode(secondApp, firstRecoveryCode);
+
+    expect(await secondApp.findByText('Lock your vault')).toBeVisible();
+  });
 });
 
 it('requires a PIN when the phone has no biometrics', async () => {
@@ -64,7 +74,7 @@ it('requires a PIN when the phone has no biometrics', async () => {
   expect(app.queryByRole('button', { name: 'Use fingerprint or face' })).toBeNull();
 });
 
-it('refuses a PIN that is repeated differently', async () => {
+it('rejects a repeated PIN that does not match', async () => {
   const app = await renderLockSetup({ isEnrolled: false });
   await typeText(app, 'Choose a 6-digit PIN', '482913');
   await typeText(app, 'Repeat the PIN', '482914');

@@ -94,7 +94,7 @@ it('keeps an unsynced document and its scan while another account is used and er
   expect(await images.getState().readImage(document.imageIds[0])).toEqual(Uint8Array.of(1));
 });
 
-it('leaves nothing on the phone after eraseLocalAccount', async () => {
+it('clears all local storage in eraseLocalAccount', async () => {
   await getSessionState().eraseLocalAccount();
   await app.findByLabelText('E-mail');
 
