@@ -70,6 +70,13 @@ describe('a failed first pull', () => {
     expect(await app.findByRole('button', { name: 'Try again' })).toBeVisible();
   });
 
+  it('is explained on Home when the user opens the vault early', async () => {
+    await pressButton(app, 'Open my vault now');
+    await app.findByRole('heading', { name: 'Home' });
+
+    expect(app.getByText(/Some records haven’t arrived yet/)).toBeVisible();
+  });
+
   it('is retried automatically', async () => {
     await app.findByRole('button', { name: 'Try again' });
 

@@ -1,4 +1,3 @@
-import { useAppStore } from '../../hooks/useAppStore';
 import { useDocuments } from '../../hooks/useDocuments';
 import { useImageSizes } from '../../hooks/useImageSizes';
 import { useVaultStore } from '../../hooks/useVaultStore';
@@ -9,6 +8,7 @@ import { formatFileSize } from '../../lib/localization/formatFileSize';
 import { Banner } from '../../ui/Banner';
 import { DetailRow } from '../../ui/DetailRow';
 import { RowGroup } from '../../ui/RowGroup';
+import { IncompleteRestoreBanner } from '../backup/IncompleteRestoreBanner';
 
 /** Shows what an export will contain, and warns of the records that it cannot contain. */
 export function ExportSummary() {
@@ -17,8 +17,6 @@ export function ExportSummary() {
   const voyageCount = useVaultStore('records', (state) => state.voyages.length);
   const conflictCount = useVaultStore('records', (state) => state.conflicts.length);
   const unreadableCount = useVaultStore('sync', (state) => state.unreadablePaths.length);
-  const hasCompletedFirstPull = useVaultStore('sync', (state) => state.hasCompletedFirstPull);
-  const isRestore = useAppStore('session', (state) => state.session?.isRestore);
   const { imageSizes } = useImageSizes();
   const imageIds = documents.flatMap((document) => document.imageIds);
   const byteCount = imageSizes ? sumImageSizes(imageIds, imageSizes) : 0;
@@ -36,9 +34,7 @@ export function ExportSummary() {
           ])}
         />
       </RowGroup>
-      {isRestore && !hasCompletedFirstPull && (
-        <Banner tone="warning" message={t('restore.interrupted')} />
-      )}
+      <IncompleteRestoreBanner />
       {conflictCount > 0 && (
         <Banner
           tone="neutral"

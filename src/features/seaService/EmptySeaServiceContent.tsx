@@ -3,6 +3,7 @@ import { useTranslator } from '../../i18n/TranslatorContext';
 import { Button } from '../../ui/Button';
 import { EmptyContent } from '../../ui/EmptyContent';
 import { ScreenHeading } from '../../ui/ScreenHeading';
+import { IncompleteRestoreBanner } from '../backup/IncompleteRestoreBanner';
 import { CvLink } from './CvLink';
 
 export function EmptySeaServiceContent() {
@@ -11,6 +12,7 @@ export function EmptySeaServiceContent() {
   return (
     <>
       <ScreenHeading title={t('tabs.seaService')} />
+      <IncompleteRestoreBanner />
       <EmptyContent
         icon="directions-boat"
         title={t('seaService.emptyTitle')}

@@ -1,6 +1,7 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useDeferredValue, useMemo, useState } from 'react';
 
+import { IncompleteRestoreBanner } from '../../features/backup/IncompleteRestoreBanner';
 import { DocumentFilterChips } from '../../features/documents/DocumentFilterChips';
 import { DocumentRow } from '../../features/documents/DocumentRow';
 import { EmptyVaultContent } from '../../features/documents/EmptyVaultContent';
@@ -88,6 +89,7 @@ export function VaultScreen({ route: { params } }: BottomTabScreenProps<TabParam
           onPress={() => navigation.navigate('Scan')}
         />
       </ScreenHeading>
+      <IncompleteRestoreBanner />
       {hasDocuments && <SearchField label={t('vault.search')} query={query} onChange={setQuery} />}
       {hasDocuments && (
         <DocumentFilterChips

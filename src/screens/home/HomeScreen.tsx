@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { AlertPermissionBanner } from '../../features/alerts/AlertPermissionBanner';
+import { IncompleteRestoreBanner } from '../../features/backup/IncompleteRestoreBanner';
 import { SyncStatusLine } from '../../features/backup/SyncStatusLine';
 import { EmptyVaultContent } from '../../features/documents/EmptyVaultContent';
 import { ExpiringNextSection } from '../../features/home/ExpiringNextSection';
@@ -34,6 +35,7 @@ export function HomeScreen() {
         <ScreenHeading title={t('tabs.home')} />
         <SyncStatusLine />
       </View>
+      <IncompleteRestoreBanner />
       <SubscriptionBanner />
       <AlertPermissionBanner />
       <ScanDraftBanner />

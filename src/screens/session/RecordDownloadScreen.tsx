@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { useAppStore } from '../../hooks/useAppStore';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useServices } from '../../hooks/useServices';
 import { useVaultStore } from '../../hooks/useVaultStore';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import { AppText } from '../../ui/AppText';
@@ -15,6 +16,9 @@ import { TextButton } from '../../ui/TextButton';
 /** Shown after a restore until the first pull is saved, so that Home does not appear empty. */
 export function RecordDownloadScreen() {
   const { t } = useTranslator();
+  const scanMessageKey = useServices().mediaStore
+    ? 'restore.downloadMessage'
+    : 'restore.scansNotBackedUp';
   const completeStep = useAppStore('session', (state) => state.completeRecordDownload);
   const hasCompletedFirstPull = useVaultStore('sync', (state) => state.hasCompletedFirstPull);
   const isInterrupted = useVaultStore(
@@ -45,11 +49,13 @@ export function RecordDownloadScreen() {
         icon={isInterrupted ? 'cloud-off' : 'cloud-download'}
         tone={isInterrupted ? 'warning' : 'primary'}
         title={t('restore.downloadTitle')}
-        message={t(isInterrupted ? 'restore.interrupted' : 'restore.downloadMessage')}
+        message={t(isInterrupted ? 'restore.interrupted' : scanMessageKey)}
       >
-        <AppText aria-live="polite" variant="bodyStrong" style={styles.recordCount}>
-          {t('restore.recordCount', { count: recordCount })}
-        </AppText>
+        {recordCount > 0 && (
+          <AppText aria-live="polite" variant="bodyStrong" style={styles.recordCount}>
+            {t('restore.recordCount', { count: recordCount })}
+          </AppText>
+        )}
         {isInterrupted ? (
           <Button label={t('common.retry')} onPress={() => void requestSync()} />
         ) : (
