@@ -42,18 +42,24 @@ it('shows the input only after consent', async () => {
   expect(await app.findByLabelText('Your question')).toBeOnTheScreen();
 });
 
-it('names the language model in the consent when getAccount reports it', async () => {
-  const { device } = await provisionDevice();
-  const { cloudFunctions } = device.services;
-  const account = await cloudFunctions.callFunction('getAccount', {});
-  jest
-    .spyOn(cloudFunctions, 'callFunction')
-    .mockResolvedValue({ ...account, assistantEngine: 'languageModel' });
-  const app = await renderApp(device);
+describe('when getAccount reports a language model', () => {
+  it.each([undefined, 'granted'])(
+    'asks for a consent that names it, given the stored consent %s',
+    async (aiConsent) => {
+      const { device } = await provisionDevice({ aiConsent });
+      const { cloudFunctions } = device.services;
+      const account = await cloudFunctions.callFunction('getAccount', {});
+      jest
+        .spyOn(cloudFunctions, 'callFunction')
+        .mockResolvedValue({ ...account, assistantEngine: 'languageModel' });
+      const app = await renderApp(device);
 
-  await openTab(app, 'Assistant');
+      await openTab(app, 'Assistant');
 
-  expect(await app.findByText('Answers written by a language model')).toBeOnTheScreen();
+      expect(await app.findByText('Answers written by a language model')).toBeOnTheScreen();
+      expect(app.getByRole('button', { name: 'Allow' })).toBeVisible();
+    },
+  );
 });
 
 it('is locked after the trial', async () => {
