@@ -22,7 +22,7 @@ function sortVoyagesLongestFirst(
     .map(({ voyage }) => voyage);
 }
 
-/** Describes the first, last or current voyage. Returns no paragraph when the question asks for a list. */
+/** Describes the first, last or current voyage. Returns `[]` when the question asks for a list. */
 function describeSingleVoyages(
   voyages: readonly VoyageSummary[],
   context: AnswerContext,

@@ -8,7 +8,14 @@ import type { Concept } from '../vocabulary/concepts';
 import { joinSentences, type AnswerContext } from './reply';
 
 const DETAIL_FIELDS = ['number', 'issuer', 'issueDate'] as const;
-const NEUTRAL_CONCEPTS: readonly Concept[] = ['stopWord', 'particle', 'pronoun', 'document', 'all'];
+const NEUTRAL_CONCEPTS: readonly Concept[] = [
+  'stopWord',
+  'particle',
+  'pronoun',
+  'copula',
+  'document',
+  'all',
+];
 
 type DetailField = (typeof DETAIL_FIELDS)[number];
 

@@ -32,10 +32,13 @@ export function asksPromotion(question: ParsedQuestion): boolean {
     );
   }
   const asksShortfall = hasAnyConcept(question, 'need', 'enough', 'remaining', 'missing');
-  if (hasAnyConcept(question, 'seaTime'))
-    return asksShortfall && !hasAnyConcept(question, 'contract');
+  const namesRank = question.voyageFilter.ranks.length > 0;
+  if (hasAnyConcept(question, 'seaTime')) {
+    const asksEligibility = asksShortfall || (namesRank && hasAnyConcept(question, 'ready'));
+    return asksEligibility && !hasAnyConcept(question, 'contract');
+  }
   const namesOnlyRank =
-    question.voyageFilter.ranks.length > 0 &&
+    namesRank &&
     question.voyageFilter.vesselTypes.length === 0 &&
     !hasTimeExpression(question) &&
     !asksValidity(question) &&

@@ -27,8 +27,8 @@ function refersToSameDocument(question: ParsedQuestion): boolean {
   if (asksList || hasOtherSubject) return false;
   if (hasAnyConcept(question, 'number', 'issuer', 'issue')) return true;
   // In "Will it last the contract?", the subject is the document.
-  const hasContractSubject =
-    classifyIntent(question) === 'contract' && !hasAnyConcept(question, 'pronoun');
+  const asksCoverage = hasAnyConcept(question, 'pronoun') && hasAnyConcept(question, 'valid');
+  const hasContractSubject = classifyIntent(question) === 'contract' && !asksCoverage;
   if (hasContractSubject || hasAnyConcept(question, 'which', 'document')) return false;
   return (
     asksDocumentField(question) || (hasTimeExpression(question) && !hasAnyConcept(question, 'join'))

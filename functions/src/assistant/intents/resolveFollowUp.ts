@@ -2,7 +2,6 @@ import {
   addConcepts,
   hasAnyConcept,
   hasTimeExpression,
-  hasTopic,
   hasVoyageFilter,
   type ParsedQuestion,
 } from '../parsing/question';

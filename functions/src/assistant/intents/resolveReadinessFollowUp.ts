@@ -47,7 +47,7 @@ export function resolveReadinessFollowUp(
   question: ParsedQuestion,
   previous: ParsedQuestion,
 ): ParsedQuestion {
-  // "A bulk ship?" describes the planned contract, whereas a vessel's name refers to a logged voyage.
+  // "A bulk ship?" describes the planned contract; a vessel's name refers to a logged voyage.
   const describesVessel =
     namesOnlyVoyages(question) && question.voyageFilter.vesselNames.length === 0;
   const isSelfContained =

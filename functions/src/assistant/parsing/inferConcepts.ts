@@ -49,6 +49,16 @@ function namesRank({ terms }: InferenceInput): boolean {
   return terms.some((term) => hasKind(term, 'rank'));
 }
 
+/** Example: "Can I be chief mate with my sea time?" */
+function asksEligibilityForRank(question: InferenceInput): boolean {
+  const { terms } = question;
+  return (
+    hasAnyConcept(question, 'can') &&
+    hasAnyConcept(question, 'seaTime') &&
+    terms.some((term, index) => hasConcept(term, 'copula') && hasKind(terms[index + 1], 'rank'))
+  );
+}
+
 function lacksDocumentContext(question: InferenceInput): boolean {
   return !hasAnyConcept(question, 'ready', 'valid', 'document', 'acceptable');
 }
@@ -92,6 +102,7 @@ function asksPreviousVessel(question: InferenceInput): boolean {
 const INFERENCE_RULES: readonly InferenceRule[] = [
   { source: 'possibleJoin', inferred: 'join', matchesQuestion: concernsVoyageStart },
   { source: 'possiblePromotion', inferred: 'promotion', matchesQuestion: namesRank },
+  { source: 'copula', inferred: 'promotion', matchesQuestion: asksEligibilityForRank },
   { source: 'possibleOutOfScope', inferred: 'outOfScope', matchesQuestion: lacksDocumentContext },
   { source: 'possibleIssuer', inferred: 'issuer', matchesQuestion: asksOrigin },
   { source: 'possibleIssuer', inferred: 'outOfScope', matchesQuestion: asksLocation },

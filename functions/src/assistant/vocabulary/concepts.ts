@@ -25,6 +25,8 @@ type ContextConcept =
   | 'otherDocument'
   // "It" or "they", which can refer to the documents of the previous question.
   | 'pronoun'
+  // The infinitive "be". Unlike "was", it does not introduce a rank that the user has held.
+  | 'copula'
   | 'possess'
   | 'join'
   | 'sail'

@@ -54,7 +54,7 @@ export const ENGLISH_NAMES: Vocabulary = {
     advancedChemicalTanker: `advanced tanker | ${listTankerCertificates('advanced | chemical | advanced chemical')}`,
     basicGasTanker: listTankerCertificates('basic | gas | lng | lpg | basic gas'),
     advancedGasTanker: `advanced tanker | ${listTankerCertificates('advanced | gas | lng | lpg | advanced gas')}`,
-    ableSeafarerDeck: 'ab cert* | ab ticket | ab cop',
+    ableSeafarerDeck: 'ab cert* | ab ticket* | ab cop',
     shipsCook: 'cook cert*',
     usCrewVisa: 'us visa | u s visa | usa visa | american visa | c1 | c1 d visa',
     usVisitorVisa: 'us visa | u s visa | usa visa | american visa | b1',

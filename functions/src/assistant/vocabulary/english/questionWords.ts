@@ -70,13 +70,13 @@ export const ENGLISH_QUESTION_WORDS: Vocabulary = {
     `,
     promotion: `
       promot* | next rank | higher rank | upgrad* | qualif* | eligib* | move up | step up
-      next ticket | next licence | next license | next coc | higher licence | higher license
+      next ticket* | next licence | next license | next coc | higher licence | higher license
       advancement | rank up | next level | mate exam | master exam | time for my next
     `,
     revalidation: `
       revalid* | re valid* | reval | i 11 | stcw i 11 | regulation i 11
       12 month in the last 5 year | 12 month in 5 year | 12 month in 5 year rule
-      12 month in last 5 year | keep my coc | keep my licence | keep my license | keep my ticket
+      12 month in last 5 year | keep my coc | keep my licence | keep my license | keep my ticket*
       12 month in the past 5 year | 12 month in the past five year
       12 month in the last five year
     `,
@@ -155,6 +155,7 @@ export const ENGLISH_QUESTION_WORDS: Vocabulary = {
     time: 'time',
     currentRank: 'current rank | present rank | this rank | my rank | in rank',
     possibleJoin: 'start | starting | begin | return | offer | offered | fly | flying',
+    copula: 'be',
     possiblePromotion: 'become | becoming | toward | sit for | progress to',
     vesselSubtype: 'oil | oil tanker | ro ro',
     possibleIssuer: `

@@ -116,6 +116,7 @@ export const FILIPINO_QUESTION_WORDS: Vocabulary = {
     currentRank: 'kasalukuyang ranggo',
     time: 'oras',
     possibleJoin: 'simula | magsisimula | babalik',
+    copula: 'mag',
     possiblePromotion: 'maging',
     longest: `
       pinakamahaba* | pinakamatagal* | huling mageexpire | huling mag e expire | huling mag expire

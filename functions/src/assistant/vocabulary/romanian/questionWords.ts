@@ -103,6 +103,7 @@ export const ROMANIAN_QUESTION_WORDS: Vocabulary = {
     acceptable: 'problema | probleme | in regula',
     currentRank: 'functia actuala | functia curenta | gradul actual',
     possibleJoin: 'incep* | merg*',
+    copula: 'fi | fiu',
     possiblePromotion: 'ajung | devin | deveni',
     vesselSubtype: 'chimic*',
     longest: `

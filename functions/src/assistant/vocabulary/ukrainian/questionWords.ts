@@ -108,6 +108,7 @@ export const UKRAINIAN_QUESTION_WORDS: Vocabulary = {
     acceptable: 'проблем* | нормально | ок | проходжу | пройду',
     currentRank: 'поточн* посад* | нинішн* посад*',
     possibleJoin: 'почина* | почат* | почн* | іти | йти',
+    copula: 'бути',
     possiblePromotion: 'стати | стать',
     vesselSubtype: 'хімовоз* | газовоз*',
     possibleEndorsement: 'підтверд* | подтвер*',
