@@ -16,7 +16,7 @@ describe('users/{uid}', () => {
   });
 
   it.each(NON_OWNER_CLIENTS)(
-    'cannot be read by a client with %s',
+    'cannot be read by a client signed in as %s',
     async (_description, createClient) => {
       await assertFails(getDoc(doc(await createClient(), owner.accountPath)));
     },
@@ -24,7 +24,7 @@ describe('users/{uid}', () => {
 
   const allClients = [['the owner', () => owner.firestore], ...NON_OWNER_CLIENTS];
 
-  describe.each(allClients)('a client with %s', (_description, createClient) => {
+  describe.each(allClients)('a client signed in as %s', (_description, createClient) => {
     let accountReference;
 
     beforeEach(async () => {

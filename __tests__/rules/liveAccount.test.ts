@@ -44,8 +44,9 @@ describe('the account lookup', () => {
     await assertSucceeds(
       runTransaction(firestore, async (transaction) => {
         await Promise.all(references.map((reference) => transaction.get(reference)));
-        for (const reference of references)
+        for (const reference of references) {
           transaction.set(reference, buildRecordFields(reference.path));
+        }
       }),
     );
   });

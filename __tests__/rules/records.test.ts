@@ -85,7 +85,7 @@ describe.each(RECORD_PATHS)('users/{uid}/%s', (relativePath) => {
     });
   });
 
-  describe.each(NON_OWNER_CLIENTS)('a client with %s', (_description, createClient) => {
+  describe.each(NON_OWNER_CLIENTS)('a client signed in as %s', (_description, createClient) => {
     it('cannot create it', async () => {
       await assertFails(writeRecord(await createClient()));
     });

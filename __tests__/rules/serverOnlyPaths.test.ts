@@ -21,7 +21,7 @@ beforeEach(async () => {
   owner = await createRulesUser();
 });
 
-describe.each(allClients)('a client with %s', (_description, createClient) => {
+describe.each(allClients)('a client signed in as %s', (_description, createClient) => {
   describe.each(PATH_TEMPLATES)('at %s', (pathTemplate) => {
     let reference;
 

@@ -50,7 +50,7 @@ describe('users/{uid}/vault/key', () => {
     });
   });
 
-  describe.each(NON_OWNER_CLIENTS)('a client with %s', (_description, createClient) => {
+  describe.each(NON_OWNER_CLIENTS)('a client signed in as %s', (_description, createClient) => {
     it('cannot create it', async () => {
       await assertFails(setDoc(doc(await createClient(), keyReference.path), VAULT_KEY_FIELDS));
     });

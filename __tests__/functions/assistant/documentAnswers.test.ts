@@ -5,7 +5,7 @@ function getReplyForDocuments(question, ...documentOverrides) {
   return getReply(question, { vault: { documents: documentOverrides.map(buildDocumentContent) } });
 }
 
-it('names a document as the user did when asked by its alias', () => {
+it('uses the stored name of a document that is mentioned by an alias', () => {
   expect(getReply('CDC number')).toBe('The number of Discharge Book is C0918273.');
 });
 
@@ -15,7 +15,7 @@ it('finds a document that is named in the interface language', () => {
   expect(getReply('medical number', { language: 'uk', vault: { documents } })).toContain('M-1');
 });
 
-it('does not take Medical Care for the medical certificate', () => {
+it('does not match Medical Care as the medical certificate', () => {
   const reply = getReplyForDocuments('Is my medical valid?', {
     name: 'Medical Care',
     category: 'stcw',
@@ -34,7 +34,7 @@ it('treats a document as valid on its expiry date', () => {
   );
 });
 
-it('does not say yes to holding a document that has expired', () => {
+it('reports the expiry when asked whether an expired document is held', () => {
   expect(getReply('Do I have a Panama endorsement?')).toMatch(
     /^This is in your vault, but it has expired/,
   );
@@ -44,7 +44,7 @@ it('reports the expiry when asked for the number of an expired document', () => 
   expect(getReply('Panama endorsement number')).toContain('expired on 27 Dec 2026');
 });
 
-it('says that a blank field is not saved', () => {
+it('reports a null field as not saved', () => {
   expect(getReplyForDocuments('Who issued my medical?', { issuer: null })).toBe(
     'No issuer is saved for Medical certificate.',
   );
@@ -71,13 +71,13 @@ it.each(['Do I have a medical?', 'Is my medical valid?', 'Medical number'])(
   },
 );
 
-it('says that a list omits unreviewed scans', () => {
+it('reports the number of unreviewed scans that a list omits', () => {
   expect(getReplyForDocuments('What has expired?', {}, { name: '', expiryDate: null })).toContain(
     '1 scan is left out',
   );
 });
 
-it('does not advise renewing a document that has a later issue', () => {
+it('omits a document that has a later issue from the renewal order', () => {
   const reply = getReplyForDocuments(
     'What should I renew first?',
     {},
@@ -87,20 +87,27 @@ it('does not advise renewing a document that has a later issue', () => {
   expect(reply).toMatch(/^Nothing is due for renewal yet/);
 });
 
-it('shortens a long list to 2,000 characters and counts the omitted items', () => {
+describe('a list of 300 documents', () => {
   const documents = Array(300).fill({ name: 'x'.repeat(120), expiryDate: '2026-01-01' });
 
-  const reply = getReplyForDocuments('What has expired?', ...documents);
+  it('is truncated to 2,000 characters', () => {
+    const reply = getReplyForDocuments('What has expired?', ...documents);
 
-  expect(reply.length).toBeLessThanOrEqual(2000);
-  expect(reply).toContain(`And ${300 - reply.match(/•/g).length} more`);
+    expect(reply.length).toBeLessThanOrEqual(2000);
+  });
+
+  it('reports the number of omitted items', () => {
+    const reply = getReplyForDocuments('What has expired?', ...documents);
+
+    expect(reply).toContain(`And ${300 - reply.match(/•/g).length} more`);
+  });
 });
 
-it('points to the Vault tab when there are no documents', () => {
+it('names the Vault tab when there are no documents', () => {
   expect(getReplyForDocuments('What expires next?')).toContain('Add them in the Vault tab');
 });
 
-it('lists what it can answer when the question is out of scope', () => {
+it('lists the supported topics when the question is out of scope', () => {
   expect(getReply('How much does a passport cost?')).toMatch(
     /^I can’t answer that from your records.\n\nYou can ask me:/,
   );
@@ -112,7 +119,7 @@ it('marks an expired document that has a later issue', () => {
   );
 });
 
-it('does not take a duplicate for a later issue', () => {
+it('does not treat a duplicate as a later issue', () => {
   const document = { expiryDate: '2026-06-01' };
 
   expect(getReplyForDocuments('What has expired?', document, document)).not.toContain('newer');

@@ -17,18 +17,18 @@ it.each([
   ['I join on 2027-07-01 for 90 days', '1 Jul 2027 to 29 Sep'],
   ['I join tomorrow for 5 weeks', '9 Jan 2027 to 13 Feb 2027'],
   ['I join mid March next year for 2 months', '15 Mar 2028 to 15 May 2028'],
-])('reads the contract in "%s"', (question, expectedPeriod) => {
+])('parses the contract dates in "%s"', (question, expectedPeriod) => {
   expect(getReply(question)).toContain(`I checked a contract from ${expectedPeriod}`);
 });
 
 it.each(['I join on 31 February', 'I join after Christmas', 'I join on the 15th'])(
-  'asks for a clearer date in "%s"',
+  'declines the invalid or incomplete date in "%s"',
   (question) => {
     expect(getReply(question)).toMatch(/^I couldn’t work out the dates/);
   },
 );
 
-it('states its reading of an ambiguous date', () => {
+it('states how it parsed an ambiguous date', () => {
   expect(getReply('I join on 03/04')).toMatch(/^I read “03\/04” as 3 Apr 2027/);
 });
 
@@ -44,7 +44,7 @@ it('defaults to the planned contract', () => {
   expect(reply).toMatch(/from 10 Jun 2027 to 10 Oct 2027.*Chief Officer · Bulk carrier · Malta/);
 });
 
-it('does not call a saved contract length an assumption', () => {
+it('reports a saved contract length as saved, not assumed', () => {
   const reply = getReply('I join on 1 July', { vault: { plannedContract: PLANNED_CONTRACT } });
 
   expect(reply).toContain('to 1 Nov 2027. The contract length is the one you saved.');

@@ -54,7 +54,7 @@ it('uses the saved target rank for promotion', () => {
   );
 });
 
-it('says that a rank has no sea time requirement', () => {
+it('reports that a rank has no sea time requirement', () => {
   expect(getReply('When can I become bosun?')).toBe(
     'Keelbook has no sea time requirement for Bosun.',
   );
@@ -66,7 +66,7 @@ it('reports insufficient sea time for revalidation', () => {
   );
 });
 
-it('does not take an upcoming voyage for the last vessel', () => {
+it('does not treat an upcoming voyage as the last vessel', () => {
   const upcomingVoyage = { vesselName: 'Future Star', signOn: '2027-05-01', signOff: null };
 
   expect(getReplyForVoyages('My last vessel?', {}, upcomingVoyage)).toMatch(
@@ -74,7 +74,7 @@ it('does not take an upcoming voyage for the last vessel', () => {
   );
 });
 
-it('says that a vessel subtype counts as its whole type', () => {
+it('reports that a vessel subtype counts as its whole type', () => {
   expect(getReply('Sea time on LNG')).toContain('I counted every vessel of that type');
 });
 
@@ -99,7 +99,7 @@ it('counts every officer rank and no cadet time as officer', () => {
 it.each([
   ['secondOfficer', 'Chief Officer'],
   ['thirdEngineer', 'Chief Engineer'],
-])('reads "chief" from a %s as %s', (currentRank, expectedRank) => {
+])('resolves "chief" for currentRank %s to %s', (currentRank, expectedRank) => {
   expect(getReply('How far to chief?', { vault: { currentRank } })).toContain(
     `Toward ${expectedRank}`,
   );

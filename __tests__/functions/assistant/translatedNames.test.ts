@@ -29,7 +29,7 @@ describe.each(LANGUAGES)('in %s', (language) => {
       .map((code) => `${code}: ${t(`${namespace}.${code}`)}`);
   }
 
-  it('understands the suggested questions', () => {
+  it('classifies the suggested questions', () => {
     expect(SUGGESTED_QUESTION_KEYS.map(parseMessage).map(classifyIntent)).toEqual([
       'readiness',
       'expiryInPeriod',
