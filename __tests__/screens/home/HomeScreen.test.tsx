@@ -103,3 +103,15 @@ it('asks for the sign-off of an earlier voyage that is still open', async () => 
 
   expect(app.getByText(/Halden Bay/)).toBeVisible();
 });
+
+it('counts an earlier open voyage only until the next sign-on', async () => {
+  const app = await renderScanReadyHome({
+    voyages: [
+      { signOn: '2024-03-01', signOff: null },
+      { signOn: '2024-09-01', signOff: '2024-09-10' },
+      { signOn: '2025-08-01', signOff: null },
+    ],
+  });
+
+  expect(app.getByRole('button', { name: /Sea time/ })).toHaveTextContent(/226 days/);
+});
