@@ -61,7 +61,7 @@ export function groupDocumentsByCategory(documents: readonly VaultDocument[]): D
 }
 
 /** Returns the current documents that have an expiry date, earliest first. */
-export function listDocumentsByExpiry(documents: readonly VaultDocument[]) {
+function listDocumentsByExpiry(documents: readonly VaultDocument[]) {
   return documents.filter(isCurrentDocument).filter(hasExpiryDate).sort(compareByExpiry);
 }
 

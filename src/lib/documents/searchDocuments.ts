@@ -1,3 +1,4 @@
+import type { CatalogueId } from '../catalogue/documentCatalogue';
 import { findCatalogueEntry } from '../catalogue/findCatalogueEntry';
 import { normalizeForSearch } from '../text/normalizeText';
 import type { DocumentFields } from './documentFields';
@@ -10,11 +11,17 @@ export function toComparableText(text: string): string {
   return normalizeForSearch(text).replace(SEPARATOR_PATTERN, '');
 }
 
-/** Returns a test for the type that `term` abbreviates, such as "stcw", "cdc" or "pscrb". */
+/** A flag state's book has the same abbreviations as the national one. */
+function findTypeId(name: string): CatalogueId | undefined {
+  const id = findCatalogueEntry(name)?.id;
+  return id === 'flagSeamansBook' ? 'seamansBook' : id;
+}
+
+/** Returns a predicate for the type that `term` abbreviates, such as "stcw", "cdc" or "pscrb". */
 function createTypeMatcher(term: string): (document: SearchableDocument) => boolean {
   const entry = findCatalogueEntry(term);
   return ({ name, category }) =>
-    category === term || (category === entry?.category && findCatalogueEntry(name) === entry);
+    category === term || (category === entry?.category && findTypeId(name) === entry.id);
 }
 
 /** Matches each word of `query` to the name, number or type, ignoring case, accents and separators. */
