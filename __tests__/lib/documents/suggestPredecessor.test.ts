@@ -4,7 +4,7 @@ import { buildDocument } from '../../support/builders';
 const OLD_VISA = { name: 'US C1/D Visa', expiryDate: '2027-02-01' };
 
 function suggestVisaPredecessor(...documents) {
-  return suggestPredecessor(documents, 'us c1d visa', '2032-02-01');
+  return suggestPredecessor(documents, { name: 'us c1d visa', expiryDate: '2032-02-01' });
 }
 
 it('returns the document of the same name that expires last', () => {

@@ -126,24 +126,26 @@ it('warns when a stored document has the extracted number', async () => {
 });
 
 describe('with an older document of the same name', () => {
-  function reviewNewPassport() {
+  async function saveNewPassport() {
     const documents = [{ name: 'Passport', number: 'OLD-1', expiryDate: '2026-01-15' }];
-    return reviewResult(buildExtractionResult(PASSPORT_FIELDS), { documents });
+    const app = await reviewResult(buildExtractionResult(PASSPORT_FIELDS), { documents });
+    await pressButton(app, 'Save');
+    return app;
   }
 
   it('archives it as history when the user accepts the renewal', async () => {
-    const app = await reviewNewPassport();
+    const app = await saveNewPassport();
 
-    await pressControl(app, 'switch', /This renews “Passport”/);
-    await saveDocumentForm(app);
+    await pressButton(app, 'Yes, archive the old one');
 
-    expect(app.getByRole('button', { name: /OLD-1/ })).toHaveTextContent(/Archived/);
+    expect(await app.findByRole('button', { name: /OLD-1/ })).toHaveTextContent(/Archived/);
   });
 
-  it('keeps both documents current by default', async () => {
-    const app = await reviewNewPassport();
+  it('keeps both documents current when the user declines', async () => {
+    const app = await saveNewPassport();
 
-    await saveDocumentForm(app);
+    await pressButton(app, 'No, keep both');
+    await app.findByRole('button', { name: 'More actions' });
 
     const unlinkedDocument = { archivedAt: null, predecessorId: null };
     expect(await readStoredDocuments(app)).toMatchObject([unlinkedDocument, unlinkedDocument]);

@@ -1,6 +1,11 @@
+import { useState } from 'react';
+
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useDocuments } from '../../hooks/useDocuments';
 import { useTranslator } from '../../i18n/TranslatorContext';
-import { toDocumentFields } from '../../lib/documents/documentForm';
+import { toDocumentFields, type DocumentFormValues } from '../../lib/documents/documentForm';
+import { isConfirmedDocument } from '../../lib/documents/documentStatus';
+import { suggestPredecessor } from '../../lib/documents/suggestPredecessor';
 import type { DocumentContent, VaultDocument } from '../../lib/documents/vaultDocument';
 import { Button } from '../../ui/Button';
 import { ScreenLayout } from '../../ui/ScreenLayout';
@@ -10,11 +15,11 @@ import { ScanPreview } from '../scan/ScanPreview';
 import { DescriptionFields } from './DescriptionFields';
 import { DocumentFormNotice } from './DocumentFormNotice';
 import { DuplicateBanner } from './DuplicateBanner';
-import { RenewalNotice } from './RenewalNotice';
+import { RenewalDateNotice } from './RenewalDateNotice';
+import { RenewalSheet } from './RenewalSheet';
 import { ScanDifferencesBanner } from './ScanDifferencesBanner';
 import { useDocumentForm } from './useDocumentForm';
 import { useDocumentSaving } from './useDocumentSaving';
-import { useRenewal } from './useRenewal';
 import { ValidityFields } from './ValidityFields';
 
 interface DocumentFormProps {
@@ -22,33 +27,46 @@ interface DocumentFormProps {
   document: VaultDocument | DocumentContent;
 }
 
+type PredecessorSelection = Pick<DocumentContent, 'predecessorId'>;
+
 export function DocumentForm({ document }: DocumentFormProps) {
   const { t } = useTranslator();
   const formState = useDocumentForm(document);
   const { form, values, defaultWindowDays, hasUnconfirmedDate } = formState;
   const { isDirty, isSubmitted } = form.formState;
-  const renewal = useRenewal(document, values);
-  const { predecessorId } = renewal;
   const saveDocument = useDocumentSaving(document);
+  const documents = useDocuments();
+  const [olderDocument, setOlderDocument] = useState<VaultDocument>();
+  const isStored = 'id' in document;
+  const isFirstSave = !isConfirmedDocument(document);
+
+  /** `selection` is the result of the renewal sheet, once that has been shown. */
+  async function saveValues(validValues: DocumentFormValues, selection?: PredecessorSelection) {
+    const fields = toDocumentFields(validValues, defaultWindowDays);
+    const { predecessorId } = selection ?? document;
+    const canSuggest = isFirstSave && !selection && predecessorId === null;
+    const suggestion = canSuggest ? suggestPredecessor(documents, fields) : undefined;
+    setOlderDocument(suggestion);
+    if (!suggestion) await saveDocument({ ...fields, predecessorId });
+  }
+
   const [submitForm, isSaving] = useAsyncAction(
-    form.handleSubmit((validValues) =>
-      saveDocument({ ...toDocumentFields(validValues, defaultWindowDays), predecessorId }),
-    ),
+    (selection?: PredecessorSelection) =>
+      form.handleSubmit((validValues) => saveValues(validValues, selection))(),
     'errors.saveFailed',
   );
-  const isStored = 'id' in document;
-  // A renewal often keeps its predecessor's number.
-  const isSuggestionAccepted = predecessorId !== document.predecessorId;
 
   const footer = (
     <>
-      <RenewalNotice renewal={renewal} />
+      {isFirstSave && document.predecessorId !== null && (
+        <RenewalDateNotice predecessorId={document.predecessorId} values={values} />
+      )}
       <DocumentFormNotice formState={formState} isSubmitted={isSubmitted} />
       <Button
         label={t('common.save')}
         isDisabled={hasUnconfirmedDate}
         isBusy={isSaving}
-        onPress={submitForm}
+        onPress={() => submitForm()}
       />
     </>
   );
@@ -62,13 +80,20 @@ export function DocumentForm({ document }: DocumentFormProps) {
         formState={formState}
         fieldNames={['name', 'category', 'number', 'issuer']}
       />
-      {!isSaving && !isSuggestionAccepted && (
+      {!isSaving && (
         <DuplicateBanner
           documentNumber={values.number ?? ''}
           versionId={isStored ? document.id : document.predecessorId}
         />
       )}
       <ValidityFields formState={formState} />
+      {olderDocument && (
+        <RenewalSheet
+          olderDocument={olderDocument}
+          onSelect={(predecessorId) => submitForm({ predecessorId })}
+          onClose={() => setOlderDocument(undefined)}
+        />
+      )}
       <UnsavedChangesGuard hasUnsavedChanges={isDirty && !isSaving} />
     </ScreenLayout>
   );

@@ -1,4 +1,4 @@
-import type { IsoDate } from '../dates/isoDate';
+import type { DocumentFields } from './documentFields';
 import { partitionByExpiry } from './documentLists';
 import { toComparableText } from './searchDocuments';
 import type { VaultDocument } from './vaultDocument';
@@ -6,9 +6,9 @@ import type { VaultDocument } from './vaultDocument';
 /** Returns the current document with `name` that expires last before `expiryDate`. */
 export function suggestPredecessor(
   documents: readonly VaultDocument[],
-  name: string,
-  expiryDate: IsoDate,
-) {
+  { name, expiryDate }: Pick<DocumentFields, 'name' | 'expiryDate'>,
+): VaultDocument | undefined {
+  if (expiryDate === null) return undefined;
   const comparableName = toComparableText(name);
   const matchingDocuments = documents.filter(
     (document) => toComparableText(document.name) === comparableName,
