@@ -3,6 +3,7 @@ import { CapturedPageList } from '../../features/scan/CapturedPageList';
 import { CapturePanel } from '../../features/scan/CapturePanel';
 import { useScanPages } from '../../features/scan/useScanPages';
 import { useScanSaving } from '../../features/scan/useScanSaving';
+import { useScanTitle } from '../../features/scan/useScanTitle';
 import { LockedFeatureContent } from '../../features/subscription/LockedFeatureContent';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useArePaidFeaturesLocked } from '../../hooks/useEntitlement';
@@ -21,6 +22,7 @@ export function ScanScreen({ navigation, route: { params } }: ScreenProps<'Scan'
   const { filePicker } = useServices();
   const arePaidFeaturesLocked = useArePaidFeaturesLocked();
   const deleteDraft = useVaultStore('scanDrafts', (state) => state.deleteDraft);
+  useScanTitle(params);
   const saveScan = useScanSaving(params);
   const scanPages = useScanPages(params);
   const { pages, acceptedPageCount, addPages } = scanPages;
