@@ -62,6 +62,7 @@ export function ImportPreviewSheet({
         ))}
         {canAddRecords && counts.deleted > 0 && (
           <SwitchRow
+            icon="restore-from-trash"
             title={t('dataImport.restoreDeleted', { count: counts.deleted })}
             isChecked={shouldRestoreDeleted}
             onChange={setShouldRestoreDeleted}
@@ -76,7 +77,8 @@ export function ImportPreviewSheet({
           action={{ label: t('locked.subscribe'), onPress: openSubscription }}
         />
       ) : (
-        !hasChanges && <AppText color="muted">{t('dataImport.noChanges')}</AppText>
+        !hasChanges &&
+        counts.deleted === 0 && <AppText color="muted">{t('dataImport.noChanges')}</AppText>
       )}
       <Button
         label={t('dataImport.confirm')}
