@@ -9,7 +9,7 @@ import { RowGroup } from '../../ui/RowGroup';
 
 interface AiConsentContentProps {
   /** Called after the decision has been stored. */
-  onDecided?: (aiConsent: 'granted' | 'declined') => void;
+  onDecided: (aiConsent: 'granted' | 'declined') => void;
 }
 
 const STATEMENTS = [
@@ -25,7 +25,7 @@ export function AiConsentContent({ onDecided }: AiConsentContentProps) {
   const setAiConsent = useVaultStore('consent', (state) => state.setAiConsent);
   const [saveDecision] = useAsyncAction(async (aiConsent: 'granted' | 'declined') => {
     await setAiConsent(aiConsent, engine);
-    onDecided?.(aiConsent);
+    onDecided(aiConsent);
   }, 'errors.saveFailed');
 
   return (

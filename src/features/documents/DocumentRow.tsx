@@ -14,8 +14,6 @@ interface DocumentRowProps {
   /** Defaults to the number, the expiry date and the state of an unreviewed scan. */
   subtitle?: string;
   warning?: string;
-  /** When `false`, a chevron replaces the status. */
-  hasStatus?: boolean;
 }
 
 const NO_BREAK_SPACE = '\u00a0';
@@ -25,7 +23,6 @@ export const DocumentRow = memo(function DocumentRow({
   document,
   subtitle,
   warning,
-  hasStatus = true,
 }: DocumentRowProps) {
   const { t, formatDate } = useTranslator();
   const navigation = useRootNavigation();
@@ -43,7 +40,7 @@ export const DocumentRow = memo(function DocumentRow({
         ])
       }
       warning={warning}
-      badge={hasStatus && <DocumentStatusPill document={document} />}
+      badge={<DocumentStatusPill document={document} />}
       onPress={() => navigation.navigate('DocumentDetail', { documentId: document.id })}
     />
   );
