@@ -14,7 +14,6 @@ export function createPageActions(page: Page) {
   const pressButton = (name: AccessibleName) => pressControl('button', name);
 
   return {
-    pressControl,
     pressButton,
     openTab: (name: AccessibleName) => pressControl('tab', name),
     pressBackButton: () =>
@@ -28,7 +27,7 @@ export function createPageActions(page: Page) {
         .or(page.getByRole('searchbox', { name: label, exact: true }))
         .fill(text),
 
-    pickDate: async (label: AccessibleName, isoDate: string, confirmLabel = 'Done') => {
+    pickDate: async (label: AccessibleName, isoDate: string, confirmLabel: string) => {
       await pressButton(label);
       await page.locator('input[type=date]').fill(isoDate);
       await pressButton(confirmLabel);

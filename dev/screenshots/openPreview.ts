@@ -27,11 +27,7 @@ export async function openPreview(viewport: ViewportSize) {
   await context.routeWebSocket(/\/(hot|message)\b/, () => {});
 
   const page = context.pages()[0] ?? (await context.newPage());
-  const consoleErrors: string[] = [];
-  function reportError(message: string) {
-    consoleErrors.push(message);
-    console.error(`Preview error: ${message}`);
-  }
+  const reportError = (message: string) => console.error(`Preview error: ${message}`);
   page.on('pageerror', (error) => reportError(error.stack ?? error.message));
   page.on('console', (message) => {
     if (message.type() === 'error') reportError(message.text());
@@ -46,7 +42,6 @@ export async function openPreview(viewport: ViewportSize) {
   return {
     ...createPageActions(page),
     page,
-    consoleErrors,
     setOnline: (isOnline: boolean) => context.setOffline(!isOnline),
     close: () => context.close(),
   };

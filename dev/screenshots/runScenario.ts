@@ -6,7 +6,7 @@ import { findBrokenWords } from './findBrokenWords';
 import { PREVIEW_URL, type Preview } from './openPreview';
 import type { Scenario, ScenarioContext } from './scenario';
 
-export interface CaptureOptions {
+interface CaptureOptions {
   namePattern: RegExp;
   language: Language;
   /** `system` is captured in light and in dark. */

@@ -10,7 +10,7 @@ export interface ScenarioContext {
 export type Step = (context: ScenarioContext) => Promise<unknown>;
 
 /** The screenshot is taken after `steps`, which continue from the state of the previous row. */
-export type ScreenshotRow = [screenshotName: string, ...steps: Step[]];
+type ScreenshotRow = [screenshotName: string, ...steps: Step[]];
 
 /** Starts with a launch of the app. */
 export interface Scenario {

@@ -3,6 +3,7 @@ import path from 'node:path';
 
 import type { TranslationKey } from '../../src/lib/localization/messages';
 import { REPOSITORY_DIRECTORY } from '../backend/directories';
+import { readSignInCode } from '../backend/inbox';
 import type { ScenarioContext, Step } from './scenario';
 
 type ControlRole = 'button' | 'tab' | 'radio' | 'checkbox' | 'switch';
@@ -65,6 +66,15 @@ export function waitForText(key: TranslationKey): Step {
 export function setOnline(isOnline: boolean): Step {
   return ({ preview }) => preview.setOnline(isOnline);
 }
+
+export const enterEmail: Step = (context) => typeText('signIn.email', context.email)(context);
+
+export const enterSignInCode: Step = async (context) => {
+  await waitForText('signIn.codeTitle')(context);
+  await typeText('signIn.code', await readSignInCode(context.email))(context);
+};
+
+export const restartApp: Step = ({ preview }) => preview.page.reload();
 
 /** The app reads the clock when it returns to the foreground. */
 export function advanceDays(dayCount: number): Step {

@@ -13,6 +13,7 @@ import { seedDemoAccount } from '../demo/seedDemoAccount';
 import { openPreview, PREVIEW_URL } from '../screenshots/openPreview';
 import { runScenario } from '../screenshots/runScenario';
 import type { Scenario, ScenarioContext, Step } from '../screenshots/scenario';
+import { RESTORE_SCENARIO } from '../screenshots/scenarios/restoreScenario';
 import { SCREEN_SCENARIOS } from '../screenshots/scenarios/screenScenarios';
 import { SETUP_SCENARIO } from '../screenshots/scenarios/setupScenario';
 import { STATE_SCENARIOS } from '../screenshots/scenarios/stateScenarios';
@@ -91,7 +92,7 @@ async function runOnNewDevice(
 runScript(async () => {
   const options = parseOptions();
   const demoScenarios = [...SCREEN_SCENARIOS, ...STATE_SCENARIOS];
-  const screenshotNames = [SETUP_SCENARIO, ...demoScenarios].flatMap(({ rows }) =>
+  const screenshotNames = [SETUP_SCENARIO, RESTORE_SCENARIO, ...demoScenarios].flatMap(({ rows }) =>
     rows.map(([screenshotName]) => screenshotName),
   );
   if (!screenshotNames.some((screenshotName) => options.namePattern.test(screenshotName))) {
@@ -101,6 +102,9 @@ runScript(async () => {
 
   const demoFailureCount = await runOnNewDevice(demoScenarios, options, restoreDemoCopy);
   const setupFailureCount = await runOnNewDevice([SETUP_SCENARIO], options);
+  const restoreFailureCount = await runOnNewDevice([RESTORE_SCENARIO], options, ({ email }) =>
+    seedDemoAccount(email),
+  );
   console.log(`Screenshots are in ${options.outputDirectory}`);
-  return demoFailureCount + setupFailureCount === 0 ? 0 : 1;
+  return demoFailureCount + setupFailureCount + restoreFailureCount === 0 ? 0 : 1;
 });

@@ -52,6 +52,9 @@ export const SCREEN_SCENARIOS: Scenario[] = [
     rows: [
       ['scan-camera-denied', openTab('tabs.vault'), pressButton('vault.add')],
       ['document-form-errors', pressButton('scan.enterByHand'), pressButton('common.save')],
+      ['renewal-sheet', typeText('documents.fields.name', 'Seafarer Medical Certificate'), pickDate('documents.fields.expiryDate', '2060-01-01'), pressButton('common.save')],
+      ['renewal-scan', closeSheet, pressBackButton, pressButton('unsavedChanges.discard'), openRecord('MED-48213'), pressButton('documentDetail.renew')],
+      ['renewal-warning', pressButton('scan.enterByHand'), pickDate('documents.fields.expiryDate', '2020-01-01')],
     ],
   },
   {

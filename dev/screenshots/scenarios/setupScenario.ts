@@ -1,26 +1,19 @@
-import { readSignInCode } from '../../backend/inbox';
-import type { Scenario, Step } from '../scenario';
+import type { Scenario } from '../scenario';
 import {
   closeSheet,
+  enterEmail,
+  enterSignInCode,
   openTab,
   pressBackButton,
   pressButton,
   pressControl,
+  restartApp,
   setOnline,
   typeText,
   waitForText,
 } from '../steps';
 
 const PIN = '135790';
-
-const enterEmail: Step = (context) => typeText('signIn.email', context.email)(context);
-
-const enterSignInCode: Step = async (context) => {
-  await waitForText('signIn.codeTitle')(context);
-  await typeText('signIn.code', await readSignInCode(context.email))(context);
-};
-
-const restartApp: Step = ({ preview }) => preview.page.reload();
 
 /** Starts signed out, with an address that has no account. */
 // prettier-ignore

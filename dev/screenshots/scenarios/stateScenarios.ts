@@ -8,6 +8,7 @@ import {
   pickCertificate,
   pressBackButton,
   pressButton,
+  restartApp,
   setOnline,
   typeText,
   waitForText,
@@ -19,6 +20,18 @@ const LONG_NAME =
 const LONG_NUMBER = 'PSCRB20270108MARINA0000123456789ABCDEFGH';
 const LONG_VESSEL_NAME =
   'Northstrand Aurora Borealis of the Marshall Islands, formerly Pacific Meridian';
+
+const OPEN_DATA_TRANSFER_STEPS = [
+  openTab('tabs.settings'),
+  pressButton('screenTitles.dataTransfer'),
+];
+const DELETE_MEDICAL_STEPS = [
+  openTab('tabs.vault'),
+  openRecord('MED-48213'),
+  pressButton('common.moreActions'),
+  pressButton('common.delete'),
+  pressButton('common.delete'),
+];
 
 /** Edits the visa on a second device, so that the preview's offline edit becomes a conflict. */
 const editVisaRemotely: Step = async ({ email }) => {
@@ -32,13 +45,30 @@ const editVisaRemotely: Step = async ({ email }) => {
 };
 
 /** Firebase Auth keeps its session in the browser's local storage. */
-const dropSignIn: Step = async ({ preview: { page } }) => {
+const removeAuthSession: Step = async ({ preview: { page } }) => {
   await page.evaluate(() => {
     const authKeys = Object.keys(localStorage).filter((key) => key.startsWith('firebase:authUser'));
     for (const key of authKeys) localStorage.removeItem(key);
   });
   await page.reload();
 };
+
+/** Exports the vault, runs `steps`, and then picks the exported file for an import. */
+function importExportAfter(...steps: Step[]): Step {
+  return async (context) => {
+    const { preview, t } = context;
+    const [download] = await Promise.all([
+      preview.page.waitForEvent('download'),
+      pressButton('dataExport.start')(context),
+    ]);
+    for (const runStep of steps) await runStep(context);
+    await preview.pickFiles(t('dataImport.start'), await download.path());
+  };
+}
+
+/** Makes the next render of Settings throw, because it reads the clock. */
+const removeClock: Step = ({ preview }) =>
+  preview.page.evaluate('previewDevice.clock.getCurrentTime = undefined');
 
 /** These change the demo account or its device, so they run last. */
 // prettier-ignore
@@ -47,7 +77,8 @@ export const STATE_SCENARIOS: Scenario[] = [
     rows: [
       ['scan-permission', openTab('tabs.vault'), pressButton('vault.add')],
       ['scan', pressButton('scan.useCamera'), waitForText('scan.framingHint'), pickCertificate, waitForText('common.continue')],
-      ['offline-scan', setOnline(false), pressButton('common.continue'), waitForText('extraction.queued.offline')],
+      ['scan-draft-home', restartApp, waitForText('home.unsavedScan')],
+      ['offline-scan', pressButton('common.continue'), waitForText('scan.framingHint'), setOnline(false), pressButton('common.continue'), waitForText('extraction.queued.offline')],
       ['offline-assistant', pressBackButton, openTab('tabs.assistant')],
       ['offline-backup', openTab('tabs.settings'), pressButton('screenTitles.backup')],
       ['offline-home', pressBackButton, openTab('tabs.home')],
@@ -66,7 +97,12 @@ export const STATE_SCENARIOS: Scenario[] = [
   },
   {
     rows: [
-      ['sign-in-lost-home', openTab('tabs.home'), dropSignIn, waitForText('backup.signInLostWarning')],
+      ['import-preview-sheet', ...OPEN_DATA_TRANSFER_STEPS, importExportAfter(pressBackButton, ...DELETE_MEDICAL_STEPS, ...OPEN_DATA_TRANSFER_STEPS), waitForText('dataImport.previewTitle')],
+    ],
+  },
+  {
+    rows: [
+      ['sign-in-lost-home', openTab('tabs.home'), removeAuthSession, waitForText('backup.signInLostWarning')],
       ['sign-in-lost-renewal', pressButton('screenTitles.renewSignIn')],
     ],
   },
@@ -77,6 +113,11 @@ export const STATE_SCENARIOS: Scenario[] = [
       ['locked-cv-sheet', openTab('tabs.seaService'), pressButton('seaService.buildCv'), pressButton('cv.export')],
       ['locked-scan', closeSheet, pressBackButton, openTab('tabs.vault'), pressButton('vault.add')],
       ['locked-subscription', pressButton('locked.subscribe')],
+    ],
+  },
+  {
+    rows: [
+      ['crash', openTab('tabs.home'), removeClock, openTab('tabs.settings'), waitForText('errors.crashTitle')],
     ],
   },
 ];
