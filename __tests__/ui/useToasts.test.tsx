@@ -9,7 +9,7 @@ import { OverlayHost } from '../../src/ui/OverlayHost';
 import { useToasts } from '../../src/ui/useToasts';
 
 const INSETS = { top: 47, bottom: 34, left: 0, right: 0 };
-const TAB_BAR_HEIGHT = 60;
+const BURMESE_TAB_BAR_HEIGHT = 84;
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -39,7 +39,7 @@ async function renderToast() {
 it('positions a toast above the home indicator and the tab bar', async () => {
   const { bottom } = await renderToast();
 
-  expect(bottom).toBeGreaterThan(INSETS.bottom + TAB_BAR_HEIGHT);
+  expect(bottom).toBeGreaterThan(INSETS.bottom + BURMESE_TAB_BAR_HEIGHT);
 });
 
 it('positions a toast below the status bar while the keyboard is visible', async () => {

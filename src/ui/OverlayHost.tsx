@@ -11,8 +11,8 @@ interface OverlayHostProps {
   children: ReactNode;
 }
 
-// Clears the tab bar and a footer button.
-const TOAST_BOTTOM_OFFSET = 80;
+// Exceeds the height of a footer button, and of the tab bar with a two-line Burmese label.
+const TOAST_BOTTOM_OFFSET = 96;
 
 export const SheetOutletContext = createContext<Dispatch<SetStateAction<ReactNode>> | null>(null);
 

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { usePalette } from '../theme/PaletteContext';
-import { RADII, SPACING } from '../theme/tokens';
+import { MAX_CONTENT_WIDTH, RADII, SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
@@ -25,7 +25,9 @@ export function ToastMessage({ message, isError }: ToastMessageProps) {
 
 const styles = StyleSheet.create({
   toast: {
-    maxWidth: '90%',
+    // The library's container intercepts touches across the window's width.
+    width: '92%',
+    maxWidth: MAX_CONTENT_WIDTH,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
