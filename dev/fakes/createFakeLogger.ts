@@ -1,9 +1,5 @@
-export function createFakeLogger() {
-  const loggedErrors: { message: string; error: unknown }[] = [];
-  return {
-    loggedErrors,
-    logError: (message: string, error: unknown) => {
-      loggedErrors.push({ message, error });
-    },
-  };
+import type { Logger } from '../../src/services/interfaces/device';
+
+export function createFakeLogger(): Logger {
+  return { logError: () => {} };
 }
