@@ -8,17 +8,25 @@ import { expectRefusal } from '../../support/backend/expectRefusal';
 import { expireTrial } from '../../support/backend/serverData';
 import { createTestAccount } from '../../support/backend/testAccount';
 import { buildScannedPdf, buildTextPdf } from '../../support/extraction/buildPdf';
+import {
+  CERTIFICATE_NUMBER,
+  certificateJpeg,
+  certificatePdf,
+  encryptedCertificatePdf,
+  listCertificateLines,
+} from '../../support/extraction/minimalCertificate';
 
 const JPEG = 'image/jpeg';
 const PDF = 'application/pdf';
-const PDF_LINES = [
-  'BASIC TRAINING',
-  'Certificate No. BT-0O17-4471',
-  'Issued on 14 March 2024',
-  'Valid until 13 March 2029',
-];
-const photo = readFixture('uk-eng1-1.jpg');
-const textPdf = buildTextPdf(PDF_LINES);
+const JPEG_FRAME_MARKER = Buffer.of(0xff, 0xc0);
+const JPEG_HEIGHT_OFFSET = 5;
+const JPEG_WIDTH_OFFSET = 7;
+
+let account;
+
+beforeAll(async () => {
+  account = await createTestAccount();
+});
 
 function readFixture(fileName) {
   return readFileSync(path.join(__dirname, '../../fixtures/certificates', fileName));
@@ -28,6 +36,15 @@ function createBlankImage(width, height) {
   return sharp({ create: { width, height, channels: 3, background: 'gray' } });
 }
 
+/** Changes only the frame header, because encoding 40 megapixels takes seconds. */
+function replaceJpegSize(jpeg, width, height) {
+  const copy = Buffer.from(jpeg);
+  const frameIndex = copy.indexOf(JPEG_FRAME_MARKER);
+  copy.writeUInt16BE(height, frameIndex + JPEG_HEIGHT_OFFSET);
+  copy.writeUInt16BE(width, frameIndex + JPEG_WIDTH_OFFSET);
+  return copy;
+}
+
 function buildRequest(mimeType, contents) {
   return {
     hasConsent: true,
@@ -35,8 +52,7 @@ function buildRequest(mimeType, contents) {
   };
 }
 
-async function extractUploads(mimeType, ...contents) {
-  const account = await createTestAccount();
+function extractUploads(mimeType, ...contents) {
   return account.callFunction('extractDocument', buildRequest(mimeType, contents));
 }
 
@@ -45,9 +61,9 @@ describe('extractDocument', () => {
     ['blurred', 'uk-eng1-1'],
     ['upside-down', 'vn-simulator-ecdis-1'],
     ['tilted', 'pa-endorsement-1'],
-    ['stamped two-page', 'cn-competency-1'],
+    ['stamped and has two pages', 'cn-competency-1'],
     ['machine-readable', 'us-crew-visa-1'],
-  ])('reads a %s document', async (_, id) => {
+  ])('reads a document that is %s', async (_, id) => {
     const { files, category, number, issueDate, expiryDate } = labels.find(
       (label) => label.id === id,
     );
@@ -60,14 +76,16 @@ describe('extractDocument', () => {
   it('reads a grayscale PNG', async () => {
     const { fields } = await extractUploads(
       'image/png',
-      await sharp(photo).toColourspace('b-w').png().toBuffer(),
+      await sharp(certificateJpeg).toColourspace('b-w').png().toBuffer(),
     );
 
-    expect(fields.number).toBe('10194236');
+    expect(fields.number).toBe(CERTIFICATE_NUMBER);
   });
 
   it('reads a PDF, taking O and 0 from its text layer', async () => {
-    const { fields } = await extractUploads(PDF, textPdf);
+    const pdf = buildTextPdf(listCertificateLines('BT-0O17-4471'));
+
+    const { fields } = await extractUploads(PDF, pdf);
 
     expect(fields).toMatchObject({
       name: 'Basic Training',
@@ -79,10 +97,10 @@ describe('extractDocument', () => {
   it('reads a PDF that has no text layer', async () => {
     const { fields } = await extractUploads(
       PDF,
-      buildScannedPdf(photo, await sharp(photo).metadata()),
+      buildScannedPdf(certificateJpeg, await sharp(certificateJpeg).metadata()),
     );
 
-    expect(fields).toMatchObject({ number: '10194236', expiryDate: '2027-07-11' });
+    expect(fields).toMatchObject({ number: CERTIFICATE_NUMBER, expiryDate: '2029-03-13' });
   });
 
   it.each([
@@ -100,38 +118,37 @@ describe('extractDocument', () => {
 
   it.each([
     ['no pages', 'invalidRequest', JPEG, []],
-    ['five pages', 'invalidRequest', JPEG, Array(5).fill(photo)],
+    ['five pages', 'invalidRequest', JPEG, Array(5).fill(certificateJpeg)],
     ['an unsupported mimeType', 'invalidRequest', 'image/svg+xml', [Buffer.from('<svg/>')]],
     [
       'too many bytes',
       'uploadTooLarge',
       JPEG,
-      [photo, Buffer.concat([photo], MAX_EXTRACTION_BYTE_COUNT)],
+      [certificateJpeg, Buffer.concat([certificateJpeg], MAX_EXTRACTION_BYTE_COUNT)],
     ],
-    ['a truncated JPEG', 'imageUnreadable', JPEG, [photo.subarray(0, photo.length / 2)]],
-    ['a PDF labelled as a JPEG', 'imageUnreadable', JPEG, [textPdf]],
-    ['a JPEG labelled as a PDF', 'pdfDamaged', PDF, [photo]],
-    ['a truncated PDF', 'pdfDamaged', PDF, [textPdf.subarray(0, -40)]],
-    ['a corrupt PDF', 'pdfDamaged', PDF, [Buffer.from('%PDF-1.4\ncorrupt\n%%EOF')]],
     [
-      'an encrypted PDF',
-      'pdfPasswordProtected',
-      PDF,
-      [buildTextPdf(PDF_LINES, { isEncrypted: true })],
+      'a truncated JPEG',
+      'imageUnreadable',
+      JPEG,
+      [certificateJpeg.subarray(0, certificateJpeg.length / 2)],
     ],
+    ['a PDF labelled as a JPEG', 'imageUnreadable', JPEG, [certificatePdf]],
+    ['a JPEG labelled as a PDF', 'pdfDamaged', PDF, [certificateJpeg]],
+    ['a truncated PDF', 'pdfDamaged', PDF, [certificatePdf.subarray(0, -40)]],
+    ['a corrupt PDF', 'pdfDamaged', PDF, [Buffer.from('%PDF-1.4\ncorrupt\n%%EOF')]],
+    ['an encrypted PDF', 'pdfPasswordProtected', PDF, [encryptedCertificatePdf]],
   ])('refuses %s with %s', async (_, reason, mimeType, contents) => {
     await expectRefusal(extractUploads(mimeType, ...contents), 'invalid-argument', reason);
   });
 
   it('refuses an image of more than 40 megapixels', async () => {
-    const image = await createBlankImage(8000, 5001).jpeg().toBuffer();
+    const image = replaceJpegSize(certificateJpeg, 8000, 5001);
 
     await expectRefusal(extractUploads(JPEG, image), 'invalid-argument', 'uploadTooLarge');
   });
 
   it('refuses a request without consent', async () => {
-    const account = await createTestAccount();
-    const request = { ...buildRequest(JPEG, [photo]), hasConsent: false };
+    const request = { ...buildRequest(JPEG, [certificateJpeg]), hasConsent: false };
 
     await expectRefusal(
       account.callFunction('extractDocument', request),
@@ -141,11 +158,11 @@ describe('extractDocument', () => {
   });
 
   it('refuses a request after the trial', async () => {
-    const account = await createTestAccount();
-    await expireTrial(account.uid);
+    const expiredAccount = await createTestAccount();
+    await expireTrial(expiredAccount.uid);
 
     await expectRefusal(
-      account.callFunction('extractDocument', buildRequest(JPEG, [photo])),
+      expiredAccount.callFunction('extractDocument', buildRequest(JPEG, [certificateJpeg])),
       'permission-denied',
       'noEntitlement',
     );

@@ -1,22 +1,27 @@
 import { spawnSync } from 'node:child_process';
-import { mkdtempSync, readFileSync, rmSync, statSync } from 'node:fs';
+import { mkdtempSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { getAdminFirestore } from '../../support/backend/adminSdk';
 import { createTestAccount } from '../../support/backend/testAccount';
-import { buildTextPdf } from '../../support/extraction/buildPdf';
+import {
+  CERTIFICATE_NUMBER,
+  certificateJpeg,
+  certificatePdf,
+  encryptedCertificatePdf,
+} from '../../support/extraction/minimalCertificate';
 
 const ENTRY_PATH = path.join(__dirname, '../../support/extraction/runExtractionProcess.ts');
 const PROCESS_TIMEOUT_MS = 150_000;
-const DOCUMENT_NUMBER = 'COP26479703939';
-const PDF_LINES = ['BASIC TRAINING', `Certificate No. ${DOCUMENT_NUMBER}`];
-const photo = readFileSync(
-  path.join(__dirname, '../../fixtures/certificates/ph-proficiency-1.jpg'),
-);
+const UPLOADS = [
+  { mimeType: 'image/jpeg', content: certificateJpeg },
+  { mimeType: 'application/pdf', content: certificatePdf },
+  { mimeType: 'application/pdf', content: encryptedCertificatePdf },
+];
 
 /** Runs the handler with one empty directory as its working, home and temporary directory. */
-function runHandlerInChildProcess(request) {
+function runHandlerInChildProcess(requests) {
   const directory = mkdtempSync(path.join(tmpdir(), 'extraction-'));
   const initialModificationTime = statSync(directory).mtimeMs;
   const { stdout, stderr } = spawnSync(
@@ -25,7 +30,7 @@ function runHandlerInChildProcess(request) {
     {
       cwd: directory,
       env: { ...process.env, HOME: directory, TMPDIR: directory, TSX_DISABLE_CACHE: '1' },
-      input: JSON.stringify(request),
+      input: JSON.stringify(requests),
       encoding: 'utf8',
       timeout: PROCESS_TIMEOUT_MS,
     },
@@ -47,39 +52,37 @@ async function serializeDatabase(uid) {
   return JSON.stringify(snapshots.flatMap(({ docs }) => docs.map((document) => document.data())));
 }
 
-describe.each([
-  ['a photo', 'image/jpeg', photo, 'stcw'],
-  ['a PDF', 'application/pdf', buildTextPdf(PDF_LINES), 'stcw'],
-  [
-    'a refused PDF',
-    'application/pdf',
-    buildTextPdf(PDF_LINES, { isEncrypted: true }),
-    'pdfPasswordProtected',
-  ],
-])('extractDocument with %s', (_, mimeType, content, expectedOutput) => {
-  const contentBase64 = content.toString('base64');
+describe('extractDocument with a photo, a PDF and a refused PDF', () => {
   let uid;
   let processResult;
 
   beforeAll(async () => {
     ({ uid } = await createTestAccount());
-    processResult = runHandlerInChildProcess({
-      auth: { uid },
-      data: { hasConsent: true, pages: [{ mimeType, contentBase64 }] },
-    });
+    processResult = runHandlerInChildProcess(
+      UPLOADS.map(({ mimeType, content }) => ({
+        auth: { uid },
+        data: {
+          hasConsent: true,
+          pages: [{ mimeType, contentBase64: content.toString('base64') }],
+        },
+      })),
+    );
   });
 
   it('logs nothing', () => {
-    expect(processResult.output).toBe(expectedOutput);
+    expect(processResult.output).toBe('stcw\nstcw\npdfPasswordProtected\n');
   });
 
   it('writes no file', () => {
     expect(processResult.isDirectoryModified).toBe(false);
   });
 
-  it('stores neither the page nor its text in Firestore', async () => {
+  it('stores neither the pages nor their text in Firestore', async () => {
     const databaseJson = await serializeDatabase(uid);
-    const plaintexts = [DOCUMENT_NUMBER, contentBase64, JSON.stringify(content)];
+    const plaintexts = [
+      CERTIFICATE_NUMBER,
+      ...UPLOADS.flatMap(({ content }) => [content.toString('base64'), JSON.stringify(content)]),
+    ];
 
     expect(plaintexts.some((plaintext) => databaseJson.includes(plaintext))).toBe(false);
   });
