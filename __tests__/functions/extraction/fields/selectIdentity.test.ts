@@ -74,7 +74,7 @@ describe('name and category', () => {
     });
   });
 
-  it('files an uncatalogued course that cites the convention under stcw', () => {
+  it('classifies an uncatalogued course that cites the convention as stcw', () => {
     expect(
       extractUnderHeading('has completed\nShip Handling\nunder STCW section B-V/a').category,
     ).toBe('stcw');

@@ -1,3 +1,4 @@
+import { CONFIDENCE_THRESHOLD } from '../../../../src/lib/callables/extractDocument';
 import { extractFromCertificate, extractFromText } from '../../../support/extraction/textPages';
 
 const EXPECTED_FIELDS = { number: 'AB-4471', issueDate: '2024-03-14', expiryDate: '2029-03-13' };
@@ -65,7 +66,7 @@ describe('label linking', () => {
     const { fields, fieldConfidence } = extractFromCertificate(bodyText);
 
     expect(fields).toMatchObject(EXPECTED_FIELDS);
-    expect(fieldConfidence.expiryDate).toBeGreaterThan(0.6);
+    expect(fieldConfidence.expiryDate).toBeGreaterThan(CONFIDENCE_THRESHOLD);
   });
 
   it('reads a value on a later page', () => {

@@ -14,6 +14,12 @@ describe('applyTextLayer', () => {
     expect(correctText('18.03.2029', 0.6, '13.03.2029')).toBe('13.03.2029');
   });
 
+  it('keeps the probability of a replaced digit', () => {
+    const [{ characters }] = applyTextLayer(buildTextPage('2028', 0.6), '2029');
+
+    expect(characters.map(({ probability }) => probability)).toEqual([1, 1, 1, 0.6]);
+  });
+
   it('keeps a certain digit that the layer contradicts', () => {
     expect(correctText('13.03.2029', 0.99, '18.03.2029')).toBe('13.03.2029');
   });

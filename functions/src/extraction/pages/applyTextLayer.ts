@@ -14,15 +14,17 @@ function correctLine(line: TextLine, layerWords: string[]): TextLine {
     if (sameLengthWords.length === 0) return word;
     const layerWord = closest(word, sameLengthWords);
     const wordCharacters = characters.slice(startIndex, startIndex + word.length);
-    // The layer of a scanned PDF is another engine's OCR, so it never overrides a
-    // certain character.
+    const isConfirmed = (index: number) =>
+      toPhraseKey(word.charAt(index)) === toPhraseKey(layerWord.charAt(index));
+    // The layer of a scanned PDF is another engine's OCR. So it never overrides a certain
+    // character, and a character on which the two disagree stays uncertain.
     const isCompatible = wordCharacters.every(
-      ({ probability }, index) =>
-        probability < CERTAIN_PROBABILITY ||
-        toPhraseKey(word.charAt(index)) === toPhraseKey(layerWord.charAt(index)),
+      ({ probability }, index) => probability < CERTAIN_PROBABILITY || isConfirmed(index),
     );
     if (!isCompatible || distance(word, layerWord) > word.length / CHARACTERS_PER_EDIT) return word;
-    for (const character of wordCharacters) character.probability = 1;
+    for (const [index, character] of wordCharacters.entries()) {
+      if (isConfirmed(index)) character.probability = 1;
+    }
     return layerWord;
   });
   return { ...line, text, characters };

@@ -14,7 +14,8 @@ export interface Statement {
 }
 
 const CLAUSE_START_PATTERN = /,|\b(?=and\b)/i;
-const CLAUSE_END_PATTERN = /,|\b(?:and|or|unless|provided|subject to)\b/i;
+// An alternative, as in "or on the holder's 18th birthday", is part of the clause.
+const CLAUSE_END_PATTERN = /,(?! ?or\b)|\b(?:and|unless|provided|subject to)\b/i;
 // Matches the label of the next field in the same row, as in "… 2029 Place of issue:".
 const NEXT_FIELD_PATTERN = /(?<=^|\d) +[A-Z][A-Za-z .]+:/;
 // Matches "and is valid until" and ", shall expire on". By contrast, ", valid until" and

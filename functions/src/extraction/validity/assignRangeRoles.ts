@@ -3,6 +3,7 @@ import type { DocumentCategory } from '../../../../src/lib/documents/documentFie
 import { isRightOf } from '../layout/geometry';
 import { getTextBetween, isOnSamePage } from '../layout/span';
 import type { ParsedDocument } from '../parseDocument';
+import { mayDescribeOtherItem } from '../statements/parseStatement';
 import { RANGE_CONNECTOR_PATTERN } from '../vocabulary/dateLabels';
 import type { DateCandidate } from './listDateCandidates';
 
@@ -35,7 +36,8 @@ function assignRoles(
   category: DocumentCategory,
 ) {
   // The words before the range describe both of its dates.
-  end.statement = { ...start.statement, value: end.source };
+  if (!mayDescribeOtherItem(end.statement))
+    end.statement = { ...start.statement, value: end.source };
   const isLong = countDaysBetween(start.date, end.date) > MAX_COURSE_DAY_COUNT;
   if (VALIDITY_START_ROLES.includes(start.role) || category === 'visa') {
     // The label "Date of issue / expiry" names both ends of the range.

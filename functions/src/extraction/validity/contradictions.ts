@@ -54,10 +54,9 @@ function hasUnexplainedDuration(
           MAX_START_OFFSET_DAY_COUNT,
     );
   const matchingDurations = document.durations.filter(endsAtExpiry);
-  const isPrinted = candidates.some(({ date }) => date === expiryDate);
-  // A printed date selects one alternative of "two years, or one year if under 18".
+  // The printed date selects one alternative of "two years, or one year if under 18".
   const isAlternative = ({ firstLine }: Duration) =>
-    isPrinted && matchingDurations.some((other) => other.firstLine === firstLine);
+    matchingDurations.some((other) => other.firstLine === firstLine);
   return document.durations
     .filter((duration) => !matchingDurations.includes(duration) && !isAlternative(duration))
     .some((duration) => {
@@ -74,7 +73,15 @@ function hasUndatedExtension({ labels, links }: ParsedDocument): boolean {
     .some((label) => /\d|year|month/i.test(getLineSuffix(label)));
 }
 
-/** Returns whether the pages have a date, a year or a duration that may supersede `expiryDate`. */
+/** Detects a sentence such as "It lapses unless stamped annually". */
+function hasUndatedExpiryClause({ labels, dates, durations }: ParsedDocument): boolean {
+  const valueLines = [...dates, ...durations].map(({ firstLine }) => firstLine);
+  return labels
+    .filter(({ role, lastLine }) => role === 'expiry' && !valueLines.includes(lastLine))
+    .some((label) => /^[a-z]/.test(label.text) && /^ [a-z]/.test(getLineSuffix(label)));
+}
+
+/** Returns whether the pages state anything else that may supersede `expiryDate`. */
 export function mayBeContradicted(
   issueDate: IsoDate | null,
   expiryDate: IsoDate,
@@ -84,6 +91,7 @@ export function mayBeContradicted(
     hasUnexplainedDate(issueDate, expiryDate, context.candidates) ||
     hasLaterYear(expiryDate, context.document) ||
     hasUnexplainedDuration(expiryDate, context) ||
-    hasUndatedExtension(context.document)
+    hasUndatedExtension(context.document) ||
+    hasUndatedExpiryClause(context.document)
   );
 }

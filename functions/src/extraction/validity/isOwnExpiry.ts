@@ -4,8 +4,11 @@ import { isInLowerRow } from '../layout/geometry';
 import { isOnSamePage, type Span } from '../layout/span';
 import type { Statement } from '../statements/parseStatement';
 import type { DateReading } from './dateReading';
-import { isTypicalPeriod, MAX_START_OFFSET_DAY_COUNT } from './typicalPeriods';
+import type { DateCandidate } from './listDateCandidates';
+import { isRoundPeriod, isTypicalPeriod, MAX_START_OFFSET_DAY_COUNT } from './typicalPeriods';
 import type { ValidityContext } from './validityContext';
+
+const PAIR_START_ROLES: DateCandidate['role'][] = ['issue', 'weakIssue', 'validFrom'];
 
 function listBoxes({ label, value }: Statement) {
   return [label.firstLine.box, label.box, value.box];
@@ -27,31 +30,45 @@ function isAdjacent(first: Statement, second: Statement, lines: Span[]): boolean
   );
 }
 
+/** Detects the labels and the order of "Date of issue … Date of expiry …". */
+function isLabelPair(start: DateCandidate, end: DateCandidate): boolean {
+  return (
+    PAIR_START_ROLES.includes(start.role) &&
+    end.role !== 'renewal' &&
+    !isInLowerRow(start.source.box, end.source.box)
+  );
+}
+
+function isOnePeriod(
+  start: DateCandidate,
+  end: DateCandidate,
+  { document, category }: ValidityContext,
+): boolean {
+  if (isTypicalPeriod(start.date, end.date, category)) return true;
+  return (
+    isAdjacent(start.statement, end.statement, document.lines) &&
+    (isRoundPeriod(start.date, end.date) || isLabelPair(start, end))
+  );
+}
+
 /**
- * Returns whether there is evidence that `expiry` belongs to the scanned document. A field that
- * names no subject must be next to the start date, or the category's usual period after it.
+ * Returns whether there is evidence that an expiry belongs to the scanned document: its statement
+ * names the document, or it names nothing and forms one period with the document's start date.
  */
 export function isOwnExpiry(
   { value, statement }: DateReading,
   issueDate: IsoDate | null,
-  { document, category, candidates }: ValidityContext,
+  context: ValidityContext,
 ): boolean {
+  const { category, candidates } = context;
   // These certificates have no MRZ, so it is that of an attached passport copy.
   if (statement === null) return category !== 'stcw' && category !== 'medical';
   if (statement.referent !== 'none') return statement.referent === 'scannedDocument';
   if (issueDate === null) return false;
+  const starts = candidates.filter(
+    ({ date }) => date < value && countDaysBetween(date, issueDate) <= MAX_START_OFFSET_DAY_COUNT,
+  );
   // A bilingual page prints the expiry twice.
-  const expiryStatements = [
-    statement,
-    ...candidates.filter(({ date }) => date === value).map((candidate) => candidate.statement),
-  ];
-  return candidates
-    .filter(
-      ({ date }) => date < value && countDaysBetween(date, issueDate) <= MAX_START_OFFSET_DAY_COUNT,
-    )
-    .some(
-      (start) =>
-        isTypicalPeriod(start.date, value, category) ||
-        expiryStatements.some((expiry) => isAdjacent(start.statement, expiry, document.lines)),
-    );
+  const ends = candidates.filter(({ date }) => date === value);
+  return starts.some((start) => ends.some((end) => isOnePeriod(start, end, context)));
 }

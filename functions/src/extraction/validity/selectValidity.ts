@@ -54,7 +54,7 @@ export function selectValidity(
   };
   const printedExpiry = selectPrintedExpiry(candidates, document.mrz?.expiryDate ?? null, category);
   const issueDate = selectIssueDate(candidates, printedExpiry?.value ?? null, category);
-  const expiry = printedExpiry ?? (issueDate && calculateExpiry(issueDate, context));
+  const expiry = printedExpiry ?? (issueDate && calculateExpiry(issueDate, context.periods));
 
   if (unlimitedConfidence > (expiry?.confidence ?? 0)) {
     return buildUnlimitedValidity(context, expiry ? CONFIDENCE.low : unlimitedConfidence);

@@ -36,6 +36,13 @@ export function countWholeMonths(startDate: IsoDate, endDate: IsoDate): number |
     : null;
 }
 
+export function isRoundPeriod(startDate: IsoDate, endDate: IsoDate): boolean {
+  return (
+    countWholeMonths(startDate, endDate) !== null ||
+    ROUND_DAY_COUNTS.includes(countDaysBetween(startDate, endDate))
+  );
+}
+
 export function isTypicalPeriod(
   startDate: IsoDate,
   endDate: IsoDate,
@@ -50,10 +57,7 @@ export function isNearlyTypicalPeriod(
   endDate: IsoDate,
   category: DocumentCategory,
 ): boolean {
-  const isRoundPeriod =
-    countWholeMonths(startDate, endDate) !== null ||
-    ROUND_DAY_COUNTS.includes(countDaysBetween(startDate, endDate));
-  if (isRoundPeriod) return false;
+  if (isRoundPeriod(startDate, endDate)) return false;
   return VALIDITY_MONTHS[category].typical
     .map((monthCount) => addMonthsToDate(startDate, monthCount))
     .flatMap((anniversary) => [anniversary, addDaysToDate(anniversary, -1)])

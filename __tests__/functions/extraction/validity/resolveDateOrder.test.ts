@@ -1,3 +1,4 @@
+import { CONFIDENCE_THRESHOLD } from '../../../../src/lib/callables/extractDocument';
 import { extractFromCertificate } from '../../../support/extraction/textPages';
 
 const AMBIGUOUS_DATES = 'Issued on 03/04/2024\nValid until 03/04/2029';
@@ -11,7 +12,9 @@ describe('date order', () => {
   });
 
   it('gives an ambiguous date low confidence', () => {
-    expect(extractFromCertificate(AMBIGUOUS_DATES).fieldConfidence.expiryDate).toBeLessThan(0.6);
+    expect(extractFromCertificate(AMBIGUOUS_DATES).fieldConfidence.expiryDate).toBeLessThan(
+      CONFIDENCE_THRESHOLD,
+    );
   });
 
   it.each([

@@ -20,7 +20,14 @@ describe('expiry ownership', () => {
     'Verification code 8812-AA valid until 18 December 2025',
     'This certificate is not valid until 20 May 2024',
     'Yellow fever vaccination valid for life',
-  ])('is not confident of %j', (bodyText) => {
+    'This approval is valid until 13 March 2029.',
+    'The holder showed a hygiene card that expires on 13 March 2029.',
+    'This certificate is issued under a mandate, valid until 13 March 2029.',
+    'Signature certificate valid from 14 March 2024 to 13 March 2029',
+    'Valid until 13 March 2029 (cylinder)',
+    'Expires on 13 March 2029 or at retirement',
+    'Lot 2406118\nExp. 13 March 2029',
+  ])('flags %j', (bodyText) => {
     expect(getValidityConfidence(bodyText)).toBeLessThan(CONFIDENCE_THRESHOLD);
   });
 
@@ -33,8 +40,11 @@ describe('expiry ownership', () => {
     'There is no expiry date for this certificate.',
     'Limit of validity: 13 March 2029',
     'Remains in force to 13 March 2029',
+    'Place of issue: Pier 4 Expiry: 13 March 2029',
+    'Expiry: 13 March 2029 Place of issue: Leith',
+    'Valid until 13 March 2029 unless withdrawn',
     'Udløber 13-03-2029',
-  ])('is confident of %j', (bodyText) => {
+  ])('does not flag %j', (bodyText) => {
     expect(getValidityConfidence(bodyText)).toBeGreaterThanOrEqual(CONFIDENCE_THRESHOLD);
   });
 });
