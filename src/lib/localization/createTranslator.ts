@@ -1,6 +1,5 @@
 import { I18n } from 'i18n-js';
-// The version and the entry point are those that i18n-js imports, so the bundle has one copy.
-import { bn, en, fil, hi, my, ro, si, uk, vi, zh } from 'make-plural';
+import { bn, en, fil, hi, my, ro, si, uk, vi, zh } from 'make-plural/cardinals';
 
 import { createFormatters, type Formatters } from './createFormatters';
 import type { Language } from './languages';
