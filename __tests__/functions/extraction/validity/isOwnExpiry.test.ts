@@ -10,21 +10,29 @@ function getExpiryConfidence(lines) {
 describe('evidence that an expiry belongs to the scanned document', () => {
   it.each([
     ['directly follows the issue date', [ISSUE_LINE, 'Expires: 27 Aug 2028']],
-    ['ends the usual period', [ISSUE_LINE, 'Harbour College', 'Expires: 13 Mar 2029']],
-    ['names the document', [ISSUE_LINE, 'Harbour College', 'This certificate expires 27 Aug 2028']],
+    [
+      'names a certificate and ends the usual period',
+      [ISSUE_LINE, 'Harbour College', 'Certificate expires: 13 Mar 2029'],
+    ],
+    [
+      'names "this certificate"',
+      [ISSUE_LINE, 'Harbour College', 'This certificate expires 27 Aug 2028'],
+    ],
   ])('accepts an expiry that %s', (_, lines) => {
     expect(getExpiryConfidence(lines)).toBeGreaterThan(CONFIDENCE_THRESHOLD);
   });
 
   it.each([
     ['is under another heading', [ISSUE_LINE, 'Portal access', 'Expires: 27 Aug 2028']],
+    ['only ends the usual period', [ISSUE_LINE, 'Portal access', 'Expires: 13 Mar 2029']],
+    ['only names a certificate', [ISSUE_LINE, 'Audit', 'Certificate expires: 27 Aug 2028']],
     ['is above the issue date', ['Expires: 27 Aug 2028', ISSUE_LINE]],
     ['has a renewal label', [ISSUE_LINE, 'Review date: 27 Aug 2028']],
     [
       'ends an older period',
       [ISSUE_LINE, 'Syllabus', 'Effective: 27 Aug 2022', 'Expires: 27 Aug 2027'],
     ],
-  ])('flags an expiry without a subject that %s', (_, lines) => {
+  ])('flags an expiry that %s', (_, lines) => {
     expect(getExpiryConfidence(lines)).toBeLessThan(CONFIDENCE_THRESHOLD);
   });
 

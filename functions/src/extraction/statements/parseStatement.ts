@@ -81,6 +81,14 @@ export function mayDescribeOtherItem({ referent }: Statement): boolean {
   return referent === 'otherDocument' || referent === 'unknown';
 }
 
+/** Detects "This certificate is valid until". "Certificate valid until" may describe another one. */
+export function isSelfReference({ label, referent }: Statement): boolean {
+  const text = getSentencePrefix(label).text + label.text;
+  return (
+    referent === 'scannedDocument' && (/\bthis/i.test(text) || STCW_FORM_LABEL_PATTERN.test(text))
+  );
+}
+
 /** Detects a number or an unknown word after the value, as in "for five years, unless …". */
 export function hasCondition(
   { value }: Statement,

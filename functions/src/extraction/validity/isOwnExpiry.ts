@@ -2,10 +2,14 @@ import { countDaysBetween } from '../../../../src/lib/dates/dateArithmetic';
 import type { IsoDate } from '../../../../src/lib/dates/isoDate';
 import { isInLowerRow } from '../layout/geometry';
 import { isOnSamePage, type Span } from '../layout/span';
-import type { Statement } from '../statements/parseStatement';
+import {
+  isSelfReference,
+  mayDescribeOtherItem,
+  type Statement,
+} from '../statements/parseStatement';
 import type { DateReading } from './dateReading';
 import type { DateCandidate } from './listDateCandidates';
-import { isRoundPeriod, isTypicalPeriod, MAX_START_OFFSET_DAY_COUNT } from './typicalPeriods';
+import { isTypicalPeriod, MAX_START_OFFSET_DAY_COUNT } from './typicalPeriods';
 import type { ValidityContext } from './validityContext';
 
 const PAIR_START_ROLES: DateCandidate['role'][] = ['issue', 'weakIssue', 'validFrom'];
@@ -39,22 +43,20 @@ function isLabelPair(start: DateCandidate, end: DateCandidate): boolean {
   );
 }
 
-function isOnePeriod(
+/** No single sign is sufficient, because the expiry of another item can have any one of them. */
+function isOwnPeriod(
   start: DateCandidate,
   end: DateCandidate,
   { document, category }: ValidityContext,
 ): boolean {
-  if (isTypicalPeriod(start.date, end.date, category)) return true;
-  return (
-    isAdjacent(start.statement, end.statement, document.lines) &&
-    (isRoundPeriod(start.date, end.date) || isLabelPair(start, end))
-  );
+  const namesDocument = end.statement.referent === 'scannedDocument';
+  const isTypical = isTypicalPeriod(start.date, end.date, category);
+  return isAdjacent(start.statement, end.statement, document.lines)
+    ? namesDocument || isTypical || isLabelPair(start, end)
+    : namesDocument && isTypical;
 }
 
-/**
- * Returns whether there is evidence that an expiry belongs to the scanned document: its statement
- * names the document, or it names nothing and forms one period with the document's start date.
- */
+/** Returns whether there is evidence that an expiry belongs to the scanned document. */
 export function isOwnExpiry(
   { value, statement }: DateReading,
   issueDate: IsoDate | null,
@@ -63,12 +65,12 @@ export function isOwnExpiry(
   const { category, candidates } = context;
   // These certificates have no MRZ, so it is that of an attached passport copy.
   if (statement === null) return category !== 'stcw' && category !== 'medical';
-  if (statement.referent !== 'none') return statement.referent === 'scannedDocument';
-  if (issueDate === null) return false;
+  if (isSelfReference(statement)) return true;
+  if (issueDate === null || mayDescribeOtherItem(statement)) return false;
   const starts = candidates.filter(
     ({ date }) => date < value && countDaysBetween(date, issueDate) <= MAX_START_OFFSET_DAY_COUNT,
   );
   // A bilingual page prints the expiry twice.
   const ends = candidates.filter(({ date }) => date === value);
-  return starts.some((start) => ends.some((end) => isOnePeriod(start, end, context)));
+  return starts.some((start) => ends.some((end) => isOwnPeriod(start, end, context)));
 }

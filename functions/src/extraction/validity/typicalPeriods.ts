@@ -36,7 +36,7 @@ export function countWholeMonths(startDate: IsoDate, endDate: IsoDate): number |
     : null;
 }
 
-export function isRoundPeriod(startDate: IsoDate, endDate: IsoDate): boolean {
+function isRoundPeriod(startDate: IsoDate, endDate: IsoDate): boolean {
   return (
     countWholeMonths(startDate, endDate) !== null ||
     ROUND_DAY_COUNTS.includes(countDaysBetween(startDate, endDate))
