@@ -63,6 +63,13 @@ export function waitForText(key: TranslationKey): Step {
     preview.page.getByText(t(key), { exact: true }).filter({ visible: true }).first().waitFor();
 }
 
+export function waitForToastToClose(key: TranslationKey): Step {
+  return async (context) => {
+    await waitForText(key)(context);
+    await context.preview.page.getByText(context.t(key)).waitFor({ state: 'hidden' });
+  };
+}
+
 export function setOnline(isOnline: boolean): Step {
   return ({ preview }) => preview.setOnline(isOnline);
 }

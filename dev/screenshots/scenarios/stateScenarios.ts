@@ -12,6 +12,7 @@ import {
   setOnline,
   typeText,
   waitForText,
+  waitForToastToClose,
 } from '../steps';
 
 const VISA_NAME = 'US C1/D Visa';
@@ -31,6 +32,7 @@ const DELETE_MEDICAL_STEPS = [
   pressButton('common.moreActions'),
   pressButton('common.delete'),
   pressButton('common.delete'),
+  waitForToastToClose('documentDetail.deleted'),
 ];
 
 /** Edits the visa on a second device, so that the preview's offline edit becomes a conflict. */
