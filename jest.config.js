@@ -22,7 +22,8 @@ module.exports = {
   testTimeout: 180_000,
   // The workers share one backend and often wait for it: one leaves a core idle, many overload it.
   maxWorkers: availableParallelism() > 2 ? 3 : 2,
-  workerIdleMemoryLimit: '1500MB',
+  // Jest allows a worker 500 ms to exit, and releasing a larger heap can take longer.
+  workerIdleMemoryLimit: '500MB',
   projects: [
     {
       ...sharedOptions,
