@@ -9,6 +9,12 @@ export const DEVELOPMENT_PORTS = {
   smtp: 2525,
   /** The HTTP API of the SMTP sink. */
   inbox: 2580,
+  // Only the Firebase CLI uses these. Its own search for free ports races with another backend's.
+  hub: 4400,
+  logging: 4500,
+  firestoreWebSocket: 9150,
+  eventarc: 9299,
+  tasks: 9499,
 };
 
 export type BackendPorts = typeof DEVELOPMENT_PORTS;

@@ -36,8 +36,12 @@ function createFirebaseConfig({ host, ports }: BackendOptions) {
     functions: CODEBASES.map(({ name }) => ({ codebase: name, source: name, runtime })),
     emulators: {
       auth: { host, port: ports.auth },
-      firestore: { host, port: ports.firestore },
+      firestore: { host, port: ports.firestore, websocketPort: ports.firestoreWebSocket },
       functions: { host, port: ports.functions },
+      hub: { port: ports.hub },
+      logging: { port: ports.logging },
+      eventarc: { port: ports.eventarc },
+      tasks: { port: ports.tasks },
       ui: { enabled: false },
     },
   };

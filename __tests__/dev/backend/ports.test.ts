@@ -13,6 +13,6 @@ describe('allocatePorts', () => {
   it('returns a distinct port for each service', async () => {
     const ports = Object.values(await allocatePorts());
 
-    expect(new Set(ports).size).toBe(5);
+    expect(new Set(ports).size).toBe(10);
   });
 });
