@@ -1,3 +1,4 @@
+import { yupResolver } from '@hookform/resolvers/yup';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
@@ -17,7 +18,6 @@ import {
   type ExtractedFieldName,
 } from '../../lib/documents/extractionReview';
 import { getScanKey, type DocumentContent } from '../../lib/documents/vaultDocument';
-import { createYupResolver } from '../forms/createYupResolver';
 
 /** The form's state. An extraction result fills the blank fields whenever it arrives. */
 export function useDocumentForm(document: DocumentContent) {
@@ -29,7 +29,7 @@ export function useDocumentForm(document: DocumentContent) {
   );
   const storedValues = toDocumentFormValues(document, defaultWindowDays);
   const form = useForm({
-    resolver: createYupResolver(documentFormSchema),
+    resolver: yupResolver(documentFormSchema),
     defaultValues: result ? fillBlankFields(storedValues, result.fields) : storedValues,
   });
   const { control, formState } = form;

@@ -1,3 +1,4 @@
+import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
@@ -7,7 +8,6 @@ import { emailFormSchema } from '../../lib/session/sessionSchemas';
 import { createEmailSignIn, type EmailSignIn } from '../../services/session/createEmailSignIn';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
-import { createYupResolver } from '../forms/createYupResolver';
 import { FormTextField } from '../forms/FormTextField';
 import { useSignInAction } from './useSignInAction';
 
@@ -20,7 +20,7 @@ export function EmailForm({ initialEmail, onCodeSent }: EmailFormProps) {
   const { t, language } = useTranslator();
   const services = useServices();
   const { control, handleSubmit } = useForm({
-    resolver: createYupResolver(emailFormSchema),
+    resolver: yupResolver(emailFormSchema),
     defaultValues: { email: initialEmail },
   });
 

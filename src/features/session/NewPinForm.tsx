@@ -1,3 +1,4 @@
+import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
 
 import { useAsyncAction } from '../../hooks/useAsyncAction';
@@ -6,7 +7,6 @@ import { newPinFormSchema } from '../../lib/session/sessionSchemas';
 import { Button } from '../../ui/Button';
 import { TextButton } from '../../ui/TextButton';
 import { useHardwareBackPress } from '../../ui/useHardwareBackPress';
-import { createYupResolver } from '../forms/createYupResolver';
 import { DigitCodeField } from './DigitCodeField';
 import { SetupLayout, type SetupHeading } from './SetupLayout';
 
@@ -19,7 +19,7 @@ interface NewPinFormProps extends SetupHeading {
 export function NewPinForm({ onSubmit, onSelectBiometrics, ...heading }: NewPinFormProps) {
   const { t } = useTranslator();
   const { control, handleSubmit, setFocus } = useForm({
-    resolver: createYupResolver(newPinFormSchema),
+    resolver: yupResolver(newPinFormSchema),
     defaultValues: { pin: '', repeatedPin: '' },
   });
   const [savePin, isSaving] = useAsyncAction(

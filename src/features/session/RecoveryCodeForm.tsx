@@ -1,3 +1,4 @@
+import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { Platform } from 'react-native';
@@ -8,7 +9,6 @@ import { recoveryCodeFormSchema } from '../../lib/session/sessionSchemas';
 import { encodeValidationMessage } from '../../lib/validation/validationMessage';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
-import { createYupResolver } from '../forms/createYupResolver';
 import { FormTextField } from '../forms/FormTextField';
 import { SetupLayout, type SetupHeading } from './SetupLayout';
 import { useAttemptDelay } from './useAttemptDelay';
@@ -31,7 +31,7 @@ export function RecoveryCodeForm({
   const { t } = useTranslator();
   const { delayMessage, refreshDelay } = useAttemptDelay('recoveryCode');
   const { control, handleSubmit, setError } = useForm({
-    resolver: createYupResolver(recoveryCodeFormSchema),
+    resolver: yupResolver(recoveryCodeFormSchema),
     defaultValues: { recoveryCode: '' },
   });
   const [submitCode, isChecking] = useAsyncAction(

@@ -1,3 +1,4 @@
+import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
@@ -9,7 +10,6 @@ import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { TextButton } from '../../ui/TextButton';
 import { useToasts } from '../../ui/useToasts';
-import { createYupResolver } from '../forms/createYupResolver';
 import { DigitCodeField } from './DigitCodeField';
 import { SetupLayout, type SetupHeading } from './SetupLayout';
 import { useSignInAction } from './useSignInAction';
@@ -25,7 +25,7 @@ export function SignInCodeForm({ stage, emailSignIn, onSignedIn, children }: Sig
   const { t, language } = useTranslator();
   const { showSuccess } = useToasts();
   const { control, handleSubmit, reset } = useForm({
-    resolver: createYupResolver(signInCodeFormSchema),
+    resolver: yupResolver(signInCodeFormSchema),
     defaultValues: { code: '' },
   });
   // Verification and resending share one action, so that they cannot run concurrently.

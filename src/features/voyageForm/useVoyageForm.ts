@@ -1,3 +1,4 @@
+import { yupResolver } from '@hookform/resolvers/yup';
 import { useEffect, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
@@ -21,7 +22,6 @@ import {
   type VoyageFormValues,
 } from '../../lib/seaService/voyageForm';
 import { useToasts } from '../../ui/useToasts';
-import { createYupResolver } from '../forms/createYupResolver';
 
 /** Holds the state of the form that edits `openedVoyage`, or creates a voyage when it is `null`. */
 export function useVoyageForm(openedVoyage: Voyage | null) {
@@ -36,7 +36,7 @@ export function useVoyageForm(openedVoyage: Voyage | null) {
   const blockingVoyage = findBlockingVoyage(openedVoyage, otherVoyages, currentDate);
   const [overlaps, setOverlaps] = useState<Overlap<Voyage>[]>([]);
   const form = useForm<VoyageFormValues>({
-    resolver: createYupResolver(voyageFormSchema),
+    resolver: yupResolver(voyageFormSchema),
     context: { currentDate, blockingVoyage } satisfies VoyageFormContext,
     defaultValues: toVoyageFormValues(
       openedVoyage ?? { rank: selectCurrentRank(profile, otherVoyages, currentDate) ?? undefined },

@@ -1,7 +1,7 @@
+import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { createYupResolver } from '../../features/forms/createYupResolver';
 import { InvalidFormNotice } from '../../features/forms/InvalidFormNotice';
 import { UnsavedChangesGuard } from '../../features/forms/UnsavedChangesGuard';
 import { CvDetailFields } from '../../features/profile/CvDetailFields';
@@ -27,7 +27,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
   const [openedProfile] = useState(useProfile());
   const schema = createProfileFormSchema(useCurrentDate());
   const { control, handleSubmit, formState } = useForm<ProfileFields>({
-    resolver: createYupResolver(schema),
+    resolver: yupResolver(schema),
     defaultValues: schema.cast(openedProfile),
   });
 
