@@ -28,6 +28,19 @@ describe('validity periods', () => {
 
   it.each([
     'This certificate is valid for five years from the date of issue.',
+    'Completed on 20 February 2026\nThis certificate is valid for 5 years from the date of issue.',
+    'Validity: 24 months',
+  ])('does not flag the expiry of %j', (statement) => {
+    expect(extractWithStatement(statement).fieldConfidence.expiryDate).toBeGreaterThan(
+      CONFIDENCE_THRESHOLD,
+    );
+  });
+
+  it.each([
+    'Completed on 20 February 2026\nThis certificate is valid for five years.',
+    'This certificate is valid for up to five years.',
+    'Officers:\nValid for five years.',
+    'Valid for 2 years\nProvisional: 90 days only',
     'Valid for:  [ ] 2 years  [X] 1 year',
     'Certificates are valid for two years.\nThis certificate is restricted to 6 months.',
     'Valid for five years from the end of the year of issue',

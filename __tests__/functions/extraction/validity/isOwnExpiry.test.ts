@@ -11,6 +11,10 @@ describe('evidence that an expiry belongs to the scanned document', () => {
   it.each([
     ['directly follows the issue date', [ISSUE_LINE, 'Expires: 27 Aug 2028']],
     [
+      'follows a bilingual issue date',
+      ['Ngày cấp: 14 Mar 2024', 'Date of issue', 'Có giá trị đến: 27 Aug 2028', 'Valid until'],
+    ],
+    [
       'names a certificate and ends the usual period',
       [ISSUE_LINE, 'Harbour College', 'Certificate expires: 13 Mar 2029'],
     ],

@@ -41,6 +41,15 @@ export function createSpan(block: TextBlock, startIndex: number, endIndex: numbe
   };
 }
 
+/** Returns one span per match of `pattern`, which must have the global flag. */
+export function findPatternSpans(blocks: TextBlock[], pattern: RegExp): Span[] {
+  return blocks.flatMap((block) =>
+    [...block.text.matchAll(pattern)].map(({ 0: text, index }) =>
+      createSpan(block, index, index + text.length),
+    ),
+  );
+}
+
 /** Returns one span per line, from the top of the first page to the bottom of the last. */
 export function listLineSpans(blocks: TextBlock[]): Span[] {
   return blocks

@@ -17,9 +17,8 @@ const ISSUE_ROLE_WEIGHTS: RoleWeights = { issue: 1, weakIssue: 1 };
 // A typical validity period confirms both the label and the digits, so it lowers the minimums.
 const TYPICAL_PERIOD_MINIMUMS = { score: 0.55, probability: 0.6 };
 const OTHER_PERIOD_MINIMUMS = { score: 0.7, probability: 0.95 };
-// An endorsement also prints the expiry of the certificate that it recognizes.
-const MIN_ENDORSEMENT_SCORE = 0.82;
-const CONFLICT_SCORE_RATIO = 0.72;
+/** On an endorsement, an expiry with a lower score may be that of the recognized certificate. */
+export const MIN_ENDORSEMENT_SCORE = 0.82;
 const MIN_REVALIDATION_DAY_COUNT = 365;
 
 function isImplausible(
@@ -35,12 +34,6 @@ function isImplausible(
   );
 }
 
-function hasCompetingExpiry(expiry: DateCandidate, candidates: DateCandidate[]): boolean {
-  return rankDates(candidates, EXPIRY_ROLE_WEIGHTS).some(
-    ({ date, score }) => date !== expiry.date && score > CONFLICT_SCORE_RATIO * expiry.score,
-  );
-}
-
 function mayBelongToOtherDocument(
   expiry: DateCandidate,
   startDates: DateCandidate[],
@@ -52,7 +45,7 @@ function mayBelongToOtherDocument(
   return issueDates.findIndex(({ date }) => isTypicalPeriod(date, expiry.date, category)) > 0;
 }
 
-/** Detects an issue date long after the period's start, as in "Revalidated on 20 February 2029". */
+/** Detects a second period that starts long after the first, as in "Revalidated on 20 February 2029". */
 function mayBeSuperseded(
   expiry: DateCandidate,
   startDates: DateCandidate[],
@@ -61,7 +54,7 @@ function mayBeSuperseded(
   const issueDates = rankDates(startDates, ISSUE_ROLE_WEIGHTS);
   const start = issueDates.find(({ date }) => isTypicalPeriod(date, expiry.date, category));
   if (start === undefined || category === 'flagEndorsement') return false;
-  return issueDates.some(
+  return rankDates(startDates, { ...ISSUE_ROLE_WEIGHTS, validFrom: 1 }).some(
     ({ date }) => countDaysBetween(start.date, date) > MIN_REVALIDATION_DAY_COUNT,
   );
 }
@@ -79,7 +72,6 @@ export function calculateExpiryConfidence(
   if (startDates.length === 0) return CONFIDENCE.low;
   if (isImplausible(expiry, startDates, category)) return CONFIDENCE.minimal;
   if (
-    hasCompetingExpiry(expiry, candidates) ||
     mayBelongToOtherDocument(expiry, startDates, category) ||
     mayBeSuperseded(expiry, startDates, category)
   ) {

@@ -1,17 +1,20 @@
 import { countDaysBetween } from '../../../../src/lib/dates/dateArithmetic';
 import type { IsoDate } from '../../../../src/lib/dates/isoDate';
-import { createSpan, getLineSuffix, isOverlapping } from '../layout/span';
+import { findPatternSpans, getLineSuffix, isOverlapping } from '../layout/span';
 import type { ParsedDocument } from '../parseDocument';
 import type { Duration } from '../values/findDurations';
 import { addDuration } from './calculateExpiry';
+import { EXPIRY_ROLE_WEIGHTS, MIN_ENDORSEMENT_SCORE } from './calculateExpiryConfidence';
+import { hasOverridingRemark } from './hasOverridingRemark';
 import type { DateCandidate } from './listDateCandidates';
 import { MAX_START_OFFSET_DAY_COUNT } from './typicalPeriods';
 import type { ValidityContext } from './validityContext';
 
 const START_ROLES: DateCandidate['role'][] = ['validFrom', 'rangeStart'];
+const SUPERSEDED_ROLES: DateCandidate['role'][] = ['expiry', 'extension'];
 const YEAR_PATTERN = /\b20[2-4]\d\b/g;
 
-/** Detects a date after the start of validity that is neither `expiryDate` nor another document's. */
+/** Detects a second expiry or a date after the start of validity, unless it is another document's. */
 export function hasUnexplainedDate(
   issueDate: IsoDate | null,
   expiryDate: IsoDate | null,
@@ -21,22 +24,35 @@ export function hasUnexplainedDate(
     if (statement.referent === 'otherDocument') return false;
     if (expiryDate !== null) {
       if (possibleDates.includes(expiryDate)) return false;
-      if (date > expiryDate) return true;
+      if (date > expiryDate || role in EXPIRY_ROLE_WEIGHTS) return true;
       if (START_ROLES.includes(role)) return false;
     }
     return issueDate !== null && countDaysBetween(issueDate, date) > MAX_START_OFFSET_DAY_COUNT;
   });
 }
 
+/** If `expiryDate` is an extension, omits the dates up to the expiry that it supersedes. */
+function omitSupersededDates(expiryDate: IsoDate, candidates: DateCandidate[]): DateCandidate[] {
+  if (!candidates.some(({ role, date }) => role === 'extension' && date === expiryDate))
+    return candidates;
+  const supersededExpiries = candidates.filter(
+    ({ role, date }) => SUPERSEDED_ROLES.includes(role) && date < expiryDate,
+  );
+  return candidates.filter(({ date }) => supersededExpiries.every((expiry) => date > expiry.date));
+}
+
+/** Omits the expiry of the certificate that an endorsement recognizes, which is never earlier. */
+function omitRecognizedExpiry(expiryDate: IsoDate, candidates: DateCandidate[]): DateCandidate[] {
+  return candidates.filter(
+    ({ role, date, score }) =>
+      !(role === 'expiry' && date > expiryDate && score < MIN_ENDORSEMENT_SCORE),
+  );
+}
+
 /** Detects a year after `expiryDate` in a correction, or in a date that could not be parsed. */
 function hasLaterYear(expiryDate: IsoDate, { blocks, dates, links }: ParsedDocument): boolean {
   const parsedValues = [...dates, ...links.keys()];
-  return blocks
-    .flatMap((block) =>
-      [...block.text.matchAll(YEAR_PATTERN)].map(({ 0: text, index }) =>
-        createSpan(block, index, index + text.length),
-      ),
-    )
+  return findPatternSpans(blocks, YEAR_PATTERN)
     .filter((year) => !parsedValues.some((value) => isOverlapping(value, year)))
     .some((year) => `${year.text}-01-01` > expiryDate);
 }
@@ -87,11 +103,16 @@ export function mayBeContradicted(
   expiryDate: IsoDate,
   context: ValidityContext,
 ): boolean {
+  const candidates =
+    context.category === 'flagEndorsement'
+      ? omitRecognizedExpiry(expiryDate, context.candidates)
+      : omitSupersededDates(expiryDate, context.candidates);
   return (
-    hasUnexplainedDate(issueDate, expiryDate, context.candidates) ||
+    hasUnexplainedDate(issueDate, expiryDate, candidates) ||
     hasLaterYear(expiryDate, context.document) ||
     hasUnexplainedDuration(expiryDate, context) ||
     hasUndatedExtension(context.document) ||
-    hasUndatedExpiryClause(context.document)
+    hasUndatedExpiryClause(context.document) ||
+    hasOverridingRemark(context)
   );
 }

@@ -1,36 +1,59 @@
 import { countDaysBetween } from '../../../../src/lib/dates/dateArithmetic';
 import type { IsoDate } from '../../../../src/lib/dates/isoDate';
-import { isInLowerRow } from '../layout/geometry';
-import { isOnSamePage, type Span } from '../layout/span';
+import type { Label } from '../labels/findLabels';
+import { getRowOffset, isBelow, isInLowerRow } from '../layout/geometry';
+import { isOnSamePage } from '../layout/span';
+import type { ParsedDocument } from '../parseDocument';
 import {
   isSelfReference,
   mayDescribeOtherItem,
   type Statement,
 } from '../statements/parseStatement';
+import type { Box } from '../textLine';
 import type { DateReading } from './dateReading';
 import type { DateCandidate } from './listDateCandidates';
 import { isTypicalPeriod, MAX_START_OFFSET_DAY_COUNT } from './typicalPeriods';
 import type { ValidityContext } from './validityContext';
 
 const PAIR_START_ROLES: DateCandidate['role'][] = ['issue', 'weakIssue', 'validFrom'];
+const MAX_TRANSLATION_ROW_OFFSET = 2;
 
-function listBoxes({ label, value }: Statement) {
-  return [label.firstLine.box, label.box, value.box];
+/** Returns the boxes of a field, including a translation of its label in the next row. */
+function listFieldBoxes({ label, value }: Statement, labels: Label[]): Box[] {
+  const role = labels.find((other) => other === label)?.role;
+  const translations = labels.filter(
+    (other) =>
+      other.role === role &&
+      isOnSamePage(other, label) &&
+      isBelow(other.box, label.box) &&
+      getRowOffset(label.box, other.box) < MAX_TRANSLATION_ROW_OFFSET &&
+      other.text === other.lastLine.text,
+  );
+  return [label.firstLine, label, value, ...translations].map(({ box }) => box);
 }
 
-function isBetween({ box }: Span, upper: Statement, lower: Statement): boolean {
+function isBetween(box: Box, upperBoxes: Box[], lowerBoxes: Box[]): boolean {
   return (
-    listBoxes(upper).every((upperBox) => isInLowerRow(box, upperBox)) &&
-    listBoxes(lower).every((lowerBox) => isInLowerRow(lowerBox, box))
+    upperBoxes.every((upperBox) => isInLowerRow(box, upperBox)) &&
+    lowerBoxes.every((lowerBox) => isInLowerRow(lowerBox, box))
   );
 }
 
-function isAdjacent(first: Statement, second: Statement, lines: Span[]): boolean {
+function isAdjacent(
+  first: Statement,
+  second: Statement,
+  { lines, labels }: ParsedDocument,
+): boolean {
+  const firstBoxes = listFieldBoxes(first, labels);
+  const secondBoxes = listFieldBoxes(second, labels);
   return (
     isOnSamePage(first.value, second.value) &&
     !lines
       .filter((line) => isOnSamePage(line, first.value))
-      .some((line) => isBetween(line, first, second) || isBetween(line, second, first))
+      .some(
+        ({ box }) =>
+          isBetween(box, firstBoxes, secondBoxes) || isBetween(box, secondBoxes, firstBoxes),
+      )
   );
 }
 
@@ -51,7 +74,7 @@ function isOwnPeriod(
 ): boolean {
   const namesDocument = end.statement.referent === 'scannedDocument';
   const isTypical = isTypicalPeriod(start.date, end.date, category);
-  return isAdjacent(start.statement, end.statement, document.lines)
+  return isAdjacent(start.statement, end.statement, document)
     ? namesDocument || isTypical || isLabelPair(start, end)
     : namesDocument && isTypical;
 }
@@ -62,7 +85,7 @@ export function isOwnExpiry(
   issueDate: IsoDate | null,
   context: ValidityContext,
 ): boolean {
-  const { category, candidates } = context;
+  const { document, category, candidates, periods } = context;
   // These certificates have no MRZ, so it is that of an attached passport copy.
   if (statement === null) return category !== 'stcw' && category !== 'medical';
   if (isSelfReference(statement)) return true;
@@ -70,6 +93,8 @@ export function isOwnExpiry(
   const starts = candidates.filter(
     ({ date }) => date < value && countDaysBetween(date, issueDate) <= MAX_START_OFFSET_DAY_COUNT,
   );
+  const isCalculated = periods.some((period) => period.statement === statement);
+  if (isCalculated) return starts.some((start) => isAdjacent(start.statement, statement, document));
   // A bilingual page prints the expiry twice.
   const ends = candidates.filter(({ date }) => date === value);
   return starts.some((start) => ends.some((end) => isOwnPeriod(start, end, context)));

@@ -6,6 +6,7 @@ import { calculateUnlimitedConfidence } from './calculateUnlimitedConfidence';
 import { hasUnexplainedDate, mayBeContradicted } from './contradictions';
 import type { DateReading } from './dateReading';
 import { findValidityPeriods } from './findValidityPeriods';
+import { hasOverridingRemark } from './hasOverridingRemark';
 import { isOwnExpiry } from './isOwnExpiry';
 import { listDateCandidates, type DateCandidate } from './listDateCandidates';
 import { selectIssueDate } from './selectIssueDate';
@@ -18,13 +19,12 @@ export interface Validity {
   noExpiry: FieldReading<boolean> | null;
 }
 
-function buildUnlimitedValidity(
-  { candidates, category }: ValidityContext,
-  confidence: number,
-): Validity {
+function buildUnlimitedValidity(context: ValidityContext, confidence: number): Validity {
+  const { candidates, category } = context;
   const issueDate = selectIssueDate(candidates, null, category);
-  const hasLaterDate = hasUnexplainedDate(issueDate?.value ?? null, null, candidates);
-  const noExpiry = { value: true, confidence: hasLaterDate ? CONFIDENCE.low : confidence };
+  const isContradicted =
+    hasUnexplainedDate(issueDate?.value ?? null, null, candidates) || hasOverridingRemark(context);
+  const noExpiry = { value: true, confidence: isContradicted ? CONFIDENCE.low : confidence };
   return { issueDate, expiryDate: null, noExpiry };
 }
 
@@ -54,7 +54,7 @@ export function selectValidity(
   };
   const printedExpiry = selectPrintedExpiry(candidates, document.mrz?.expiryDate ?? null, category);
   const issueDate = selectIssueDate(candidates, printedExpiry?.value ?? null, category);
-  const expiry = printedExpiry ?? (issueDate && calculateExpiry(issueDate, context.periods));
+  const expiry = printedExpiry ?? (issueDate && calculateExpiry(issueDate, context));
 
   if (unlimitedConfidence > (expiry?.confidence ?? 0)) {
     return buildUnlimitedValidity(context, expiry ? CONFIDENCE.low : unlimitedConfidence);

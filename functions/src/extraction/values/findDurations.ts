@@ -19,7 +19,7 @@ const NUMBER_WORD = `(?:${Object.values(NUMBER_WORDS).join('|')})`;
 // Matches "five" and "twenty-four", also where OCR has joined them to "for" or "of".
 const SPELLED_COUNT = `(?<=\\b|for|of)(?<!hundred (?:and )?)${NUMBER_WORD}(?:(?<=ty)[ -]?${NUMBER_WORD})?`;
 const COUNT = `(\\d[.,]5|\\d{1,3}|${SPELLED_COUNT})`;
-const UNIT = `(?:calendar )?(?:(${YEAR_UNITS})|(${MONTH_UNITS})|(${WEEK_UNITS})|${DAY_UNITS})`;
+const UNIT = `(?:(?:calendar|more|further|additional|extra) )?(?:(${YEAR_UNITS})|(${MONTH_UNITS})|(${WEEK_UNITS})|${DAY_UNITS})`;
 const EXTRA_MONTHS = `(?: and ${COUNT} (?:\\(\\w+\\) )?(?:${MONTH_UNITS}))?`;
 // Matches "5 years", "five-year", "five (5) years", "24 (twenty-four) months" and
 // "1 year and 6 months".
@@ -30,6 +30,8 @@ const DURATION_PATTERN = new RegExp(
 // Matches the end of "18 years of age" and "12 months' sea service".
 const OTHER_DURATION_PATTERN =
   /^'? ?(?:of )?(?:age|old|sea|service|approved|experience|before|prior)/;
+// Matches the start of "aged 34 years" and "under the age of 18 years".
+const AGE_PREFIX_PATTERN = /\bage(?:d| of)?[ :]*$/;
 // Indonesian regulations are cited by number and year, as in "70 Tahun 2013".
 const CALENDAR_YEAR_PATTERN = /^ ?(?:19|20)\d\d\b/;
 
@@ -63,6 +65,7 @@ function normalizeCharacters(text: string): string {
 export function findDurations(block: TextBlock): Duration[] {
   const text = normalizeCharacters(block.text);
   return [...text.matchAll(DURATION_PATTERN)].flatMap((match) => {
+    if (AGE_PREFIX_PATTERN.test(text.slice(0, match.index))) return [];
     const endIndex = match.index + match[0].length;
     const suffix = text.slice(endIndex);
     if (OTHER_DURATION_PATTERN.test(suffix) || CALENDAR_YEAR_PATTERN.test(suffix)) return [];

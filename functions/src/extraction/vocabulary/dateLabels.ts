@@ -53,7 +53,8 @@ export const DATE_LABELS = {
     tanggal habis berlaku | tarikh tamat | tarikh luput | date d'échéance | scade il | caduca el
     sah hingga | sah sehingga | có giá trị đến | ngày hết hạn | petsa ng pagkawalang bisa | 有效期至
     有效期截止 | 截止日期 | 失效日期 | 到期日 | 有效期限
-    ceases | have effect until | in effect until | runs out on | cannot be used after
+    ceases | ceases to have effect
+    have effect until | in effect until | runs out on | cannot be used after
     vigente hasta | fecha de término | data de vencimento | fin de validité | valevole fino al
     udløber | utløper | voimassa | viimeinen voimassaolopäivä | giltig t.o.m
     有効期間満了日 | must enter by | validity limited to | contract end date | limit of validity
@@ -69,7 +70,7 @@ export const DATE_LABELS = {
     next examination | next examination due | date of next examination | next medical
     next medical examination | re-examination due | re-examination date | re-examination by
     due date | due on | due by | no later than | not later than | on or before
-    ceases to have effect | renewal | renewable | to be renewed | revalidation date | next due
+    renewed on or before | renewal | renewable | to be renewed | revalidation date | next due
     review date | review by | booster due | next dose | due | last date | ends on | ending on
     terminates on | termination date | revalidation is required before
     revalidation required before | revalidation is required by`,

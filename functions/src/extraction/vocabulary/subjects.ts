@@ -5,7 +5,7 @@ export const SUBJECTS = {
   self: `
     this certificate | this document | this endorsement | this book | this visa | this licence
     this license | this card | this credential | this medical certificate | present certificate
-    duly recognized | lawful holder`,
+    this confirmation | this award | duly recognized | lawful holder`,
   certificate: `
     certificate | cert | certification | certificate of proficiency | cop | diploma | credential
     attestation | certificate serial | certificate reference | certificate registration
