@@ -18,7 +18,7 @@ function calculateValueConfidence(
   document: ParsedDocument,
   category: DocumentCategory,
 ): number {
-  function rateStatement(label: Span, isAmbiguous: boolean): number {
+  function calculateStatementConfidence(label: Span, isAmbiguous: boolean): number {
     const statement = parseStatement(label, value, document, category);
     return isAmbiguous ||
       mayDescribeOtherItem(statement) ||
@@ -31,7 +31,7 @@ function calculateValueConfidence(
   if (link && EXPIRY_ROLES.includes(link.label.role)) {
     const score = link.score * scoreOwnership(link, document.subjects, category);
     if (score === 0) return 0;
-    return rateStatement(
+    return calculateStatementConfidence(
       link.label,
       score < HIGH_CONFIDENCE_LINK_SCORE ||
         value.meaning === 'placeholder' ||
@@ -40,7 +40,7 @@ function calculateValueConfidence(
   }
   if (value.meaning !== 'statement') return 0;
   const namesValidity = VALIDITY_WORD_PATTERN.test(`${value.firstLine.text} ${value.text}`);
-  return rateStatement(value, !namesValidity || value.editCount > MAX_EDIT_COUNT);
+  return calculateStatementConfidence(value, !namesValidity || value.editCount > MAX_EDIT_COUNT);
 }
 
 /** Returns the confidence that the scanned document does not expire, or 0 if nothing says so. */

@@ -58,25 +58,28 @@ function selectBestCandidate(rankedDates: DateCandidate[]): DateCandidate | null
 
 /** Without a known label, the latest date is the expiry if it is long after another date. */
 function inferExpiry(candidates: DateCandidate[], category: DocumentCategory): DateReading | null {
-  const latest = findMaximum(candidates, ({ date }) => toEpochDay(date));
-  if (latest === null || !INFERABLE_ROLES.includes(latest.role)) return null;
-  const previous = findMaximum(
-    candidates.filter(({ date }) => date < latest.date),
+  const latestCandidate = findMaximum(candidates, ({ date }) => toEpochDay(date));
+  if (latestCandidate === null || !INFERABLE_ROLES.includes(latestCandidate.role)) return null;
+  const previousCandidate = findMaximum(
+    candidates.filter(({ date }) => date < latestCandidate.date),
     ({ date }) => toEpochDay(date),
   );
-  if (previous === null) return null;
+  if (previousCandidate === null) return null;
   // A certificate or a letter may be dated months after the course or the voyage.
-  if (previous.role === 'course' && countWholeMonths(previous.date, latest.date) === null)
+  if (
+    previousCandidate.role === 'course' &&
+    countWholeMonths(previousCandidate.date, latestCandidate.date) === null
+  )
     return null;
   const isExpiry =
-    countDaysBetween(previous.date, latest.date) >= MIN_INFERRED_DAY_COUNT &&
-    isPlausiblePeriod(previous.date, latest.date, category);
-  return isExpiry ? toDateReading(latest, CONFIDENCE.minimal) : null;
+    countDaysBetween(previousCandidate.date, latestCandidate.date) >= MIN_INFERRED_DAY_COUNT &&
+    isPlausiblePeriod(previousCandidate.date, latestCandidate.date, category);
+  return isExpiry ? toDateReading(latestCandidate, CONFIDENCE.minimal) : null;
 }
 
 function reconcileWithMrz(
   mrzDate: IsoDate,
-  printed: DateReading | null,
+  printedExpiry: DateReading | null,
   candidates: DateCandidate[],
   category: DocumentCategory,
 ): DateReading {
@@ -86,17 +89,18 @@ function reconcileWithMrz(
     rawText: mrzDate,
     statement: null,
   };
-  if (printed === null) return { ...mrzReading, confidence: CONFIDENCE.high };
-  if (printed.possibleDates.includes(mrzDate))
+  if (printedExpiry === null) return { ...mrzReading, confidence: CONFIDENCE.high };
+  if (printedExpiry.possibleDates.includes(mrzDate))
     return { ...mrzReading, confidence: CONFIDENCE.corroborated };
   const isPrintSupported = candidates.some(
-    ({ date, role }) => role === 'extension' || isTypicalPeriod(date, printed.value, category),
+    ({ date, role }) =>
+      role === 'extension' || isTypicalPeriod(date, printedExpiry.value, category),
   );
   const isMrzSupported =
     candidates.every(({ role }) => role !== 'extension') &&
     candidates.some(({ date }) => isTypicalPeriod(date, mrzDate, category));
   return {
-    ...(isPrintSupported && !isMrzSupported ? printed : mrzReading),
+    ...(isPrintSupported && !isMrzSupported ? printedExpiry : mrzReading),
     confidence: CONFIDENCE.low,
   };
 }
@@ -108,8 +112,10 @@ export function selectPrintedExpiry(
   category: DocumentCategory,
 ): DateReading | null {
   const bestCandidate = selectBestCandidate(rankExpiries(candidates, category));
-  const printed = bestCandidate
+  const printedExpiry = bestCandidate
     ? toDateReading(bestCandidate, calculateExpiryConfidence(bestCandidate, candidates, category))
     : inferExpiry(candidates, category);
-  return mrzDate === null ? printed : reconcileWithMrz(mrzDate, printed, candidates, category);
+  return mrzDate === null
+    ? printedExpiry
+    : reconcileWithMrz(mrzDate, printedExpiry, candidates, category);
 }
