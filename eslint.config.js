@@ -51,6 +51,7 @@ module.exports = defineConfig([
   expoConfig,
   {
     rules: {
+      curly: ['error', 'multi-line'],
       'import/no-restricted-paths': ['error', { zones: importZones }],
       // TypeScript performs these checks; the rules parse every dependency and triple the run time.
       'import/namespace': 'off',

@@ -53,8 +53,9 @@ export function createPreviewDeviceServices(): DeviceServices {
   window.previewDevice = { clock, deviceAuthenticator, notifications };
 
   const biometrics = getQueryParameter('biometrics');
-  if (biometrics === 'failure' || biometrics === 'unavailable')
+  if (biometrics === 'failure' || biometrics === 'unavailable') {
     deviceAuthenticator.result = biometrics;
+  }
   deviceAuthenticator.isEnrolled = biometrics !== 'unavailable';
 
   connectivity.setOnline(navigator.onLine);

@@ -5,8 +5,9 @@ import { runScript } from './runScript';
 
 runScript(async () => {
   const sourceMapPaths = process.argv.slice(2);
-  if (sourceMapPaths.length === 0)
+  if (sourceMapPaths.length === 0) {
     throw new Error('Usage: checkProductionBundles.ts <source map>...');
+  }
 
   for (const sourceMapPath of sourceMapPaths) {
     const { sources } = JSON.parse(await readFile(sourceMapPath, 'utf8')) as { sources: string[] };

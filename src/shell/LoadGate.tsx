@@ -28,8 +28,9 @@ export function LoadGate({ loadData, children }: LoadGateProps) {
   }, [loadStatus, loadData, logger]);
 
   if (loadStatus === 'loaded') return children;
-  if (loadStatus === 'failed')
+  if (loadStatus === 'failed') {
     return <FailureScreen failureType="load" onRetry={() => setLoadStatus('loading')} />;
+  }
   return (
     <ScreenLayout>
       <LoadingIndicator />

@@ -74,8 +74,9 @@ export function createMemoryServer() {
     advanceDays: (dayCount) => {
       timeMs += dayCount * MILLISECONDS_PER_DAY;
       for (const { path, deleted, updatedAt } of records.values()) {
-        if (deleted && timeMs - Date.parse(updatedAt) > 30 * MILLISECONDS_PER_DAY)
+        if (deleted && timeMs - Date.parse(updatedAt) > 30 * MILLISECONDS_PER_DAY) {
           records.delete(path);
+        }
       }
     },
 

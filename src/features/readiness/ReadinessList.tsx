@@ -38,8 +38,9 @@ export function ReadinessList({ items, contract, header }: ReadinessListProps) {
   });
 
   function renderRow(row: Row) {
-    if ('status' in row)
+    if ('status' in row) {
       return <ReadinessRow item={row} contract={contract} onOpenMenu={setMenuItem} />;
+    }
     return (
       <ListRow
         icon="check-circle"

@@ -7,8 +7,8 @@ export function useReadinessItemNavigation(): (item: ReadinessItem<VaultDocument
   const navigation = useRootNavigation();
   return ({ document, status }) => {
     if (!document) navigation.navigate('Scan');
-    else if (status === 'unreviewed')
+    else if (status === 'unreviewed') {
       navigation.navigate('DocumentForm', { documentId: document.id });
-    else navigation.navigate('DocumentDetail', { documentId: document.id });
+    } else navigation.navigate('DocumentDetail', { documentId: document.id });
   };
 }

@@ -12,8 +12,9 @@ export function useCameraPermission() {
   const [permission, setPermission] = useState<PermissionStatus | null>(null);
 
   useEffect(() => {
-    if (isForeground)
+    if (isForeground) {
       camera.getPermission().then(setPermission, () => setPermission('undetermined'));
+    }
   }, [camera, isForeground]);
 
   const [enableCamera] = useAsyncAction(() =>

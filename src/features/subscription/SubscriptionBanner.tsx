@@ -22,8 +22,9 @@ export function SubscriptionBanner() {
     onPress: () => navigation.navigate('Subscription'),
   };
 
-  if (isPending)
+  if (isPending) {
     return <Banner tone="neutral" message={t('subscription.pending')} action={action} />;
+  }
   if (!entitlement) return null;
 
   const signOffDate = findUncoveredSignOff(entitlement, voyages);

@@ -43,8 +43,9 @@ export function DocumentFormScreen({ navigation, route: { params } }: ScreenProp
     return <DocumentForm document={document} />;
   }
   if (params?.documentId) return <MissingDocumentContent />;
-  if (!isCreationLocked)
+  if (!isCreationLocked) {
     return <DocumentForm document={createBlankDocument(profile, predecessor)} />;
+  }
   return (
     <ScreenLayout>
       <LockedFeatureContent feature="newRecords" />

@@ -37,8 +37,9 @@ function describeSingleVoyages(
     ];
   }
 
-  if (hasTimeExpression(question) || !hasAnyConcept(question, 'first', 'last', 'current'))
+  if (hasTimeExpression(question) || !hasAnyConcept(question, 'first', 'last', 'current')) {
     return [];
+  }
   const begunVoyages = sortVoyagesNewestFirst(voyages).filter(
     ({ signOn }) => signOn <= currentDate,
   );

@@ -71,8 +71,9 @@ export function asksLastExpiry(question: ParsedQuestion): boolean {
 
 /** Example: "Will anything lapse while I am on board?" */
 export function asksExpiryBeforeSignOff(question: ParsedQuestion): boolean {
-  if (!hasAnyConcept(question, 'signOff', 'contract', 'onBoard') || hasTimeExpression(question))
+  if (!hasAnyConcept(question, 'signOff', 'contract', 'onBoard') || hasTimeExpression(question)) {
     return false;
+  }
   if (hasAnyConcept(question, 'first') && !hasAnyConcept(question, 'before')) return false;
   if (hasAnyConcept(question, 'document')) return true;
   const asksList =

@@ -105,8 +105,9 @@ function scoreTitle(match: PhraseMatch<CatalogueId>, document: ParsedDocument): 
   if (isReference(match, document)) return 0;
   const coverage = Math.min(1, match.key.length / countAlphanumerics(match.firstLine.text));
   const isAbbreviation = /^\w+$/.test(match.key) && match.key.length <= MAX_ABBREVIATION_LENGTH;
-  if (isAbbreviation)
+  if (isAbbreviation) {
     return coverage > MIN_ABBREVIATION_COVERAGE && !/[a-z]/.test(match.text) ? MIN_SCORE : 0;
+  }
   const heightWeight = Math.min(MAX_RELATIVE_HEIGHT, getRelativeHeight(match, document.lines));
   const caseWeight = /^[a-z]/.test(match.text) ? LOWER_CASE_WEIGHT : 1;
   const pageWeight = match.block.pageIndex === 0 ? 1 : LATER_PAGE_WEIGHT;

@@ -52,8 +52,9 @@ function findSectionSubject({ label, value }: Link, subjects: SubjectMatch[]): S
       !isOnSamePage(subject, value) ||
       isOverlapping(subject, label) ||
       isProse(subject.lastLine.text)
-    )
+    ) {
       return false;
+    }
     const rowOffset = getRowOffset(subject.box, value.box);
     return (
       rowOffset > MIN_SECTION_ROW_OFFSET &&

@@ -129,8 +129,9 @@ export function selectIssuer(
     ({ name, score }) => score + (ENGLISH_NAME_PATTERN.test(name) ? ENGLISH_NAME_BONUS : 0),
   );
   const country = isStateIssued ? findIssuingCountry(document) : null;
-  if (country === null)
+  if (country === null) {
     return issuer && createReading(issuer.name, issuer.score >= HIGH_CONFIDENCE_SCORE);
+  }
   if (issuer === null) return createReading(country, true);
   const namesCountry = toPhraseKey(issuer.name).includes(toPhraseKey(country));
   return createReading(namesCountry ? issuer.name : `${issuer.name}, ${country}`, true);

@@ -65,8 +65,12 @@ function scoreIdentifier(
   const length = countAlphanumerics(value.identifier);
   if (link === undefined) return isStandaloneSerialNumber(value) ? UNLABELLED_SCORE : 0;
   const isConventionReference = CONVENTION_REFERENCE_PATTERN.test(value.identifier);
-  if (isConventionReference && (link.label.role === 'impliedNumber' || length < MIN_TYPICAL_LENGTH))
+  if (
+    isConventionReference &&
+    (link.label.role === 'impliedNumber' || length < MIN_TYPICAL_LENGTH)
+  ) {
     return 0;
+  }
   const lengthWeight = length < MIN_TYPICAL_LENGTH ? SHORT_NUMBER_WEIGHT : 1;
   const contextWeight = Math.max(
     MIN_CONTEXT_WEIGHT,

@@ -99,8 +99,9 @@ function assignBestLinks(possibleLinks: Link[]): Assignment {
   const assignment: Assignment = { links: new Map(), labelValues: new Map() };
   for (const link of possibleLinks) {
     const existingLink = assignment.links.get(link.value) ?? link;
-    if (assignment.labelValues.has(link.label) || !isTranslation(existingLink.label, link.label))
+    if (assignment.labelValues.has(link.label) || !isTranslation(existingLink.label, link.label)) {
       continue;
+    }
     // Both languages of a bilingual label are assigned; the one that names a subject is kept.
     const label =
       existingLink.label.subject === null && link.label.subject !== null
@@ -132,8 +133,9 @@ function assignCaption(value: Value, possibleLinks: Link[], assignment: Assignme
       isBelow(displacedValue.box, link.label.box) &&
       assignCaption(displacedValue, possibleLinks, assignment)
     )
-  )
+  ) {
     return false;
+  }
   assignment.links.set(value, link);
   assignment.labelValues.set(link.label, value);
   return true;

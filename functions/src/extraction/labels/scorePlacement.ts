@@ -165,8 +165,9 @@ export function scorePlacement(label: Label, value: Span, otherSpans: Span[]): n
   if (
     label.role === 'impliedNumber' &&
     (label.subject === 'otherDocument' || label.subject === 'otherRecord')
-  )
+  ) {
     return scoreInline(label, value, otherSpans);
+  }
   const arrangements = [scoreInline, scoreBeside, scoreColumn, scoreWrapped];
   return Math.max(
     ...arrangements.map((scoreArrangement) => scoreArrangement(label, value, otherSpans)),

@@ -12,8 +12,9 @@ export function isIntroducedBy(span: Span, cue: Span): boolean {
     textBetween !== null &&
     textBetween.length < MAX_GAP_LENGTH &&
     !WORD_BEFORE_LINE_BREAK_PATTERN.test(textBetween)
-  )
+  ) {
     return true;
+  }
   if (!isOnSamePage(span, cue) || countAlphanumerics(getLineSuffix(cue)) > 0) return false;
   const { box } = span.firstLine;
   return (

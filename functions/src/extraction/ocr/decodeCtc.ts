@@ -48,8 +48,9 @@ export function decodeCtc(probabilities: Float32Array, alphabet: string[]): Reco
     } else if (symbolIndex === previousIndex && lastCharacter !== undefined) {
       lastCharacter.probability = Math.max(lastCharacter.probability, probability);
     } else {
-      if (pendingSpaceOffset !== null)
+      if (pendingSpaceOffset !== null) {
         appendSymbol(' ', { offset: pendingSpaceOffset, probability: 1 });
+      }
       pendingSpaceOffset = null;
       appendSymbol(alphabet[symbolIndex] ?? '', { offset, probability });
     }

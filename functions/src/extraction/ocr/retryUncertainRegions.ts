@@ -20,8 +20,9 @@ const RETRY_BUDGET_SHARE = 0.17;
 const DETECTION_COST = 70;
 
 function hasUncertainValue({ text, characters }: RecognizedText): boolean {
-  if (/\d/.test(text) && getMeanProbability({ characters }) < CERTAIN_VALUE_PROBABILITY)
+  if (/\d/.test(text) && getMeanProbability({ characters }) < CERTAIN_VALUE_PROBABILITY) {
     return true;
+  }
   return [...text.matchAll(VALUE_WORD_PATTERN)].some(({ 0: word, index }) =>
     characters
       .slice(index, index + word.length)

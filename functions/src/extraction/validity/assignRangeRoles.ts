@@ -12,8 +12,9 @@ const VALIDITY_START_ROLES: DateCandidate['role'][] = ['validFrom', 'validity', 
 const MAX_COURSE_DAY_COUNT = 300;
 
 function isRange(start: DateCandidate, end: DateCandidate, { links }: ParsedDocument): boolean {
-  if (start === end || !isOnSamePage(start.source, end.source) || start.role === 'birth')
+  if (start === end || !isOnSamePage(start.source, end.source) || start.role === 'birth') {
     return false;
+  }
   const hasSameLabel = links.get(start.source)?.label === links.get(end.source)?.label;
   if (start.role === 'validity' && hasSameLabel) return start.date < end.date;
   // Two cells of a "To" column end different ranges.
@@ -36,8 +37,9 @@ function assignRoles(
   category: DocumentCategory,
 ) {
   // The words before the range describe both of its dates.
-  if (!mayDescribeOtherItem(end.statement))
+  if (!mayDescribeOtherItem(end.statement)) {
     end.statement = { ...start.statement, value: end.source };
+  }
   const isLong = countDaysBetween(start.date, end.date) > MAX_COURSE_DAY_COUNT;
   if (VALIDITY_START_ROLES.includes(start.role) || category === 'visa') {
     // The label "Date of issue / expiry" names both ends of the range.

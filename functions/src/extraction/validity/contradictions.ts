@@ -33,8 +33,9 @@ export function hasUnexplainedDate(
 
 /** If `expiryDate` is an extension, omits the dates up to the expiry that it supersedes. */
 function omitSupersededDates(expiryDate: IsoDate, candidates: DateCandidate[]): DateCandidate[] {
-  if (!candidates.some(({ role, date }) => role === 'extension' && date === expiryDate))
+  if (!candidates.some(({ role, date }) => role === 'extension' && date === expiryDate)) {
     return candidates;
+  }
   const supersededExpiries = candidates.filter(
     ({ role, date }) => SUPERSEDED_ROLES.includes(role) && date < expiryDate,
   );

@@ -33,8 +33,9 @@ function createCandidate(
   const statement = parseStatement(link?.label ?? source, source, document, category);
   const candidate = { source, date: possibleDates[0], possibleDates, statement };
   // The MRZ omits the century.
-  if (candidate.date.slice(2) === document.mrz?.birthDate?.slice(2))
+  if (candidate.date.slice(2) === document.mrz?.birthDate?.slice(2)) {
     return { ...candidate, role: 'birth', score: 1 };
+  }
   if (link === undefined) {
     const isUnrelated = findSentenceSubject(source, document.subjects)?.meaning === 'otherDocument';
     return { ...candidate, role: isUnrelated ? 'unrelated' : 'unlabelled', score: 1 };

@@ -34,8 +34,13 @@ function isSupported(order: DateOrder, date: DateValue, { dates, lines, mrz }: P
   const otherOrder = order === 'dayFirst' ? 'monthFirst' : 'dayFirst';
   const isProvenBy = (other: DateValue) => {
     const { [order]: reading, [otherOrder]: otherReading } = other.match;
-    if (reading === null || reading === otherReading || getSeparator(other) !== getSeparator(date))
+    if (
+      reading === null ||
+      reading === otherReading ||
+      getSeparator(other) !== getSeparator(date)
+    ) {
       return false;
+    }
     if (reading === mrz?.expiryDate || reading === mrz?.birthDate) return true;
     return otherReading === null && other.probability >= MIN_EVIDENCE_PROBABILITY;
   };
@@ -75,7 +80,8 @@ export function resolveDateOrder(
   const [dayFirst, monthFirst] = date.match.candidates;
   if (monthFirst === undefined) return [dayFirst];
   const supportedOrders = DATE_ORDERS.filter((order) => isSupported(order, date, document));
-  if (supportedOrders.length === 1)
+  if (supportedOrders.length === 1) {
     return [supportedOrders[0] === 'dayFirst' ? dayFirst : monthFirst];
+  }
   return inferDateOrder(document) === 'dayFirst' ? [dayFirst, monthFirst] : [monthFirst, dayFirst];
 }

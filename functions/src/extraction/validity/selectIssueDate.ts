@@ -76,8 +76,9 @@ export function selectIssueDate(
   const isConsistent =
     expiryDate === null || isPlausiblePeriod(bestCandidate.date, expiryDate, category);
   if (hasConflict || !isConsistent) return toDateReading(bestCandidate, CONFIDENCE.low);
-  if (startsTypicalPeriod(bestCandidate.date))
+  if (startsTypicalPeriod(bestCandidate.date)) {
     return toDateReading(bestCandidate, CONFIDENCE.corroborated);
+  }
   if (bestCandidate.role === 'unlabelled') return toDateReading(bestCandidate, CONFIDENCE.minimal);
   const isHighConfidence =
     bestCandidate.score >= HIGH_CONFIDENCE_SCORE &&

@@ -69,8 +69,9 @@ function inferExpiry(candidates: DateCandidate[], category: DocumentCategory): D
   if (
     previousCandidate.role === 'course' &&
     countWholeMonths(previousCandidate.date, latestCandidate.date) === null
-  )
+  ) {
     return null;
+  }
   const isExpiry =
     countDaysBetween(previousCandidate.date, latestCandidate.date) >= MIN_INFERRED_DAY_COUNT &&
     isPlausiblePeriod(previousCandidate.date, latestCandidate.date, category);
@@ -90,8 +91,9 @@ function reconcileWithMrz(
     statement: null,
   };
   if (printedExpiry === null) return { ...mrzReading, confidence: CONFIDENCE.high };
-  if (printedExpiry.possibleDates.includes(mrzDate))
+  if (printedExpiry.possibleDates.includes(mrzDate)) {
     return { ...mrzReading, confidence: CONFIDENCE.corroborated };
+  }
   const isPrintSupported = candidates.some(
     ({ date, role }) =>
       role === 'extension' || isTypicalPeriod(date, printedExpiry.value, category),

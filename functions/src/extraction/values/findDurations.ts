@@ -50,8 +50,9 @@ function parseCount(text: string): number {
 function parseDuration(match: RegExpExecArray) {
   const [, countText = '', yearUnit, monthUnit, weekUnit, extraMonthText = '0'] = match;
   const count = parseCount(countText);
-  if (!yearUnit && !monthUnit)
+  if (!yearUnit && !monthUnit) {
     return { monthCount: 0, dayCount: Math.floor(count * (weekUnit ? 7 : 1)) };
+  }
   const monthCount = Math.floor(count * (yearUnit ? 12 : 1) + parseCount(extraMonthText));
   return { monthCount, dayCount: 0 };
 }
