@@ -15,7 +15,10 @@ const sharedOptions = {
       '<rootDir>/node_modules/@firebase/firestore/dist/lite/index.node.cjs.js',
     '^@firebase/util$': '<rootDir>/node_modules/@firebase/util/dist/index.node.cjs.js',
   },
-  setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup/setUpTests.ts'],
+  setupFilesAfterEnv: [
+    '<rootDir>/__tests__/support/setup/disableKeepAlive.ts',
+    '<rootDir>/__tests__/support/setup/setUpTests.ts',
+  ],
 };
 
 module.exports = {

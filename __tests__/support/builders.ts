@@ -1,4 +1,5 @@
 import { DEFAULT_PROFILE_CONTENT } from '../../src/lib/profile/profile';
+import { DEFAULT_CONTENT } from '../../src/lib/records/recordTypes';
 
 let recordCount = 0;
 
@@ -18,22 +19,14 @@ function buildRecordMetadata() {
 
 export function buildDocumentContent(overrides = {}) {
   return {
+    ...DEFAULT_CONTENT.document,
     name: 'Medical certificate',
     category: 'medical',
     number: 'BM-25-64566',
     issuer: 'Bayview Maritime Clinic',
     issueDate: '2026-06-01',
     expiryDate: '2028-06-01',
-    noExpiry: false,
     alertWindowDays: 90,
-    imageIds: [],
-    scanMimeType: 'image/jpeg',
-    extractionState: 'none',
-    extractionResult: null,
-    extractionFailure: null,
-    extractionConfidence: null,
-    archivedAt: null,
-    predecessorId: null,
     ...overrides,
   };
 }
