@@ -37,6 +37,18 @@ it('omits a section from the PDF after the user switches it off', async () => {
   expect(await waitForPrintedHtml(app)).not.toContain('Baltic Trader');
 });
 
+it('asks for the sign-off of an earlier voyage that is still open', async () => {
+  const voyages = [
+    { vesselName: 'Halden Bay', signOn: '2024-03-01', signOff: null },
+    { vesselName: 'Baltic Trader', signOn: '2025-08-01', signOff: null },
+  ];
+
+  const app = await openCvBuilder(await renderHome({ voyages }));
+  await app.findByRole('button', { name: 'Export PDF' });
+
+  expect(app.getByText('You are still signed on to Halden Bay.')).toBeVisible();
+});
+
 it('reports a printer failure', async () => {
   const app = await openCvBuilder(await renderHome(VAULT));
   jest.spyOn(app.device.services.pdfPrinter, 'printToPdf').mockRejectedValue(new Error('ENOSPC'));

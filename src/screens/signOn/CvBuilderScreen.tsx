@@ -2,6 +2,7 @@ import { CvExportButton } from '../../features/cv/CvExportButton';
 import { CvOptions } from '../../features/cv/CvOptions';
 import { CvPreview } from '../../features/cv/CvPreview';
 import { useCv } from '../../features/cv/useCv';
+import { EarlierOpenVoyageBanner } from '../../features/seaService/EarlierOpenVoyageBanner';
 import { useTranslator } from '../../i18n/TranslatorContext';
 import type { ScreenProps } from '../../navigation/routeParams';
 import { Banner } from '../../ui/Banner';
@@ -17,6 +18,7 @@ export function CvBuilderScreen({ navigation }: ScreenProps<'CvBuilder'>) {
   const header = (
     <>
       <CvOptions />
+      <EarlierOpenVoyageBanner />
       {expiredDocuments.length > 0 && (
         <Banner
           tone="warning"
