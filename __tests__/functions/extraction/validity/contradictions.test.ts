@@ -17,6 +17,11 @@ describe('remarks beside a printed expiry', () => {
     ['an extension without a date', 'Validity extended for a further five years'],
     ['a renewal without a date', 'Renewed for five years'],
     ['an expiry clause without a date', 'It lapses unless stamped annually.'],
+    [
+      'a restriction after the usual period',
+      'Normally valid for five years,\nbut restricted to six months.',
+    ],
+    ['an interval that could be the validity', 'Testing is required every two years.'],
   ])('flags the expiry for %s', (_, remark) => {
     expect(getExpiryConfidence(remark)).toBeLessThan(CONFIDENCE_THRESHOLD);
   });
@@ -24,6 +29,11 @@ describe('remarks beside a printed expiry', () => {
   it.each([
     ['the expiry of another document', 'The passport is valid until 20 Jun 2031.'],
     ['a matching alternative', 'Valid for five years, or one year for cadets.'],
+    [
+      'a conditional alternative on the next line',
+      'Valid for five years, unless the holder is a cadet,\nin which case the validity is one year.',
+    ],
+    ['an interval that exceeds the maximum validity', 'Testing is required every ten years.'],
     ['the duration of the course', 'Duration: 5 days'],
     ['the expiry field of another document', 'Approval No. 22-118\nValid until 20 Jun 2026'],
     ['the age of the holder', 'Age: 34 years'],

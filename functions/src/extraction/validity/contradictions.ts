@@ -1,13 +1,14 @@
 import { countDaysBetween } from '../../../../src/lib/dates/dateArithmetic';
 import type { IsoDate } from '../../../../src/lib/dates/isoDate';
+import { getSentencePrefix } from '../layout/sentences';
 import { findPatternSpans, getLineSuffix, isOverlapping } from '../layout/span';
 import type { ParsedDocument } from '../parseDocument';
 import type { Duration } from '../values/findDurations';
 import { addDuration } from './calculateExpiry';
 import { EXPIRY_ROLE_WEIGHTS, MIN_ENDORSEMENT_SCORE } from './calculateExpiryConfidence';
-import { hasOverridingRemark } from './hasOverridingRemark';
+import { hasOverridingRemark, isConditional } from './hasOverridingRemark';
 import type { DateCandidate } from './listDateCandidates';
-import { MAX_START_OFFSET_DAY_COUNT } from './typicalPeriods';
+import { isPlausibleMonthCount, MAX_START_OFFSET_DAY_COUNT } from './typicalPeriods';
 import type { ValidityContext } from './validityContext';
 
 const START_ROLES: DateCandidate['role'][] = ['validFrom', 'rangeStart'];
@@ -58,10 +59,10 @@ function hasLaterYear(expiryDate: IsoDate, { blocks, dates, links }: ParsedDocum
     .some((year) => `${year.text}-01-01` > expiryDate);
 }
 
-/** Detects a validity period, or any number of months or years, that does not end at `expiryDate`. */
+/** Detects a validity period, or a duration that could be one, that does not end at `expiryDate`. */
 function hasUnexplainedDuration(
   expiryDate: IsoDate,
-  { document, candidates, periods }: ValidityContext,
+  { document, category, candidates, periods }: ValidityContext,
 ): boolean {
   const endsAtExpiry = (duration: Duration) =>
     candidates.some(
@@ -72,13 +73,19 @@ function hasUnexplainedDuration(
     );
   const matchingDurations = document.durations.filter(endsAtExpiry);
   // The printed date selects one alternative of "two years, or one year if under 18".
-  const isAlternative = ({ firstLine }: Duration) =>
-    matchingDurations.some((other) => other.firstLine === firstLine);
+  const isAlternative = (duration: Duration) =>
+    matchingDurations.some(
+      (other) =>
+        other.firstLine === duration.firstLine ||
+        (isConditional(duration) && isOverlapping(other, getSentencePrefix(duration))),
+    );
   return document.durations
     .filter((duration) => !matchingDurations.includes(duration) && !isAlternative(duration))
     .some((duration) => {
       const period = periods.find((candidate) => candidate.duration === duration);
-      return period ? period.statement.referent !== 'otherDocument' : duration.monthCount > 0;
+      return period
+        ? period.statement.referent !== 'otherDocument'
+        : isPlausibleMonthCount(duration.monthCount, category);
     });
 }
 

@@ -13,12 +13,13 @@ const OVERRIDE_PATTERN = createWordPattern(OVERRIDE_WORDS, 'gi');
 const CONDITION_PATTERN = createWordPattern(CONDITION_WORDS, 'i');
 const HYPOTHETICAL_PATTERN = createWordPattern(HYPOTHETICAL_WORDS, 'i');
 
+/** Returns whether the sentence around `span` has a word such as "if" or "unless". */
+export function isConditional(span: Span): boolean {
+  return CONDITION_PATTERN.test(getSentencePrefix(span).text + getSentenceSuffix(span).text);
+}
+
 function isHypothetical(word: Span): boolean {
-  const prefix = getSentencePrefix(word).text;
-  return (
-    HYPOTHETICAL_PATTERN.test(prefix) ||
-    CONDITION_PATTERN.test(prefix + getSentenceSuffix(word).text)
-  );
+  return HYPOTHETICAL_PATTERN.test(getSentencePrefix(word).text) || isConditional(word);
 }
 
 /** Detects "CANCELLED", but neither "may be cancelled if …" nor "previous passport cancelled". */

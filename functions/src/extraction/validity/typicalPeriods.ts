@@ -64,11 +64,14 @@ export function isNearlyTypicalPeriod(
     .some((typicalDate) => distance(typicalDate, endDate) === 1);
 }
 
+export function isPlausibleMonthCount(monthCount: number, category: DocumentCategory): boolean {
+  return monthCount > MIN_MONTH_COUNT && monthCount <= VALIDITY_MONTHS[category].maximum;
+}
+
 export function isPlausiblePeriod(
   startDate: IsoDate,
   endDate: IsoDate,
   category: DocumentCategory,
 ): boolean {
-  const monthCount = countDaysBetween(startDate, endDate) / DAYS_PER_MONTH;
-  return monthCount > MIN_MONTH_COUNT && monthCount <= VALIDITY_MONTHS[category].maximum;
+  return isPlausibleMonthCount(countDaysBetween(startDate, endDate) / DAYS_PER_MONTH, category);
 }
