@@ -18,6 +18,9 @@ describe('findCatalogueEntry', () => {
     ['GMDSS endorsement', 'gmdssOperator'],
     ['Basic Training for Oil and Chemical Tanker Cargo Operations', 'basicOilChemicalTanker'],
     ['Fire-fighting (advanced) refresher', 'advancedFireFighting'],
+    ['GWO Basic Safety Training: Sea Survival', 'windIndustryTraining'],
+    ['GWO Wind Industry Training - Sea Survival, First Aid', 'windIndustryTraining'],
+    ['Basic H2S Training', 'hydrogenSulphideTraining'],
     ['中国护照', 'passport'],
   ])('maps %s to %s', (name, expectedId) => {
     expect(findCatalogueEntry(name)?.id).toBe(expectedId);

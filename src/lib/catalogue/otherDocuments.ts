@@ -84,4 +84,21 @@ export const OTHER_DOCUMENTS = {
     `),
     fallbackAliases: ['Certificate of Sea Service'],
   },
+  // The next two courses are not STCW training, but their names contain the aliases of STCW courses.
+  windIndustryTraining: {
+    title: 'GWO Wind Industry Training',
+    category: 'other',
+    aliases: splitPhrases(`
+      GWO BST | GWO Basic Safety | GWO Basic Training | GWO Basic Safety Training
+      GWO Sea Survival | Global Wind Organisation Basic Safety Training
+      Global Wind Organisation Sea Survival
+    `),
+    fallbackAliases: ['GWO', 'GWO First Aid'],
+  },
+  hydrogenSulphideTraining: {
+    title: 'Hydrogen Sulphide (H2S) Training',
+    category: 'other',
+    aliases: ['Basic H2S', 'H2S Training (Basic)'],
+    fallbackAliases: ['H2S'],
+  },
 } satisfies CatalogueDefinitions;

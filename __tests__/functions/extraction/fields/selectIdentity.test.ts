@@ -58,6 +58,28 @@ describe('name and category', () => {
     ],
     ['VISA\nVisa Type/Class\nR C1/D', 'US C1/D Visa', 'visa'],
     ['VISA     UNITED STATES\nVisa Type/Class\nR B1/B2', 'US B1/B2 Visa', 'visa'],
+    ['CERTIFICATE\nMedical Care', 'Medical Care', 'stcw'],
+    ['Certificate: Medical Care (STCW VI/4)', 'Medical Care', 'stcw'],
+    ['CERTIFICAT\nMÉDICAL', 'Seafarer Medical Certificate', 'medical'],
+    [
+      "Licence of the Ministry of Health\nSEAFARER'S MEDICAL CERTIFICATE No. 2291/25",
+      'Seafarer Medical Certificate',
+      'medical',
+    ],
+    ["SHIP'S COOK CERTIFICATE OF COMPETENCY", "Ship's Cook Certificate", 'other'],
+    [
+      'GWO Basic Safety Training: Sea Survival',
+      'GWO Wind Industry Training - Sea Survival',
+      'other',
+    ],
+    ['GWO First Aid', 'GWO Wind Industry Training - First Aid', 'other'],
+    ['STCW Basic Safety Training', 'Basic Training', 'stcw'],
+    ['Basic H2S Training', 'Hydrogen Sulphide (H2S) Training', 'other'],
+    [
+      'LICENCE (DECK OFFICER)\nIssued in recognition of Certificate No. 44120',
+      'Flag Endorsement',
+      'flagEndorsement',
+    ],
   ])('classifies %j', (heading, name, category) => {
     expect(extractUnderHeading(heading)).toMatchObject({ name, category });
   });
@@ -72,6 +94,31 @@ describe('name and category', () => {
       name: 'Safe Mooring Operations',
       category: 'other',
     });
+  });
+
+  it.each([
+    ['the issuer', 'ATLANTICO TREINAMENTOS LTDA'],
+    ['the address of the issuer', 'GULF SAFETY LLC\nAbu Dhabi, United Arab Emirates'],
+    ['the caption of a signature', 'Signature of the Instructor'],
+  ])('does not read %s as the title', (_, text) => {
+    expect(extractUnderHeading(`${text}\nSafe Mooring\nCertificate No. 11842`).name).toBe(
+      'Safe Mooring',
+    );
+  });
+
+  it.each(['Rigger Training (code 9014)', 'Rigging, Slinging and Lifting'])(
+    'reads the title %j below the issuer',
+    (title) => {
+      expect(extractUnderHeading(`GULF SAFETY LLC\n${title}`).name).toBe(title);
+    },
+  );
+
+  it('reads a title that also labels the date of a vaccination', () => {
+    const { fields } = extractFromText(
+      'VACCINATION CERTIFICATE\nDose 1: 16 Sep 2024\nValid until: 16 Sep 2026',
+    );
+
+    expect(fields).toMatchObject({ name: 'Vaccination Certificate', issueDate: '2024-09-16' });
   });
 
   it('classifies an uncatalogued course that cites the convention as stcw', () => {

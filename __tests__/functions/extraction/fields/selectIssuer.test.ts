@@ -8,6 +8,16 @@ describe('issuer selection', () => {
       'Harbour Nautical College',
     ],
     [
+      'a name in accented capitals',
+      'ATLÂNTICO TREINAMENTOS MARÍTIMOS LTDA\nBasic Training',
+      'Atlântico Treinamentos Marítimos Ltda',
+    ],
+    [
+      'a name in Turkish capitals',
+      'İZMİR DENİZCİLİK AKADEMİ\nBasic Training',
+      'İzmir Denizcilik Akademi',
+    ],
+    [
       'a wrapped name',
       'Maritime and\nCoastguard Agency\n\nMedical Certificate',
       'Maritime and Coastguard Agency',

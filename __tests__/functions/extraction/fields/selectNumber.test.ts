@@ -78,4 +78,13 @@ describe('number selection', () => {
 
     expect(fields.number).toBe('U7595346');
   });
+
+  it('ignores the number of the certificate that a licence recognizes', () => {
+    const { fields } = extractFromText(`
+      LICENCE (DECK OFFICER)
+      Licence No. D3-2024-11873
+      Issued to LI HAORAN in recognition of Certificate No. BGA114202403318`);
+
+    expect(fields.number).toBe('D3-2024-11873');
+  });
 });

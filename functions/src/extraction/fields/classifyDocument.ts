@@ -11,12 +11,14 @@ import {
   createPhrases,
   createVocabulary,
   findPhrases,
+  toPhraseKey,
   type PhraseMatch,
 } from '../layout/findPhrases';
 import { getRelativeHeight } from '../layout/getRelativeHeight';
 import {
   countAlphanumerics,
   getLinePrefix,
+  getLineSuffix,
   getTextBetween,
   isOverlapping,
   type Span,
@@ -48,6 +50,8 @@ const MAX_TITLE_SUFFIX_LENGTH = 3;
 const MIN_TITLE_WORD_COUNT = 2;
 const MIN_BASIC_MODULE_COUNT = 3;
 const FALLBACK_WEIGHT = 0.55;
+// Outranks a fallback alias, but is flagged, because the line may quote another certificate.
+const NUMBERED_TITLE_SCORE = 0.58;
 const LARGE_RELATIVE_HEIGHT = 1.25;
 const MAX_RELATIVE_HEIGHT = 1.8;
 const LOWER_CASE_WEIGHT = 0.7;
@@ -100,9 +104,32 @@ function isReference(span: Span, { labels, links, identifiers, lines }: ParsedDo
   );
 }
 
+/** Detects a heading in capitals that includes the number, as in "MEDICAL CERTIFICATE No. 118". */
+function isNumberedTitle(span: Span): boolean {
+  return (
+    getLinePrefix(span) === '' &&
+    span.text.includes('CERTIFICATE') &&
+    /^ ?(?:No|Nr|№)(?![a-z])/.test(getLineSuffix(span))
+  );
+}
+
+/**
+ * An inexact or wrapped match yields to a title that starts at its last word: "Certificate" above
+ * "Medical Care" is not "Certificat médical".
+ */
+function resolveTitleId(match: PhraseMatch<CatalogueId>): CatalogueId {
+  if (match.editCount === 0 && match.firstLine === match.lastLine) return match.meaning;
+  const lastWordKey = toPhraseKey(match.text.split(/\s/).at(-1) ?? '');
+  const remainderKey = lastWordKey + toPhraseKey(getLineSuffix(match));
+  const nextTitles = TITLES.filter(
+    ({ key }) => key.length > lastWordKey.length && remainderKey.startsWith(key),
+  );
+  return (findMaximum(nextTitles, ({ key }) => key.length) ?? match).meaning;
+}
+
 /** A title is large, fills its line, and is on the first page. */
 function scoreTitle(match: PhraseMatch<CatalogueId>, document: ParsedDocument): number {
-  if (isReference(match, document)) return 0;
+  if (isReference(match, document)) return isNumberedTitle(match) ? NUMBERED_TITLE_SCORE : 0;
   const coverage = Math.min(1, match.key.length / countAlphanumerics(match.firstLine.text));
   const isAbbreviation = /^\w+$/.test(match.key) && match.key.length <= MAX_ABBREVIATION_LENGTH;
   if (isAbbreviation) {
@@ -134,7 +161,7 @@ function collectEvidence(document: ParsedDocument): Evidence[] {
   const mrzEvidence = MRZ_EVIDENCE[mrz?.documentCode ?? ''];
   return [
     ...findPhrases(blocks, TITLES).map((match) => ({
-      id: match.meaning,
+      id: resolveTitleId(match),
       score: scoreTitle(match, document),
     })),
     ...findPhrases(blocks, FALLBACK_TITLES).map((match) => ({

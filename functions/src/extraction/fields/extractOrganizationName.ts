@@ -3,7 +3,7 @@ import { formatHeading } from './formatHeading';
 
 // A name is a run of capitalized words. It continues on the next line only at a connecting word.
 const CONNECTOR = '(?:of|and|for|the|de|del|do|da|di|la|y|für|und|OF|AND|FOR|&)';
-const WORD = `["“]?(?:\\b[ei])?[A-Z\\u4e00-\\u9fff][\\p{L}'."”-]*`;
+const WORD = `["“]?(?:\\b[ei])?[A-ZÀ-ÖØ-Þİ\\u4e00-\\u9fff][\\p{L}'."”-]*`;
 const WORD_SEPARATOR = `(?: |(?:\\s${CONNECTOR})+\\s)`;
 const NAME_START_PATTERN = new RegExp(`(?:${WORD}${WORD_SEPARATOR}){0,7}\\p{L}*$`, 'u');
 const NAME_END_PATTERN = new RegExp(`^[\\p{L}]*(?:(?:(?:\\s${CONNECTOR})+\\s| )${WORD}){0,7}`, 'u');

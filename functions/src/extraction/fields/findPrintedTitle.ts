@@ -30,15 +30,26 @@ const CAPITALIZED_WORDS_PATTERN =
 // Matches a line with a number, a label or an MRZ filler.
 const FORM_FIELD_PATTERN = /\d{3}|:|<|\bno\.$/i;
 const DOCUMENT_NOUN_PATTERN = /certificate|card|permit|licen[cs]e|credential|record/i;
+// Matches "Houma, Louisiana", but not "Rigging, Slinging and Lifting".
+const ADDRESS_PATTERN = /,(?!.* (?:and|&) )[^,]+$/i;
+// Matches the end of "Rigger Training (code 9014)".
+const TRAILING_CODE_PATTERN = / ?\([^()]*\d{3}[^()]*\)$/;
 
 function isHeading({ text, firstLine }: Span): boolean {
   return (
     /^["“]?[A-Z]/.test(text) &&
-    !FORM_FIELD_PATTERN.test(text) &&
+    !FORM_FIELD_PATTERN.test(text.replace(TRAILING_CODE_PATTERN, '')) &&
     !isProse(text) &&
     countAlphanumerics(text) >= MIN_TITLE_LENGTH &&
     getMeanProbability(firstLine) >= MIN_TITLE_PROBABILITY
   );
+}
+
+/** Omits "Vaccination Certificate", which is a title although it also labels the date below it. */
+function listFieldLabelTexts({ links }: ParsedDocument): string[] {
+  return [...links.values()]
+    .filter(({ label }) => !(label.role === 'event' && label.subject === 'certificate'))
+    .map(({ label }) => label.text);
 }
 
 function findHeadingAfter(cue: Span, headings: Span[]): Span | undefined {
@@ -56,15 +67,21 @@ function findHeadingAfter(cue: Span, headings: Span[]): Span | undefined {
  * largest heading.
  */
 export function findPrintedTitle(document: ParsedDocument): FieldReading<string> | null {
-  const { blocks, lines, links } = document;
+  const { blocks, lines } = document;
   const cues = findPhrases(blocks, CUES);
   const genericTitles = cues.filter(({ meaning }) => meaning === 'genericTitle');
   const isGeneric = (line: Span) =>
     sumBy(genericTitles, (title) => (isOverlapping(title, line) ? title.key.length : 0)) >
     MIN_GENERIC_COVERAGE * countAlphanumerics(line.text);
-  const labelTexts = new Set([...links.values()].map(({ label }) => label.text));
+  const isSignatureCaption = (line: Span) =>
+    cues.some((cue) => cue.meaning === 'signature' && isOverlapping(cue, line));
+  const labelTexts = listFieldLabelTexts(document);
   const headings = lines.filter(
-    (line) => isHeading(line) && !isGeneric(line) && !labelTexts.has(line.text),
+    (line) =>
+      isHeading(line) &&
+      !isGeneric(line) &&
+      !isSignatureCaption(line) &&
+      !labelTexts.includes(line.text),
   );
 
   for (const cue of cues.filter(({ meaning }) => meaning === 'course')) {
@@ -78,9 +95,14 @@ export function findPrintedTitle(document: ParsedDocument): FieldReading<string>
     .filter(({ meaning }) => meaning === 'holder')
     .map((cue) => findHeadingAfter(cue, headings));
   const organizations = findPhrases(blocks, ORGANIZATIONS);
+  const isOrganization = (line?: Span) =>
+    line !== undefined && organizations.some((word) => isOverlapping(word, line));
+  const isAddress = (line: Span) =>
+    ADDRESS_PATTERN.test(line.text) &&
+    !DOCUMENT_NOUN_PATTERN.test(line.text) &&
+    isOrganization(lines[lines.indexOf(line) - 1]);
   const titles = headings.filter(
-    (line) =>
-      !holderNames.includes(line) && !organizations.some((word) => isOverlapping(word, line)),
+    (line) => !holderNames.includes(line) && !isOrganization(line) && !isAddress(line),
   );
   // The heading "Training Certificate" is followed by the name of the course.
   const subtitle = titles.find((line) => {

@@ -8,6 +8,8 @@ import { findIssuingCountry } from './findIssuingCountry';
 const STATEMENTS = createVocabulary({ recognition: RECOGNITION_STATEMENTS });
 // STCW regulation I/10 governs recognition.
 const REGULATION_PATTERN = /(?:(?<![\w/-])[Il]|[Rr]eg\w*\.? ?[I1l]) ?\/ ?10(?![\d/-])/;
+// Some states call the endorsement a licence, "issued in recognition of Certificate No. …".
+const RECOGNIZED_CERTIFICATE_PATTERN = /in\s*recognition\s*of\s*(?:the\s*|a\s*)?certificate/i;
 // Excludes the label "Endorsement No.".
 const HEADING_PATTERN = /endorsement(?! ?n)/i;
 const HEADING_LINE_COUNT = 8;
@@ -16,7 +18,7 @@ const HEADING_LINE_COUNT = 8;
 export function isRecognition(document: ParsedDocument): boolean {
   const { blocks, lines, labels } = document;
   const text = blocks.map((block) => block.text).join('\n');
-  if (REGULATION_PATTERN.test(text)) return true;
+  if (REGULATION_PATTERN.test(text) || RECOGNIZED_CERTIFICATE_PATTERN.test(text)) return true;
   if (!/endors/i.test(text) || /attesting\s*the\s*issue/i.test(text)) return false;
   if (findPhrases(blocks, STATEMENTS).length > 0) return true;
 

@@ -5,7 +5,7 @@ import { splitPhrases } from '../../../../src/lib/text/splitPhrases';
 import { createPhrases, createVocabulary, findPhrases } from '../layout/findPhrases';
 import { compareVerticalPositions, getLinePrefix } from '../layout/span';
 import type { ParsedDocument } from '../parseDocument';
-import { CAPACITIES, DOCUMENT_WORDS } from '../vocabulary/titles';
+import { CAPACITIES, DOCUMENT_WORDS, GWO_MODULES } from '../vocabulary/titles';
 import { classifyDocument } from './classifyDocument';
 import { createReading, type FieldReading } from './fieldReading';
 import { findIssuingCountry } from './findIssuingCountry';
@@ -16,9 +16,13 @@ export interface DocumentIdentity {
   category: FieldReading<DocumentCategory>;
 }
 
-const CAPACITY_PHRASES = splitPhrases(CAPACITIES).flatMap((capacity) =>
-  createPhrases([capacity], capacity),
-);
+/** The meaning of each phrase is its own spelling in `table`. */
+function createNamePhrases(table: string) {
+  return splitPhrases(table).flatMap((name) => createPhrases([name], name));
+}
+
+const CAPACITY_PHRASES = createNamePhrases(CAPACITIES);
+const GWO_MODULE_PHRASES = createNamePhrases(GWO_MODULES);
 // "Harbour Master" is the title of the signatory, not the capacity of the holder.
 const OFFICIAL_PREFIX_PATTERN = /(?:harbou?r|shipping|port) ?$/i;
 const CATEGORY_WORDS = createVocabulary({
@@ -26,7 +30,7 @@ const CATEGORY_WORDS = createVocabulary({
   other: DOCUMENT_WORDS,
 });
 
-/** Adds the capacity or the state, which tell a holder's documents of one kind apart. */
+/** Adds the capacity, modules or state, which tell a holder's documents of one kind apart. */
 function buildName(entry: CatalogueEntry, document: ParsedDocument): string {
   if (entry.id === 'certificateOfCompetency') {
     const capacity = findPhrases(document.blocks, CAPACITY_PHRASES)
@@ -35,6 +39,11 @@ function buildName(entry: CatalogueEntry, document: ParsedDocument): string {
         (match) => /^[A-Z]/.test(match.text) && !OFFICIAL_PREFIX_PATTERN.test(getLinePrefix(match)),
       );
     return capacity ? `${entry.title} - ${capacity.meaning}` : entry.title;
+  }
+  if (entry.id === 'windIndustryTraining') {
+    const modules = findPhrases(document.blocks, GWO_MODULE_PHRASES).sort(compareVerticalPositions);
+    const moduleNames = [...new Set(modules.map(({ meaning }) => meaning))].join(', ');
+    return moduleNames === '' ? entry.title : `${entry.title} - ${moduleNames}`;
   }
   const country = findIssuingCountry(document);
   if (country === null) return entry.title;

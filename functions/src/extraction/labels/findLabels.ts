@@ -27,7 +27,7 @@ export interface SubjectMatch extends Span {
 
 const CITATION_PREFIX_PATTERNS = [
   // "holder of Certificate No. 55210"
-  /(?:holder of|holding|holds) (?:an? )?$/i,
+  /(?:holder of|holding|holds|in recognition of) (?:an? )?$/i,
   // "accredited by the Register, Certificate No. 118"
   /(?:accredited|certified) by [^.:]{1,50}[,(] ?$/i,
 ];

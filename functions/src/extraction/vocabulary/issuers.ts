@@ -23,7 +23,7 @@ export const ORGANIZATION_WORDS = {
     clínica | klinik | rumah sakit`,
   company: `
     ltd | limited | inc | llc | pte | pvt | gmbh | b.v | a/s | s.a | srl | sdn bhd | corp
-    corporation | company | services | group`,
+    ltda | corporation | company | services | group`,
 };
 
 /** Labels of the field that names the issuing office, by the category of the document. */

@@ -34,7 +34,9 @@ export const PRINTED_TITLES: Partial<Record<CatalogueId, string>> = {
   basicOilChemicalTanker:
     'basic training in oil and chemical tanker | basic training for oil & chemical tanker',
   designatedSecurityDuties: 'seafarers with designated security duties',
-  shipsCook: "certificate of competency as ship's cook | certificate of competency for ship's cook",
+  shipsCook: `
+    certificate of competency as ship's cook | certificate of competency for ship's cook
+    ship's cook certificate of competency`,
 };
 
 /** Wording that identifies a document even in its running text. */
@@ -78,6 +80,8 @@ export const TITLE_CUES = {
   holder: `
     certify that | certifies that | certified that | awarded to | presented to | issued to
     confirm that | confirms that`,
+  /** Part of the caption of a signature. */
+  signature: 'signature | signed by | signatory | assinatura',
   /** A heading that does not say what is certified. */
   genericTitle: `
     certificate | certificate of completion | certificate of training
@@ -98,3 +102,7 @@ export const CAPACITIES = `
   Third Officer | Chief Engineer | Second Engineer | Third Engineer | Fourth Engineer
   Electro-Technical Officer | Officer in Charge of a Navigational Watch
   Officer in Charge of an Engineering Watch | GMDSS General Operator | GMDSS Radio Operator`;
+
+export const GWO_MODULES = `
+  Sea Survival | First Aid | Enhanced First Aid | Fire Awareness | Manual Handling
+  Working at Heights | Advanced Rescue`;
