@@ -36,6 +36,14 @@ describe('number selection', () => {
     );
   });
 
+  it('ignores the number of a regulation', () => {
+    const { fields } = extractFromCertificate(
+      'Regulations of 5 June 2014 No. 805\nIssued on 14 Mar 2024',
+    );
+
+    expect(fields.number).toBeNull();
+  });
+
   it.each([
     'Passport No.',
     'CDC No.',

@@ -32,6 +32,8 @@ const MARKER_SCORES = { standalone: 0.85, afterUnknownWord: 0.55, idOrCode: 0.35
 // Matches "1978", "ISO 9001" and "A-VI/1".
 const CONVENTION_REFERENCE_PATTERN =
   /^(?:(?:STCW|MLC|ISO|ILO) ?)?(?:(?:19|20)\d\d|9001)$|^(?:[AB]-)?[IVL1]{1,3}\/\d/;
+// Matches the text before "No. 805" in "Regulations of 5 June 2014 No. 805".
+const LEGISLATION_PREFIX_PATTERN = /\b(?:regulations?|act|decree|law) of \d+ \w+ \d{4},? *$/i;
 
 function scoreLabel(label: Label, category: DocumentCategory): number {
   if (label.subject !== null) {
@@ -64,6 +66,7 @@ function scoreIdentifier(
   const link = document.links.get(value);
   const length = countAlphanumerics(value.identifier);
   if (link === undefined) return isStandaloneSerialNumber(value) ? UNLABELLED_SCORE : 0;
+  if (LEGISLATION_PREFIX_PATTERN.test(getLinePrefix(link.label))) return 0;
   const isConventionReference = CONVENTION_REFERENCE_PATTERN.test(value.identifier);
   if (
     isConventionReference &&
