@@ -21,15 +21,27 @@ describe('findCatalogueEntry', () => {
     ['GWO Basic Safety Training: Sea Survival', 'windIndustryTraining'],
     ['GWO Wind Industry Training - Sea Survival, First Aid', 'windIndustryTraining'],
     ['Basic H2S Training', 'hydrogenSulphideTraining'],
+    ['Basic STCW Training', 'basicTraining'],
+    ['Basic Refresher Training', 'basicTraining'],
+    ['Basic Safety Refresher Training', 'basicTraining'],
     ['中国护照', 'passport'],
   ])('maps %s to %s', (name, expectedId) => {
     expect(findCatalogueEntry(name)?.id).toBe(expectedId);
   });
 
-  it.each(['', 'Certificate', 'Welding course', 'Sea kayak award'])(
-    'returns null for "%s"',
-    (name) => {
-      expect(findCatalogueEntry(name)).toBeNull();
-    },
-  );
+  it.each([
+    '',
+    'Certificate',
+    'Welding course',
+    'Sea kayak award',
+    'Basic Rigging Training',
+    'Basic Training in Welding',
+    'Basic Food Safety Training',
+    'Cyber Security Awareness',
+    'Mental Health First Aid',
+    'Health and Safety Training',
+    'Helicopter Fire Fighting',
+  ])('returns null for "%s"', (name) => {
+    expect(findCatalogueEntry(name)).toBeNull();
+  });
 });

@@ -8,6 +8,8 @@ export interface CatalogueDefinition {
   aliases: readonly string[];
   /** Unspecific aliases, such as "Medical", that apply only when no entry's `aliases` match. */
   fallbackAliases?: readonly string[];
+  /** Matches the names of unrelated documents that contain an alias. */
+  excludedNamePattern?: RegExp;
   /** The interval between refresher courses; absent when none is required. */
   refresherYears?: number;
 }

@@ -53,7 +53,8 @@ export function findCatalogueEntry(name: string): CatalogueEntry | null {
     if (nameTokens.size > 1 && WHOLE_NAME_ALIASES.has(nameToken)) continue;
     for (const alias of ALIAS_INDEX.get(nameToken) ?? []) {
       if (bestAlias !== null && alias.specificity <= bestAlias.specificity) continue;
-      if (alias.tokens.every((token) => nameTokens.has(token))) bestAlias = alias;
+      const hasAllTokens = alias.tokens.every((token) => nameTokens.has(token));
+      if (hasAllTokens && !alias.entry.excludedNamePattern?.test(name)) bestAlias = alias;
     }
   }
   return bestAlias?.entry ?? null;

@@ -16,6 +16,7 @@ export const OTHER_DOCUMENTS = {
       Medical Certificate | Health Certificate | Fitness Certificate | Medical Report | Medikal
       Медкомісія | 体检 | मेडिकल | মেডিকেল
     `),
+    excludedNamePattern: /first aid|awareness|health (?:and|&) safety/i,
   },
   drugAndAlcoholTest: {
     title: 'Drug and Alcohol Test',

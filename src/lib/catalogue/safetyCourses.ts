@@ -10,6 +10,9 @@ export const SAFETY_COURSES = {
       Safety Familiarization and Basic Training | Huấn luyện nghiệp vụ cơ bản | 基本安全
     `),
     fallbackAliases: ['VI/1'],
+    // Matches another subject, as in "Basic Rigging Training" and "Basic Training in Welding".
+    excludedNamePattern:
+      /\bbasic (?!safety|stcw|sea\b|marine|maritime|refresher|training|and\b)[a-z]+ (?:[a-z]+ )?(?:training|safety)|basic training in (?!accordance|compliance|safety)/i,
     refresherYears: 5,
   },
   personalSurvivalTechniques: {
@@ -23,6 +26,7 @@ export const SAFETY_COURSES = {
     category: 'stcw',
     aliases: ['FPFF', 'Fire Prevention', 'Basic Fire Fighting', 'Basic Firefighting'],
     fallbackAliases: ['Fire Fighting', 'Firefighting'],
+    excludedNamePattern: /helicopter|helideck/i,
     refresherYears: 5,
   },
   elementaryFirstAid: {
@@ -30,6 +34,7 @@ export const SAFETY_COURSES = {
     category: 'stcw',
     aliases: ['EFA', 'Basic First Aid'],
     fallbackAliases: ['First Aid'],
+    excludedNamePattern: /\bmental|psychological/i,
   },
   personalSafetyAndSocialResponsibilities: {
     title: 'Personal Safety and Social Responsibilities',
@@ -83,6 +88,7 @@ export const SAFETY_COURSES = {
     title: 'Security Awareness',
     category: 'stcw',
     aliases: ['SAT', 'PSA', 'SSA', 'Security-Related Awareness', '保安意识'],
+    excludedNamePattern: /\b(?:cyber|information|data|it)[ -]?security/i,
   },
   designatedSecurityDuties: {
     title: 'Designated Security Duties',

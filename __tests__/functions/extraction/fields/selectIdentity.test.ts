@@ -113,6 +113,13 @@ describe('name and category', () => {
     },
   );
 
+  it('does not shorten "Cyber Security Awareness" to an STCW title', () => {
+    expect(extractUnderHeading('has completed\nCyber Security Awareness')).toMatchObject({
+      name: 'Cyber Security Awareness',
+      category: 'other',
+    });
+  });
+
   it('reads a title that also labels the date of a vaccination', () => {
     const { fields } = extractFromText(
       'VACCINATION CERTIFICATE\nDose 1: 16 Sep 2024\nValid until: 16 Sep 2026',

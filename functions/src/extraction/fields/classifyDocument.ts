@@ -129,6 +129,7 @@ function resolveTitleId(match: PhraseMatch<CatalogueId>): CatalogueId {
 
 /** A title is large, fills its line, and is on the first page. */
 function scoreTitle(match: PhraseMatch<CatalogueId>, document: ParsedDocument): number {
+  if (getCatalogueEntry(match.meaning).excludedNamePattern?.test(match.firstLine.text)) return 0;
   if (isReference(match, document)) return isNumberedTitle(match) ? NUMBERED_TITLE_SCORE : 0;
   const coverage = Math.min(1, match.key.length / countAlphanumerics(match.firstLine.text));
   const isAbbreviation = /^\w+$/.test(match.key) && match.key.length <= MAX_ABBREVIATION_LENGTH;
