@@ -9,7 +9,7 @@ import { loadMessages } from './src/lib/localization/messages';
 import { PALETTES } from './src/theme/palettes';
 
 const APPLICATION_ID = 'app.keelbook';
-const BUILD_NUMBER = 1;
+const BUILD_NUMBER = 2;
 
 // Libraries and the project template declare these. The system pickers need no storage permission.
 const BLOCKED_ANDROID_PERMISSIONS = [
