@@ -9,15 +9,19 @@ export const DEVELOPMENT_PORTS = {
   smtp: 2525,
   /** The HTTP API of the SMTP sink. */
   inbox: 2580,
-  // Only the Firebase CLI uses these. Its own search for free ports races with another backend's.
-  hub: 4400,
-  logging: 4500,
-  firestoreWebSocket: 9150,
-  eventarc: 9299,
-  tasks: 9499,
 };
 
 export type BackendPorts = typeof DEVELOPMENT_PORTS;
+
+/** Only the Firebase CLI connects to these services. */
+const CLI_SERVICE_NAMES = ['hub', 'logging', 'firestoreWebSocket', 'eventarc', 'tasks'] as const;
+
+export type CliPorts = Record<(typeof CLI_SERVICE_NAMES)[number], number>;
+
+export const SERVICE_NAMES = [
+  ...(Object.keys(DEVELOPMENT_PORTS) as (keyof BackendPorts)[]),
+  ...CLI_SERVICE_NAMES,
+];
 
 /** Returns the ports that `npm test` passes in KEELBOOK_BACKEND_PORTS, or the development ports. */
 export function getBackendPorts(): BackendPorts {

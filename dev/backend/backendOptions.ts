@@ -1,12 +1,18 @@
 import path from 'node:path';
 
-import { DEVELOPMENT_PORTS, LOOPBACK_HOST, type BackendPorts } from './backendAddresses';
+import {
+  DEVELOPMENT_PORTS,
+  LOOPBACK_HOST,
+  type BackendPorts,
+  type CliPorts,
+} from './backendAddresses';
 import { BUILD_ROOT_DIRECTORY, DEVELOPMENT_DATA_DIRECTORY } from './directories';
 
 export interface BackendOptions {
   /** The interface that the Auth, Firestore and Functions emulators bind. */
   host: string;
-  ports: BackendPorts;
+  /** The CLI searches for each omitted port, which races with a backend that starts concurrently. */
+  ports: BackendPorts & Partial<CliPorts>;
   /** Receives the generated Firebase project: its config, the bundles and the emulators' logs. */
   buildDirectory: string;
   /** Holds the emulators' export and the files of the dev-only functions. */

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createServer, type AddressInfo, type Server } from 'node:net';
 
-import { DEVELOPMENT_PORTS, LOOPBACK_HOST, type BackendPorts } from './backendAddresses';
+import { LOOPBACK_HOST } from './backendAddresses';
 
 async function bindPort(port: number): Promise<Server> {
   const server = createServer().listen(port, LOOPBACK_HOST);
@@ -26,11 +26,11 @@ export async function assertPortsAvailable(portsByService: Record<string, number
   }
 }
 
-/** Returns a distinct ephemeral port for each service. */
-export async function allocatePorts(): Promise<BackendPorts> {
-  const ports = { ...DEVELOPMENT_PORTS };
+/** Returns a distinct ephemeral port for each of `serviceNames`. */
+export async function allocatePorts<Name extends string>(serviceNames: readonly Name[]) {
+  const ports = {} as Record<Name, number>;
   const servers: Server[] = [];
-  for (const serviceName of Object.keys(ports) as (keyof BackendPorts)[]) {
+  for (const serviceName of serviceNames) {
     const server = await bindPort(0);
     servers.push(server);
     ports[serviceName] = (server.address() as AddressInfo).port;

@@ -1,7 +1,7 @@
 import { rmSync } from 'node:fs';
 import path from 'node:path';
 
-import { LOOPBACK_HOST } from './backendAddresses';
+import { LOOPBACK_HOST, SERVICE_NAMES } from './backendAddresses';
 import type { BackendOptions } from './backendOptions';
 import { BUILD_ROOT_DIRECTORY } from './directories';
 import { allocatePorts } from './ports';
@@ -21,7 +21,7 @@ export async function runWithTemporaryBackend(
   const buildDirectory = path.join(BUILD_ROOT_DIRECTORY, `temporary-${process.pid}`);
   const options: BackendOptions = {
     host: LOOPBACK_HOST,
-    ports: await allocatePorts(),
+    ports: await allocatePorts(SERVICE_NAMES),
     buildDirectory,
     dataDirectory: path.join(buildDirectory, 'data'),
     shouldPersistData: false,

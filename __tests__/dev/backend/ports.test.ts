@@ -1,4 +1,4 @@
-import { getBackendPorts } from '../../../dev/backend/backendAddresses';
+import { getBackendPorts, SERVICE_NAMES } from '../../../dev/backend/backendAddresses';
 import { allocatePorts, assertPortsAvailable } from '../../../dev/backend/ports';
 
 describe('assertPortsAvailable', () => {
@@ -11,7 +11,7 @@ describe('assertPortsAvailable', () => {
 
 describe('allocatePorts', () => {
   it('returns a distinct port for each service', async () => {
-    const ports = Object.values(await allocatePorts());
+    const ports = Object.values(await allocatePorts(SERVICE_NAMES));
 
     expect(new Set(ports).size).toBe(10);
   });
