@@ -1,6 +1,12 @@
 import { splitPhrases } from '../text/splitPhrases';
 import type { CatalogueDefinitions } from './catalogueDefinition';
 
+// Matches "Basic Rigging Training", but not "Basic STCW Training".
+const INNER_SUBJECT_PATTERN =
+  /\bbasic (?!safety|stcw|sea\b|marine|maritime|refresher|training|and\b)[a-z]+ (?:[a-z]+ )?(?:training|safety)/;
+// Matches "Basic Training in Welding", but not "Basic Training in accordance with".
+const TRAILING_SUBJECT_PATTERN = /basic training in (?!accordance|compliance|safety)/;
+
 export const SAFETY_COURSES = {
   basicTraining: {
     title: 'Basic Training',
@@ -10,9 +16,10 @@ export const SAFETY_COURSES = {
       Safety Familiarization and Basic Training | Huấn luyện nghiệp vụ cơ bản | 基本安全
     `),
     fallbackAliases: ['VI/1'],
-    // Matches another subject, as in "Basic Rigging Training" and "Basic Training in Welding".
-    excludedNamePattern:
-      /\bbasic (?!safety|stcw|sea\b|marine|maritime|refresher|training|and\b)[a-z]+ (?:[a-z]+ )?(?:training|safety)|basic training in (?!accordance|compliance|safety)/i,
+    excludedNamePattern: new RegExp(
+      `${INNER_SUBJECT_PATTERN.source}|${TRAILING_SUBJECT_PATTERN.source}`,
+      'i',
+    ),
     refresherYears: 5,
   },
   personalSurvivalTechniques: {

@@ -24,7 +24,8 @@ const CATEGORY_DEPENDENT_IDS: readonly CatalogueId[] = [
   'flagEndorsement',
 ];
 
-const EXCLUDED_NAME_PATTERNS: Partial<Record<CatalogueId, RegExp>> = {
+/** These names have the type's category, but do not meet a requirement for that type. */
+const NON_QUALIFYING_NAME_PATTERNS: Partial<Record<CatalogueId, RegExp>> = {
   medicalFitness: /vaccin|insurance|covid|dental/i,
   flagEndorsement: /\b(gmdss|goc|tanker|sso|security)\b/i,
 };
@@ -59,7 +60,7 @@ function findDocumentType(document: DocumentFields): CatalogueEntry | null {
     findCatalogueEntry(document.name) ??
     findCatalogueEntry(document.name.replace(NAME_QUALIFIER_PATTERN, ''));
   const id = entry && isEntryPlausible(entry, document) ? entry.id : DEFAULT_IDS[document.category];
-  if (!id || EXCLUDED_NAME_PATTERNS[id]?.test(document.name)) return null;
+  if (!id || NON_QUALIFYING_NAME_PATTERNS[id]?.test(document.name)) return null;
   return getCatalogueEntry(id);
 }
 
